@@ -1,0 +1,32 @@
+from typing import Annotated
+
+from fastapi import Depends
+from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
+
+from dealwave.accounts.models import User
+from dealwave.auth.sessions import get_session_user
+from dealwave.auth.tokens import AccessClaims, decode_access_token
+from dealwave.core.dependencies import RequestRuntime, RequestSession
+from dealwave.core.errors import UnauthorizedError
+
+BearerCredentials = Annotated[
+    HTTPAuthorizationCredentials | None, Depends(HTTPBearer(auto_error=False))
+]
+
+
+async def get_access_claims(
+    runtime: RequestRuntime, credentials: BearerCredentials
+) -> AccessClaims:
+    if credentials is None:
+        raise UnauthorizedError("Authorization header with a bearer token is required")
+    return decode_access_token(runtime.settings, credentials.credentials)
+
+
+CurrentClaims = Annotated[AccessClaims, Depends(get_access_claims)]
+
+
+async def get_current_user(session: RequestSession, claims: CurrentClaims) -> User:
+    return await get_session_user(session, claims=claims)
+
+
+CurrentUser = Annotated[User, Depends(get_current_user)]
