@@ -1,0 +1,97 @@
+"""Facts as typed into a form. The public form and the app's forms all send this shape."""
+
+import re
+from decimal import Decimal
+from typing import Annotated
+
+from pydantic import Field, StringConstraints, ValidationError
+from pydantic.alias_generators import to_camel
+
+from dealwave.core.amount_parsing import parse_amount
+from dealwave.core.error_handlers import get_field_messages
+from dealwave.core.errors import FieldError
+from dealwave.core.models import JsonObject
+from dealwave.core.schemas import Schema
+from dealwave.scoring.facts import MAX_METRIC_COUNT, MAX_TEAM_SIZE, ApplicationFacts
+
+NUMBER_FIELDS = (
+    "ask_amount",
+    "round_size",
+    "monthly_revenue",
+    "monthly_growth_percent",
+    "customer_count",
+    "runway_months",
+)
+UNIT_SUFFIX = re.compile(r"\s*(%|months?|years?|customers?)$", re.IGNORECASE)
+
+TypedText = Annotated[str, StringConstraints(strip_whitespace=True)]
+
+
+class TeamMemberForm(Schema):
+    name: TypedText = ""
+    role: TypedText = ""
+    is_full_time: bool = False
+    is_technical: bool = False
+    has_founded_before: bool = False
+    experience_years: TypedText = ""
+
+
+class MetricForm(Schema):
+    label: TypedText = ""
+    value: TypedText = ""
+
+
+class FactsForm(Schema):
+    """The fields of `ApplicationFacts` as text; an empty string means "not provided"."""
+
+    name: TypedText = ""
+    website: TypedText = ""
+    description: TypedText = ""
+    problem: TypedText = ""
+    market: TypedText = ""
+    business_model: TypedText = ""
+    advantage: TypedText = ""
+    use_of_funds: TypedText = ""
+    sector: TypedText = ""
+    round: TypedText = ""
+    country: TypedText = ""
+    city: TypedText = ""
+    currency: TypedText = "USD"
+    ask_amount: TypedText = ""
+    round_size: TypedText = ""
+    monthly_revenue: TypedText = ""
+    monthly_growth_percent: TypedText = ""
+    customer_count: TypedText = ""
+    runway_months: TypedText = ""
+    product_stage: TypedText = ""
+    demo_url: TypedText = ""
+    metrics: list[MetricForm] = Field(default=[], max_length=MAX_METRIC_COUNT)
+    team: list[TeamMemberForm] = Field(default=[], max_length=MAX_TEAM_SIZE)
+
+
+def parse_number(text: str, currency: str) -> Decimal:
+    amount = parse_amount(UNIT_SUFFIX.sub("", text).removeprefix("+"), default_currency=currency)
+    if amount.currency != currency:
+        raise ValueError(f"This is in {amount.currency}, but the currency is set to {currency}.")
+    return amount.value
+
+
+def parse_facts_form(form: FactsForm) -> ApplicationFacts:
+    """Raise one `FieldError` with every invalid field, keyed like `askAmount` or `team.0.name`."""
+    values: JsonObject = form.model_dump(by_alias=True, exclude_defaults=True)
+    messages: dict[str, str] = {}
+    for field in map(to_camel, NUMBER_FIELDS):
+        if field in values:
+            try:
+                values[field] = parse_number(values.pop(field), form.currency.upper())
+            except ValueError as error:
+                messages[field] = str(error)
+    try:
+        facts = ApplicationFacts.model_validate(values)
+    except ValidationError as error:
+        raise FieldError(get_field_messages(error.errors()) | messages) from error
+    if facts.ask_amount and facts.round_size and facts.ask_amount > facts.round_size:
+        messages["roundSize"] = "The round cannot be smaller than the ask."
+    if messages:
+        raise FieldError(messages)
+    return facts

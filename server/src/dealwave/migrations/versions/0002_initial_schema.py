@@ -1,0 +1,667 @@
+"""Initial schema"""
+
+import sqlalchemy as sa
+from alembic import op
+from sqlalchemy.dialects import postgresql
+
+revision = "0002"
+down_revision = "0001"
+
+
+def upgrade() -> None:
+    op.create_table(
+        "email_codes",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("email", sa.Text(), nullable=False),
+        sa.Column("purpose", sa.Text(), nullable=False),
+        sa.Column("code_hash", sa.Text(), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_email_codes")),
+    )
+    op.create_index(op.f("ix_email_codes_email"), "email_codes", ["email"], unique=False)
+    op.create_table(
+        "outgoing_emails",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("recipient", sa.Text(), nullable=False),
+        sa.Column("mime_message", sa.LargeBinary(), nullable=False),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("next_attempt_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_outgoing_emails")),
+    )
+    op.create_table(
+        "stored_files",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("uploader_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "purpose",
+            sa.Enum(
+                "image",
+                "document",
+                "voice_note",
+                "recording",
+                "spreadsheet",
+                name="filepurpose",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("content_type", sa.Text(), nullable=False),
+        sa.Column("size_bytes", sa.BigInteger(), nullable=False),
+        sa.Column("received_bytes", sa.BigInteger(), nullable=False),
+        sa.Column("is_claimed", sa.Boolean(), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_stored_files")),
+    )
+    op.create_table(
+        "funds",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("slug", sa.Text(), nullable=False),
+        sa.Column("logo_id", sa.Uuid(), nullable=True),
+        sa.Column("currency", sa.Text(), nullable=False),
+        sa.Column("thesis_sectors", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("thesis_rounds", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("thesis_countries", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("min_cheque", sa.Numeric(precision=18, scale=2), nullable=True),
+        sa.Column("max_cheque", sa.Numeric(precision=18, scale=2), nullable=True),
+        sa.Column("min_cheque_reference_eur", sa.Numeric(precision=18, scale=2), nullable=True),
+        sa.Column("max_cheque_reference_eur", sa.Numeric(precision=18, scale=2), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["logo_id"], ["stored_files.id"], name=op.f("fk_funds_logo_id"), ondelete="SET NULL"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_funds")),
+        sa.UniqueConstraint("slug", name=op.f("uq_funds_slug")),
+    )
+    op.create_table(
+        "startups",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("website", sa.Text(), nullable=True),
+        sa.Column("logo_id", sa.Uuid(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["logo_id"], ["stored_files.id"], name=op.f("fk_startups_logo_id"), ondelete="SET NULL"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_startups")),
+    )
+    op.create_table(
+        "startup_founders",
+        sa.Column("startup_id", sa.Uuid(), nullable=False),
+        sa.Column("email", sa.Text(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["startup_id"],
+            ["startups.id"],
+            name=op.f("fk_startup_founders_startup_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("startup_id", "email", name=op.f("pk_startup_founders")),
+    )
+    op.create_index(op.f("ix_startup_founders_email"), "startup_founders", ["email"], unique=False)
+    op.create_table(
+        "users",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("email", sa.Text(), nullable=True),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column(
+            "role",
+            sa.Enum(
+                "manager", "director", "admin", "founder", name="role", native_enum=False, length=32
+            ),
+            nullable=False,
+        ),
+        sa.Column("fund_id", sa.Uuid(), nullable=True),
+        sa.Column("is_admin", sa.Boolean(), nullable=False),
+        sa.Column("photo_id", sa.Uuid(), nullable=True),
+        sa.Column("password_hash", sa.Text(), nullable=True),
+        sa.Column("ai_consent_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("seen_hints", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("currency", sa.Text(), nullable=False),
+        sa.Column("time_zone", sa.Text(), nullable=False),
+        sa.Column("email_notifications", sa.Boolean(), nullable=False),
+        sa.Column("first_signed_in_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("removed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(["fund_id"], ["funds.id"], name=op.f("fk_users_fund_id")),
+        sa.ForeignKeyConstraint(
+            ["photo_id"], ["stored_files.id"], name=op.f("fk_users_photo_id"), ondelete="SET NULL"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_users")),
+        sa.UniqueConstraint("email", name=op.f("uq_users_email")),
+    )
+    op.create_index(op.f("ix_users_fund_id"), "users", ["fund_id"], unique=False)
+    op.create_table(
+        "applications",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("version", sa.Integer(), nullable=False),
+        sa.Column("fund_id", sa.Uuid(), nullable=False),
+        sa.Column("startup_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "source",
+            sa.Enum(
+                "form",
+                "manual",
+                "import",
+                "platform",
+                name="applicationsource",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("external_id", sa.Text(), nullable=True),
+        sa.Column("import_id", sa.Uuid(), nullable=True),
+        sa.Column("contact_email", sa.Text(), nullable=True),
+        sa.Column("contact_name", sa.Text(), nullable=True),
+        sa.Column("logo_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "extra_fields",
+            postgresql.JSONB(none_as_null=True, astext_type=sa.Text()),
+            nullable=False,
+        ),
+        sa.Column(
+            "search_text",
+            sa.Text(),
+            sa.Computed(
+                "normalize_search_text(name || ' ' || coalesce(sector, '') || ' ' || jsonb_path_query_array(team, '$[*].name')::text || ' ' || coalesce(contact_name, '') || ' ' || coalesce(description, ''))",
+                persisted=True,
+            ),
+            nullable=False,
+        ),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("deleted_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("website", sa.Text(), nullable=True),
+        sa.Column("description", sa.Text(), nullable=True),
+        sa.Column("problem", sa.Text(), nullable=True),
+        sa.Column("market", sa.Text(), nullable=True),
+        sa.Column("business_model", sa.Text(), nullable=True),
+        sa.Column("advantage", sa.Text(), nullable=True),
+        sa.Column("use_of_funds", sa.Text(), nullable=True),
+        sa.Column("sector", sa.Text(), nullable=True),
+        sa.Column(
+            "round",
+            sa.Enum(
+                "pre_seed",
+                "seed",
+                "series_a",
+                "series_b",
+                "series_c_plus",
+                name="round",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=True,
+        ),
+        sa.Column("country", sa.Text(), nullable=True),
+        sa.Column("city", sa.Text(), nullable=True),
+        sa.Column("currency", sa.Text(), nullable=False),
+        sa.Column("ask_amount", sa.Numeric(precision=18, scale=2), nullable=True),
+        sa.Column("round_size", sa.Numeric(precision=18, scale=2), nullable=True),
+        sa.Column("monthly_revenue", sa.Numeric(precision=18, scale=2), nullable=True),
+        sa.Column("monthly_growth_percent", sa.Double(), nullable=True),
+        sa.Column("customer_count", sa.Integer(), nullable=True),
+        sa.Column("runway_months", sa.Integer(), nullable=True),
+        sa.Column(
+            "product_stage",
+            sa.Enum(
+                "idea",
+                "prototype",
+                "beta",
+                "live",
+                name="productstage",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=True,
+        ),
+        sa.Column("demo_url", sa.Text(), nullable=True),
+        sa.Column(
+            "metrics", postgresql.JSONB(none_as_null=True, astext_type=sa.Text()), nullable=False
+        ),
+        sa.Column(
+            "team", postgresql.JSONB(none_as_null=True, astext_type=sa.Text()), nullable=False
+        ),
+        sa.Column(
+            "stage",
+            sa.Enum(
+                "new",
+                "in_review",
+                "pipeline",
+                "portfolio",
+                "passed",
+                name="stage",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("stage_changed_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("stage_changed_by_id", sa.Uuid(), nullable=True),
+        sa.Column("latest_change_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "pass_reason",
+            sa.Enum(
+                "thesis",
+                "too_early",
+                "traction",
+                "team",
+                "market",
+                "terms",
+                name="passreason",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=True,
+        ),
+        sa.Column("lead_manager_id", sa.Uuid(), nullable=True),
+        sa.Column("last_activity_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column(
+            "previous_decision",
+            sa.Enum(
+                "new",
+                "in_review",
+                "pipeline",
+                "portfolio",
+                "passed",
+                name="stage",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=True,
+        ),
+        sa.Column(
+            "founder_stage",
+            sa.Enum(
+                "new",
+                "in_review",
+                "pipeline",
+                "portfolio",
+                "passed",
+                name="stage",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("pass_note", sa.Text(), nullable=True),
+        sa.Column(
+            "platform_assessment",
+            postgresql.JSONB(none_as_null=True, astext_type=sa.Text()),
+            nullable=True,
+        ),
+        sa.Column(
+            "model_assessment",
+            postgresql.JSONB(none_as_null=True, astext_type=sa.Text()),
+            nullable=True,
+        ),
+        sa.Column("score_total", sa.Integer(), nullable=False),
+        sa.Column(
+            "scores", postgresql.JSONB(none_as_null=True, astext_type=sa.Text()), nullable=False
+        ),
+        sa.Column(
+            "score_source",
+            sa.Enum(
+                "rubric", "model", "platform", name="assessmentsource", native_enum=False, length=32
+            ),
+            nullable=False,
+        ),
+        sa.Column("missing_categories", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("summary", sa.Text(), nullable=False),
+        sa.Column(
+            "summary_source",
+            sa.Enum(
+                "rubric", "model", "platform", name="assessmentsource", native_enum=False, length=32
+            ),
+            nullable=False,
+        ),
+        sa.Column("strengths", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("risks", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("ask_reference_eur", sa.Numeric(precision=18, scale=2), nullable=True),
+        sa.Column("previous_score_total", sa.Integer(), nullable=True),
+        sa.Column("score_changed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("document_count", sa.Integer(), nullable=False),
+        sa.Column("comment_count", sa.Integer(), nullable=False),
+        sa.Column("liker_ids", postgresql.ARRAY(sa.Uuid()), nullable=False),
+        sa.Column("open_request_name", sa.Text(), nullable=True),
+        sa.Column("pitch_duration_sec", sa.Double(), nullable=True),
+        sa.ForeignKeyConstraint(["fund_id"], ["funds.id"], name=op.f("fk_applications_fund_id")),
+        sa.ForeignKeyConstraint(
+            ["lead_manager_id"], ["users.id"], name=op.f("fk_applications_lead_manager_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["logo_id"],
+            ["stored_files.id"],
+            name=op.f("fk_applications_logo_id"),
+            ondelete="SET NULL",
+        ),
+        sa.ForeignKeyConstraint(
+            ["stage_changed_by_id"], ["users.id"], name=op.f("fk_applications_stage_changed_by_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["startup_id"], ["startups.id"], name=op.f("fk_applications_startup_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_applications")),
+        sa.UniqueConstraint(
+            "fund_id", "external_id", name=op.f("uq_applications_fund_id_external_id")
+        ),
+    )
+    op.create_index(
+        op.f("ix_applications_fund_id_created_at_id"),
+        "applications",
+        ["fund_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_applications_fund_id_score_total_id"),
+        "applications",
+        ["fund_id", "score_total", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_applications_fund_id_stage_created_at_id"),
+        "applications",
+        ["fund_id", "stage", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_applications_fund_id_stage_score_total_id"),
+        "applications",
+        ["fund_id", "stage", "score_total", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_applications_fund_id_stage_stage_changed_at_id"),
+        "applications",
+        ["fund_id", "stage", "stage_changed_at", "id"],
+        unique=False,
+    )
+    op.create_index(op.f("ix_applications_import_id"), "applications", ["import_id"], unique=False)
+    op.create_index(
+        op.f("ix_applications_lead_manager_id"), "applications", ["lead_manager_id"], unique=False
+    )
+    op.create_index(op.f("ix_applications_logo_id"), "applications", ["logo_id"], unique=False)
+    op.create_index(
+        op.f("ix_applications_search_text"),
+        "applications",
+        ["search_text"],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_ops={"search_text": "gin_trgm_ops"},
+    )
+    op.create_index(
+        op.f("ix_applications_startup_id"), "applications", ["startup_id"], unique=False
+    )
+    op.create_table(
+        "device_sessions",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("device_name", sa.Text(), nullable=False),
+        sa.Column("refresh_token_hash", sa.Text(), nullable=False),
+        sa.Column("previous_refresh_token_hash", sa.Text(), nullable=True),
+        sa.Column("refreshed_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_device_sessions_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_device_sessions")),
+        sa.UniqueConstraint(
+            "refresh_token_hash", name=op.f("uq_device_sessions_refresh_token_hash")
+        ),
+    )
+    op.create_index(
+        op.f("ix_device_sessions_previous_refresh_token_hash"),
+        "device_sessions",
+        ["previous_refresh_token_hash"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_device_sessions_user_id"), "device_sessions", ["user_id"], unique=False
+    )
+    op.create_table(
+        "application_documents",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("application_id", sa.Uuid(), nullable=False),
+        sa.Column("file_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "deck",
+                "financial_model",
+                "cap_table",
+                "other",
+                name="documentkind",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("is_from_fund", sa.Boolean(), nullable=False),
+        sa.Column(
+            "deck_analysis",
+            postgresql.JSONB(none_as_null=True, astext_type=sa.Text()),
+            nullable=True,
+        ),
+        sa.Column("read_attempt_count", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["application_id"],
+            ["applications.id"],
+            name=op.f("fk_application_documents_application_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["file_id"],
+            ["stored_files.id"],
+            name=op.f("fk_application_documents_file_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_application_documents")),
+        sa.UniqueConstraint("file_id", name=op.f("uq_application_documents_file_id")),
+    )
+    op.create_index(
+        op.f("ix_application_documents_application_id"),
+        "application_documents",
+        ["application_id"],
+        unique=False,
+    )
+    op.create_table(
+        "notifications",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("application_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "new_application",
+                "mention",
+                "lead_assigned",
+                "status_changed",
+                "document",
+                "message",
+                "meeting",
+                "recording",
+                "pitch",
+                name="notificationkind",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("body", sa.Text(), nullable=False),
+        sa.Column("link_path", sa.Text(), nullable=False),
+        sa.Column("deduplication_key", sa.Text(), nullable=False),
+        sa.Column(
+            "email_policy",
+            sa.Enum(
+                "when_unread",
+                "daily_digest",
+                "none",
+                name="emailpolicy",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("read_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["application_id"],
+            ["applications.id"],
+            name=op.f("fk_notifications_application_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_notifications_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_notifications")),
+        sa.UniqueConstraint(
+            "user_id", "deduplication_key", name=op.f("uq_notifications_user_id_deduplication_key")
+        ),
+    )
+    op.create_index(
+        op.f("ix_notifications_application_id"), "notifications", ["application_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_notifications_email_policy"),
+        "notifications",
+        ["email_policy"],
+        unique=False,
+        postgresql_where=sa.text("read_at IS NULL"),
+    )
+    op.create_index(
+        op.f("ix_notifications_user_id_created_at_id"),
+        "notifications",
+        ["user_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_table(
+        "stage_changes",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("application_id", sa.Uuid(), nullable=False),
+        sa.Column("fund_id", sa.Uuid(), nullable=False),
+        sa.Column("actor_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "from_stage",
+            sa.Enum(
+                "new",
+                "in_review",
+                "pipeline",
+                "portfolio",
+                "passed",
+                name="stage",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "to_stage",
+            sa.Enum(
+                "new",
+                "in_review",
+                "pipeline",
+                "portfolio",
+                "passed",
+                name="stage",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "pass_reason",
+            sa.Enum(
+                "thesis",
+                "too_early",
+                "traction",
+                "team",
+                "market",
+                "terms",
+                name="passreason",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=True,
+        ),
+        sa.Column("undone_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("previous_change_id", sa.Uuid(), nullable=True),
+        sa.Column("previous_activity_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("has_assigned_lead", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(["actor_id"], ["users.id"], name=op.f("fk_stage_changes_actor_id")),
+        sa.ForeignKeyConstraint(
+            ["application_id"],
+            ["applications.id"],
+            name=op.f("fk_stage_changes_application_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_stage_changes")),
+    )
+    op.create_index(
+        op.f("ix_stage_changes_application_id"), "stage_changes", ["application_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_stage_changes_fund_id_created_at"),
+        "stage_changes",
+        ["fund_id", "created_at"],
+        unique=False,
+    )
+
+
+def downgrade() -> None:
+    op.drop_index(op.f("ix_stage_changes_fund_id_created_at"), table_name="stage_changes")
+    op.drop_index(op.f("ix_stage_changes_application_id"), table_name="stage_changes")
+    op.drop_table("stage_changes")
+    op.drop_index(op.f("ix_notifications_user_id_created_at_id"), table_name="notifications")
+    op.drop_index(
+        op.f("ix_notifications_email_policy"),
+        table_name="notifications",
+        postgresql_where=sa.text("read_at IS NULL"),
+    )
+    op.drop_index(op.f("ix_notifications_application_id"), table_name="notifications")
+    op.drop_table("notifications")
+    op.drop_index(
+        op.f("ix_application_documents_application_id"), table_name="application_documents"
+    )
+    op.drop_table("application_documents")
+    op.drop_index(op.f("ix_device_sessions_user_id"), table_name="device_sessions")
+    op.drop_index(
+        op.f("ix_device_sessions_previous_refresh_token_hash"), table_name="device_sessions"
+    )
+    op.drop_table("device_sessions")
+    op.drop_index(op.f("ix_applications_startup_id"), table_name="applications")
+    op.drop_index(
+        op.f("ix_applications_search_text"),
+        table_name="applications",
+        postgresql_using="gin",
+        postgresql_ops={"search_text": "gin_trgm_ops"},
+    )
+    op.drop_index(op.f("ix_applications_logo_id"), table_name="applications")
+    op.drop_index(op.f("ix_applications_lead_manager_id"), table_name="applications")
+    op.drop_index(op.f("ix_applications_import_id"), table_name="applications")
+    op.drop_index(
+        op.f("ix_applications_fund_id_stage_stage_changed_at_id"), table_name="applications"
+    )
+    op.drop_index(op.f("ix_applications_fund_id_stage_score_total_id"), table_name="applications")
+    op.drop_index(op.f("ix_applications_fund_id_stage_created_at_id"), table_name="applications")
+    op.drop_index(op.f("ix_applications_fund_id_score_total_id"), table_name="applications")
+    op.drop_index(op.f("ix_applications_fund_id_created_at_id"), table_name="applications")
+    op.drop_table("applications")
+    op.drop_index(op.f("ix_users_fund_id"), table_name="users")
+    op.drop_table("users")
+    op.drop_index(op.f("ix_startup_founders_email"), table_name="startup_founders")
+    op.drop_table("startup_founders")
+    op.drop_table("startups")
+    op.drop_table("funds")
+    op.drop_table("stored_files")
+    op.drop_table("outgoing_emails")
+    op.drop_index(op.f("ix_email_codes_email"), table_name="email_codes")
+    op.drop_table("email_codes")
