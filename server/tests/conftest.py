@@ -1,0 +1,6 @@
+pytest_plugins = [
+    "tests.fixtures.server",
+    "tests.fixtures.accounts",
+    "tests.fixtures.applications",
+    "tests.fixtures.side_effects",
+]
