@@ -1,0 +1,75 @@
+import type {ReactElement, ReactNode} from 'react';
+import {View} from 'react-native';
+
+import type {Tone} from '../constants/theme.config';
+import {useTheme} from '../hooks/useTheme';
+import {AppText} from './AppText';
+import {Icon, type IconName} from './Icon';
+import {IconTile} from './IconTile';
+import {Touchable} from './Touchable';
+
+export interface ListRowProps {
+  title: string;
+  subtitle?: string;
+  /** Secondary text before the chevron. */
+  value?: string;
+  icon?: IconName;
+  /** Draws `icon` on a tinted tile. */
+  tone?: Tone;
+  leading?: ReactNode;
+  /** Replaces the chevron; pass null for nothing. */
+  trailing?: ReactNode;
+  isDestructive?: boolean;
+  isSelected?: boolean;
+  disabled?: boolean;
+  onPress?: () => void;
+}
+
+export function ListRow({
+  title,
+  subtitle,
+  value,
+  icon,
+  tone,
+  leading,
+  isDestructive = false,
+  isSelected,
+  disabled,
+  onPress,
+  trailing = onPress && <Icon name="chevron-right" size={18} color="secondary" />,
+}: ListRowProps): ReactElement {
+  const {tw} = useTheme();
+  const rowStyle = tw`min-h-[52px] flex-row items-center gap-3 py-3`;
+  const content = (
+    <>
+      {leading}
+      {icon && tone && <IconTile icon={icon} tone={tone} />}
+      {icon && !tone && <Icon name={icon} color={isDestructive ? 'danger' : 'secondary'} />}
+      <View style={tw`flex-1`}>
+        <AppText weight="medium" color={isDestructive ? 'danger' : 'text'} numberOfLines={2}>
+          {title}
+        </AppText>
+        {subtitle ? (
+          <AppText variant="caption" color="secondary" numberOfLines={3}>
+            {subtitle}
+          </AppText>
+        ) : null}
+      </View>
+      {value ? (
+        <AppText variant="caption" color="secondary" numberOfLines={1} style={tw`max-w-[45%]`}>
+          {value}
+        </AppText>
+      ) : null}
+      {trailing}
+    </>
+  );
+
+  if (!onPress) {
+    return <View style={rowStyle}>{content}</View>;
+  }
+  return (
+    <Touchable aria-selected={isSelected} disabled={disabled} onPress={onPress} style={rowStyle}>
+      {content}
+    </Touchable>
+  );
+}

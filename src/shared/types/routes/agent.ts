@@ -1,0 +1,3 @@
+export type AgentRoutes = {
+  AgentHistory: undefined;
+};

@@ -1,0 +1,3 @@
+export type AnalyticsRoutes = {
+  Analytics: undefined;
+};

@@ -1,0 +1,4 @@
+export type AuthRoutes = {
+  SignIn: undefined;
+  SignInCode: {email: string};
+};

@@ -1,0 +1,4 @@
+export type BoardRoutes = {
+  Search: undefined;
+  Passed: undefined;
+};

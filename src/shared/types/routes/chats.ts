@@ -1,0 +1,3 @@
+export type ChatsRoutes = {
+  Chat: {applicationId: string};
+};

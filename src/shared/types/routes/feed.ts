@@ -1,0 +1,3 @@
+export type FeedRoutes = {
+  PitchPlayer: {applicationId: string};
+};

@@ -1,0 +1,4 @@
+export type FounderRoutes = {
+  FounderApplication: {applicationId: string};
+  CoFounders: undefined;
+};

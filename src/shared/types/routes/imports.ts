@@ -1,0 +1,3 @@
+export type ImportsRoutes = {
+  ImportExport: undefined;
+};

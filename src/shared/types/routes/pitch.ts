@@ -1,0 +1,3 @@
+export type PitchRoutes = {
+  PaidPitch: undefined;
+};

@@ -1,0 +1,4 @@
+export type TeamRoutes = {
+  Team: undefined;
+  ApiKeys: undefined;
+};
