@@ -1,0 +1,621 @@
+import {baseApi as api} from './baseApi';
+export const addTagTypes = ['applicationLists', 'applicationDetails', 'fund', 'profile'] as const;
+const injectedRtkApi = api
+  .enhanceEndpoints({
+    addTagTypes,
+  })
+  .injectEndpoints({
+    endpoints: build => ({
+      listApplications: build.query<ListApplicationsApiResponse, ListApplicationsApiArg>({
+        query: queryArg => ({
+          url: `/applications`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+            stage: queryArg.stage,
+            minScore: queryArg.minScore,
+            sectors: queryArg.sectors,
+            rounds: queryArg.rounds,
+            countries: queryArg.countries,
+            fitsThesis: queryArg.fitsThesis,
+            leadManagerId: queryArg.leadManagerId,
+            sort: queryArg.sort,
+          },
+        }),
+        providesTags: ['applicationLists'],
+      }),
+      getApplication: build.query<GetApplicationApiResponse, GetApplicationApiArg>({
+        query: queryArg => ({
+          url: `/applications/${encodeURIComponent(String(queryArg.applicationId))}`,
+        }),
+        providesTags: ['applicationDetails'],
+      }),
+      updateStage: build.mutation<UpdateStageApiResponse, UpdateStageApiArg>({
+        query: queryArg => ({
+          url: `/applications/${encodeURIComponent(String(queryArg.applicationId))}`,
+          method: 'PATCH',
+          body: queryArg.stageUpdate,
+        }),
+        invalidatesTags: [],
+      }),
+      undoStageChange: build.mutation<UndoStageChangeApiResponse, UndoStageChangeApiArg>({
+        query: queryArg => ({
+          url: `/stage-changes/${encodeURIComponent(String(queryArg.changeId))}/undo`,
+          method: 'POST',
+        }),
+        invalidatesTags: [],
+      }),
+      setPassReason: build.mutation<SetPassReasonApiResponse, SetPassReasonApiArg>({
+        query: queryArg => ({
+          url: `/stage-changes/${encodeURIComponent(String(queryArg.changeId))}/pass-reason`,
+          method: 'PUT',
+          body: queryArg.passReasonUpdate,
+        }),
+        invalidatesTags: [],
+      }),
+      getFactOptions: build.query<GetFactOptionsApiResponse, GetFactOptionsApiArg>({
+        query: () => ({url: `/fact-options`}),
+        providesTags: [],
+      }),
+      sendSignInCode: build.mutation<SendSignInCodeApiResponse, SendSignInCodeApiArg>({
+        query: queryArg => ({url: `/auth/code`, method: 'POST', body: queryArg.codeRequest}),
+        invalidatesTags: [],
+      }),
+      signInWithCode: build.mutation<SignInWithCodeApiResponse, SignInWithCodeApiArg>({
+        query: queryArg => ({
+          url: `/auth/verify`,
+          method: 'POST',
+          body: queryArg.codeSignInRequest,
+        }),
+        invalidatesTags: [],
+      }),
+      signInWithPassword: build.mutation<SignInWithPasswordApiResponse, SignInWithPasswordApiArg>({
+        query: queryArg => ({
+          url: `/auth/login`,
+          method: 'POST',
+          body: queryArg.passwordSignInRequest,
+        }),
+        invalidatesTags: [],
+      }),
+      refreshTokens: build.mutation<RefreshTokensApiResponse, RefreshTokensApiArg>({
+        query: queryArg => ({url: `/auth/refresh`, method: 'POST', body: queryArg.refreshRequest}),
+        invalidatesTags: [],
+      }),
+      signOut: build.mutation<SignOutApiResponse, SignOutApiArg>({
+        query: () => ({url: `/auth/logout`, method: 'POST'}),
+        invalidatesTags: [],
+      }),
+      getFund: build.query<GetFundApiResponse, GetFundApiArg>({
+        query: () => ({url: `/fund`}),
+        providesTags: ['fund'],
+      }),
+      getHealth: build.query<GetHealthApiResponse, GetHealthApiArg>({
+        query: () => ({url: `/health`}),
+        providesTags: [],
+      }),
+      createUpload: build.mutation<CreateUploadApiResponse, CreateUploadApiArg>({
+        query: queryArg => ({url: `/uploads`, method: 'POST', body: queryArg.uploadCreate}),
+        invalidatesTags: [],
+      }),
+      appendUploadChunk: build.mutation<AppendUploadChunkApiResponse, AppendUploadChunkApiArg>({
+        query: queryArg => ({
+          url: `/uploads/${encodeURIComponent(String(queryArg.uploadId))}/chunks`,
+          method: 'POST',
+          body: queryArg.bodyAppendUploadChunk,
+        }),
+        invalidatesTags: [],
+      }),
+      cancelUpload: build.mutation<CancelUploadApiResponse, CancelUploadApiArg>({
+        query: queryArg => ({
+          url: `/uploads/${encodeURIComponent(String(queryArg.uploadId))}`,
+          method: 'DELETE',
+        }),
+        invalidatesTags: [],
+      }),
+      getProfile: build.query<GetProfileApiResponse, GetProfileApiArg>({
+        query: () => ({url: `/me`}),
+        providesTags: ['profile'],
+      }),
+      updateProfile: build.mutation<UpdateProfileApiResponse, UpdateProfileApiArg>({
+        query: queryArg => ({url: `/me`, method: 'PATCH', body: queryArg.profileUpdate}),
+        invalidatesTags: [],
+      }),
+      markHintSeen: build.mutation<MarkHintSeenApiResponse, MarkHintSeenApiArg>({
+        query: queryArg => ({
+          url: `/me/hints/${encodeURIComponent(String(queryArg.hintId))}`,
+          method: 'PUT',
+        }),
+        invalidatesTags: [],
+      }),
+      describeSocket: build.query<DescribeSocketApiResponse, DescribeSocketApiArg>({
+        query: () => ({url: `/ws`}),
+        providesTags: [],
+      }),
+    }),
+    overrideExisting: false,
+  });
+export {injectedRtkApi as api};
+export type ListApplicationsApiResponse = /** status 200 Successful Response */ ApplicationPage;
+export type ListApplicationsApiArg = {
+  cursor?: string | null;
+  limit?: number;
+  stage?: Stage | null;
+  minScore?: number | null;
+  sectors?: string[];
+  rounds?: Round[];
+  countries?: string[];
+  fitsThesis?: boolean;
+  leadManagerId?: string | null;
+  sort?: ApplicationSort;
+};
+export type GetApplicationApiResponse = /** status 200 Successful Response */ ApplicationDetail;
+export type GetApplicationApiArg = {
+  applicationId: string;
+};
+export type UpdateStageApiResponse = /** status 200 Successful Response */ ApplicationCard;
+export type UpdateStageApiArg = {
+  applicationId: string;
+  stageUpdate: StageUpdate;
+};
+export type UndoStageChangeApiResponse = /** status 200 Successful Response */ ApplicationCard;
+export type UndoStageChangeApiArg = {
+  changeId: string;
+};
+export type SetPassReasonApiResponse = /** status 200 Successful Response */ ApplicationCard;
+export type SetPassReasonApiArg = {
+  changeId: string;
+  passReasonUpdate: PassReasonUpdate;
+};
+export type GetFactOptionsApiResponse = /** status 200 Successful Response */ FactOptions;
+export type GetFactOptionsApiArg = void;
+export type SendSignInCodeApiResponse = unknown;
+export type SendSignInCodeApiArg = {
+  codeRequest: CodeRequest;
+};
+export type SignInWithCodeApiResponse = /** status 200 Successful Response */ TokenPair;
+export type SignInWithCodeApiArg = {
+  codeSignInRequest: CodeSignInRequest;
+};
+export type SignInWithPasswordApiResponse = /** status 200 Successful Response */ TokenPair;
+export type SignInWithPasswordApiArg = {
+  passwordSignInRequest: PasswordSignInRequest;
+};
+export type RefreshTokensApiResponse = /** status 200 Successful Response */ TokenPair;
+export type RefreshTokensApiArg = {
+  refreshRequest: RefreshRequest;
+};
+export type SignOutApiResponse = unknown;
+export type SignOutApiArg = void;
+export type GetFundApiResponse = /** status 200 Successful Response */ FundProfile;
+export type GetFundApiArg = void;
+export type GetHealthApiResponse = /** status 200 Successful Response */ Health;
+export type GetHealthApiArg = void;
+export type CreateUploadApiResponse = /** status 200 Successful Response */ UploadStatus;
+export type CreateUploadApiArg = {
+  uploadCreate: UploadCreate;
+};
+export type AppendUploadChunkApiResponse = /** status 200 Successful Response */ UploadStatus;
+export type AppendUploadChunkApiArg = {
+  uploadId: string;
+  bodyAppendUploadChunk: BodyAppendUploadChunk;
+};
+export type CancelUploadApiResponse = unknown;
+export type CancelUploadApiArg = {
+  uploadId: string;
+};
+export type GetProfileApiResponse = /** status 200 Successful Response */ UserProfile;
+export type GetProfileApiArg = void;
+export type UpdateProfileApiResponse = /** status 200 Successful Response */ UserProfile;
+export type UpdateProfileApiArg = {
+  profileUpdate: ProfileUpdate;
+};
+export type MarkHintSeenApiResponse = /** status 200 Successful Response */ UserProfile;
+export type MarkHintSeenApiArg = {
+  hintId: string;
+};
+export type DescribeSocketApiResponse = /** status 200 Successful Response */ RealtimeEvent;
+export type DescribeSocketApiArg = void;
+export type Round = 'pre_seed' | 'seed' | 'series_a' | 'series_b' | 'series_c_plus';
+export type Stage = 'new' | 'in_review' | 'pipeline' | 'portfolio' | 'passed';
+export type PassReason = 'thesis' | 'too_early' | 'traction' | 'team' | 'market' | 'terms';
+export type CategoryScores = {
+  application: number;
+  deck: number;
+  traction: number;
+  team: number;
+  product: number;
+  materials: number;
+};
+export type AssessmentSource = 'rubric' | 'model' | 'platform';
+export type Category = 'application' | 'deck' | 'traction' | 'team' | 'product' | 'materials';
+export type ThesisFit = 'fits' | 'sector' | 'round' | 'country' | 'cheque';
+export type ApplicationCard = {
+  id: string;
+  version: number;
+  name: string;
+  logoUrl: string | null;
+  sector: string | null;
+  round: Round | null;
+  city: string | null;
+  country: string | null;
+  stage: Stage;
+  stageChangedAt: string;
+  stageChangedById: string | null;
+  latestChangeId: string | null;
+  passReason: PassReason | null;
+  leadManagerId: string | null;
+  scoreTotal: number;
+  scores: CategoryScores;
+  scoreSource: AssessmentSource;
+  missingCategories: Category[];
+  summary: string;
+  summarySource: AssessmentSource;
+  strengths: string[];
+  risks: string[];
+  currency: string;
+  askAmount: number | null;
+  roundSize: number | null;
+  monthlyRevenue: number | null;
+  monthlyGrowthPercent: number | null;
+  customerCount: number | null;
+  runwayMonths: number | null;
+  teamNames: string[];
+  thesisFit: ThesisFit | null;
+  isPrivate: boolean;
+  previousDecision: Stage | null;
+  documentCount: number;
+  commentCount: number;
+  likerIds: string[];
+  openRequestName: string | null;
+  pitchDurationSec: number | null;
+  lastActivityAt: string;
+  createdAt: string;
+};
+export type ApplicationPage = {
+  items: ApplicationCard[];
+  nextCursor: string | null;
+};
+export type ErrorResponse = {
+  code: string;
+  message: string;
+  fields: {
+    [key: string]: string;
+  } | null;
+  details: {
+    [key: string]: string;
+  } | null;
+};
+export type ApplicationSort = 'score' | 'newest' | 'oldest' | 'recently_moved';
+export type ProductStage = 'idea' | 'prototype' | 'beta' | 'live';
+export type Metric = {
+  label: string;
+  value: string;
+};
+export type TeamMember = {
+  name: string;
+  role: string | null;
+  isFullTime: boolean;
+  isTechnical: boolean;
+  hasFoundedBefore: boolean;
+  experienceYears: number | null;
+};
+export type ApplicationFacts = {
+  name: string;
+  website: string | null;
+  description: string | null;
+  problem: string | null;
+  market: string | null;
+  businessModel: string | null;
+  advantage: string | null;
+  useOfFunds: string | null;
+  sector: string | null;
+  round: Round | null;
+  country: string | null;
+  city: string | null;
+  currency: string;
+  askAmount: number | null;
+  roundSize: number | null;
+  monthlyRevenue: number | null;
+  monthlyGrowthPercent: number | null;
+  customerCount: number | null;
+  runwayMonths: number | null;
+  productStage: ProductStage | null;
+  demoUrl: string | null;
+  metrics: Metric[];
+  team: TeamMember[];
+};
+export type CriterionScore = {
+  key: string;
+  label: string;
+  points: number;
+  maxPoints: number;
+  evidence: string;
+};
+export type CategoryExplanation = {
+  category: Category;
+  score: number;
+  isProvided: boolean;
+  criteria: CriterionScore[];
+};
+export type DocumentKind = 'deck' | 'financial_model' | 'cap_table' | 'other';
+export type FileLink = {
+  id: string;
+  name: string;
+  contentType: string;
+  sizeBytes: number;
+  url: string;
+};
+export type DocumentItem = {
+  id: string;
+  kind: DocumentKind;
+  isFromFund: boolean;
+  file: FileLink;
+  createdAt: string;
+};
+export type ExtraField = {
+  label: string;
+  value: string;
+};
+export type ApplicationSource = 'form' | 'manual' | 'import' | 'platform';
+export type ApplicationDetail = {
+  id: string;
+  version: number;
+  name: string;
+  logoUrl: string | null;
+  sector: string | null;
+  round: Round | null;
+  city: string | null;
+  country: string | null;
+  stage: Stage;
+  stageChangedAt: string;
+  stageChangedById: string | null;
+  latestChangeId: string | null;
+  passReason: PassReason | null;
+  leadManagerId: string | null;
+  scoreTotal: number;
+  scores: CategoryScores;
+  scoreSource: AssessmentSource;
+  missingCategories: Category[];
+  summary: string;
+  summarySource: AssessmentSource;
+  strengths: string[];
+  risks: string[];
+  currency: string;
+  askAmount: number | null;
+  roundSize: number | null;
+  monthlyRevenue: number | null;
+  monthlyGrowthPercent: number | null;
+  customerCount: number | null;
+  runwayMonths: number | null;
+  teamNames: string[];
+  thesisFit: ThesisFit | null;
+  isPrivate: boolean;
+  previousDecision: Stage | null;
+  documentCount: number;
+  commentCount: number;
+  likerIds: string[];
+  openRequestName: string | null;
+  pitchDurationSec: number | null;
+  lastActivityAt: string;
+  createdAt: string;
+  facts: ApplicationFacts;
+  explanation: CategoryExplanation[];
+  documents: DocumentItem[];
+  extraFields: ExtraField[];
+  source: ApplicationSource;
+  contactEmail: string | null;
+  contactName: string | null;
+  passNote: string | null;
+  percentile: number | null;
+  previousScoreTotal: number | null;
+  scoreChangedAt: string | null;
+  updatedAt: string;
+};
+export type StageUpdate = {
+  stage: Stage;
+  expectedStage: Stage;
+  changeId: string;
+};
+export type PassReasonUpdate = {
+  passReason: PassReason | null;
+};
+export type CountryOption = {
+  code: string;
+  name: string;
+};
+export type CurrencyOption = {
+  code: string;
+  name: string;
+};
+export type FactOptions = {
+  sectors: string[];
+  countries: CountryOption[];
+  currencies: CurrencyOption[];
+};
+export type CodeRequest = {
+  email: string;
+};
+export type TokenPair = {
+  accessToken: string;
+  refreshToken: string;
+};
+export type CodeSignInRequest = {
+  email: string;
+  deviceName?: string;
+  /** Becomes the user's time zone at the first sign-in. */
+  timeZone?: string | null;
+  code: string;
+};
+export type PasswordSignInRequest = {
+  email: string;
+  deviceName?: string;
+  /** Becomes the user's time zone at the first sign-in. */
+  timeZone?: string | null;
+  password: string;
+};
+export type RefreshRequest = {
+  refreshToken: string;
+};
+export type Thesis = {
+  sectors: string[];
+  rounds: Round[];
+  countries: string[];
+  minCheque: number | null;
+  maxCheque: number | null;
+};
+export type Role = 'manager' | 'director' | 'admin' | 'founder';
+export type Member = {
+  id: string;
+  name: string;
+  email: string | null;
+  role: Role;
+  isAdmin: boolean;
+  photoUrl: string | null;
+  status: 'invited' | 'active' | 'removed';
+};
+export type FundProfile = {
+  id: string;
+  name: string;
+  slug: string;
+  logoUrl: string | null;
+  formUrl: string;
+  currency: string;
+  thesis: Thesis;
+  adminIds: string[];
+  members: Member[];
+};
+export type Health = {
+  status: 'ok';
+};
+export type UploadStatus = {
+  id: string;
+  uploadUrl: string;
+  offset: number;
+  sizeBytes: number;
+};
+export type FilePurpose = 'image' | 'document' | 'voice_note' | 'recording' | 'spreadsheet';
+export type UploadCreate = {
+  id: string;
+  purpose: FilePurpose;
+  name: string;
+  contentType: string;
+  sizeBytes: number;
+};
+export type BodyAppendUploadChunk = {
+  offset: number;
+  chunk: Blob;
+};
+export type UserProfile = {
+  id: string;
+  email: string;
+  name: string;
+  role: Role;
+  isAdmin: boolean;
+  fundId: string | null;
+  startupId: string | null;
+  tenantName: string | null;
+  photoUrl: string | null;
+  hasPassword: boolean;
+  aiConsent: boolean;
+  aiConsentAt: string | null;
+  seenHints: string[];
+  currency: string;
+  timeZone: string;
+  emailNotifications: boolean;
+};
+export type ProfileUpdate = {
+  name?: string | null;
+  currency?: string | null;
+  timeZone?: string | null;
+  emailNotifications?: boolean | null;
+  aiConsent?: boolean | null;
+  seenHints?: string[] | null;
+};
+export type AccessChangedEvent = {
+  type: 'access.changed';
+};
+export type ApplicationUpdatedEvent = {
+  type: 'application.updated';
+  application: ApplicationCard;
+};
+export type ApplicationsInvalidatedEvent = {
+  type: 'applications.invalidated';
+};
+export type ConnectionReadyEvent = {
+  type: 'connection.ready';
+};
+export type FounderApplicationUpdatedEvent = {
+  type: 'founder.application.updated';
+  applicationId: string;
+};
+export type FundUpdatedEvent = {
+  type: 'fund.updated';
+};
+export type HeartbeatEvent = {
+  type: 'connection.heartbeat';
+};
+export type NotificationKind =
+  | 'new_application'
+  | 'mention'
+  | 'lead_assigned'
+  | 'status_changed'
+  | 'document'
+  | 'message'
+  | 'meeting'
+  | 'recording'
+  | 'pitch';
+export type NotificationItem = {
+  id: string;
+  kind: NotificationKind;
+  title: string;
+  body: string;
+  linkPath: string;
+  createdAt: string;
+  readAt: string | null;
+};
+export type NotificationCreatedEvent = {
+  type: 'notification.created';
+  notification: NotificationItem;
+};
+export type ProfileUpdatedEvent = {
+  type: 'profile.updated';
+};
+export type RealtimeEvent =
+  | AccessChangedEvent
+  | ApplicationUpdatedEvent
+  | ApplicationsInvalidatedEvent
+  | ConnectionReadyEvent
+  | FounderApplicationUpdatedEvent
+  | FundUpdatedEvent
+  | HeartbeatEvent
+  | NotificationCreatedEvent
+  | ProfileUpdatedEvent;
+export const {
+  useListApplicationsQuery,
+  useLazyListApplicationsQuery,
+  useGetApplicationQuery,
+  useLazyGetApplicationQuery,
+  useUpdateStageMutation,
+  useUndoStageChangeMutation,
+  useSetPassReasonMutation,
+  useGetFactOptionsQuery,
+  useLazyGetFactOptionsQuery,
+  useSendSignInCodeMutation,
+  useSignInWithCodeMutation,
+  useSignInWithPasswordMutation,
+  useRefreshTokensMutation,
+  useSignOutMutation,
+  useGetFundQuery,
+  useLazyGetFundQuery,
+  useGetHealthQuery,
+  useLazyGetHealthQuery,
+  useCreateUploadMutation,
+  useAppendUploadChunkMutation,
+  useCancelUploadMutation,
+  useGetProfileQuery,
+  useLazyGetProfileQuery,
+  useUpdateProfileMutation,
+  useMarkHintSeenMutation,
+  useDescribeSocketQuery,
+  useLazyDescribeSocketQuery,
+} = injectedRtkApi;

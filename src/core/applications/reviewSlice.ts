@@ -1,0 +1,3 @@
+import {createSlice} from '@reduxjs/toolkit';
+
+export const reviewSlice = createSlice({name: 'review', initialState: {}, reducers: {}});

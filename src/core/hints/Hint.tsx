@@ -1,0 +1,66 @@
+import {useIsFocused} from '@react-navigation/native';
+import {useEffect, useRef, type ReactElement, type ReactNode} from 'react';
+import {View, type StyleProp, type ViewStyle} from 'react-native';
+
+import {useRequiredContext} from '@shared/hooks/useRequiredContext';
+
+import {selectOperations} from '../offlineQueue/selectors';
+import {selectUser} from '../session/sessionSlice';
+import {useAppSelector} from '../store/hooks';
+import type {RootState} from '../store/types';
+import {ActiveHintContext} from './HintProvider';
+
+// The control moves during a screen transition and when content or a banner appears above it.
+const MEASURE_INTERVAL_MS = 500;
+
+interface HintProps {
+  /** The key under `hints` in the feature's strings; stored in the user's `seenHints`. */
+  id: string;
+  title: string;
+  body: string;
+  /** The control that the hint points at. */
+  children: ReactNode;
+  style?: StyleProp<ViewStyle>;
+}
+
+function selectIsHintSeen(state: RootState, hintId: string): boolean {
+  return (
+    selectUser(state)?.seenHints.includes(hintId) ||
+    selectOperations(state).some(
+      ({kind, payload}) => kind === 'markHintSeen' && payload.hintId === hintId,
+    )
+  );
+}
+
+/** A first-open coach mark, shown until the user dismisses it on any device. */
+export function Hint({id, title, body, children, style}: HintProps): ReactElement {
+  const anchorRef = useRef<View>(null);
+  const setActiveHint = useRequiredContext(ActiveHintContext, 'ActiveHintContext');
+  const isFocused = useIsFocused();
+  const isSeen = useAppSelector(state => selectIsHintSeen(state, id));
+
+  useEffect(() => {
+    if (isSeen || !isFocused) {
+      return;
+    }
+    let isActive = true;
+    const timer = setInterval(() => {
+      anchorRef.current?.measure((_left, _top, width, height, x, y) => {
+        if (isActive) {
+          setActiveHint({id, title, body, anchor: {x, y, width, height}});
+        }
+      });
+    }, MEASURE_INTERVAL_MS);
+    return () => {
+      isActive = false;
+      clearInterval(timer);
+      setActiveHint(activeHint => (activeHint?.id === id ? null : activeHint));
+    };
+  }, [body, id, isFocused, isSeen, setActiveHint, title]);
+
+  return (
+    <View ref={anchorRef} collapsable={false} style={style}>
+      {children}
+    </View>
+  );
+}

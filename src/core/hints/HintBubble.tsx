@@ -1,0 +1,81 @@
+import clamp from 'lodash-es/clamp';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View, type LayoutRectangle} from 'react-native';
+import Animated, {FadeIn} from 'react-native-reanimated';
+import {useSafeAreaFrame} from 'react-native-safe-area-context';
+
+import {AppText, Touchable} from '@shared/components';
+import {ELEVATIONS} from '@shared/constants/theme.config';
+import {useTheme} from '@shared/hooks/useTheme';
+
+import {enqueueOperation} from '../offlineQueue/queueThunks';
+import {useAppDispatch} from '../store/hooks';
+
+const BUBBLE_WIDTH = 272;
+const PAGE_MARGIN = 16;
+const ANCHOR_GAP = 14;
+const ARROW_SIZE = 14;
+
+export interface AnchoredHint {
+  id: string;
+  title: string;
+  body: string;
+  anchor: LayoutRectangle;
+}
+
+interface HintBubbleProps {
+  hint: AnchoredHint;
+}
+
+export function HintBubble({hint: {id, title, body, anchor}}: HintBubbleProps): ReactElement {
+  const {t} = useTranslation();
+  const {tw} = useTheme();
+  const dispatch = useAppDispatch();
+  const frame = useSafeAreaFrame();
+
+  const anchorCenterX = anchor.x + anchor.width / 2;
+  const left = clamp(
+    anchorCenterX - BUBBLE_WIDTH / 2,
+    PAGE_MARGIN,
+    frame.width - BUBBLE_WIDTH - PAGE_MARGIN,
+  );
+  const isBelowAnchor = anchor.y + anchor.height / 2 < frame.height / 2;
+  const position = isBelowAnchor
+    ? {top: anchor.y + anchor.height + ANCHOR_GAP}
+    : {bottom: frame.height - anchor.y + ANCHOR_GAP};
+
+  return (
+    <Animated.View
+      entering={FadeIn}
+      role="tooltip"
+      style={[
+        tw`absolute gap-1 rounded-[18px] bg-overlay px-4 pt-4`,
+        ELEVATIONS.high,
+        {...position, left, width: BUBBLE_WIDTH},
+      ]}>
+      <View
+        style={[
+          tw.style(
+            'absolute rotate-45 rounded-sm bg-overlay',
+            isBelowAnchor ? '-top-1.5' : '-bottom-1.5',
+          ),
+          {left: anchorCenterX - left - ARROW_SIZE / 2, width: ARROW_SIZE, height: ARROW_SIZE},
+        ]}
+      />
+      <AppText weight="semibold" color="onFill">
+        {title}
+      </AppText>
+      <AppText variant="caption" color="overlaySecondary">
+        {body}
+      </AppText>
+      <Touchable
+        onPress={() => dispatch(enqueueOperation({kind: 'markHintSeen', payload: {hintId: id}}))}
+        style={tw`-mt-1 min-h-11 justify-center self-end pl-6`}>
+        <AppText variant="caption" weight="semibold" color="overlayAction">
+          {t('actions.gotIt')}
+        </AppText>
+      </Touchable>
+    </Animated.View>
+  );
+}

@@ -1,0 +1,3 @@
+export function getApiUrl(): string {
+  return 'http://localhost:8000';
+}

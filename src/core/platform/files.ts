@@ -1,0 +1,36 @@
+import BlobUtil from 'react-native-blob-util';
+
+import type {FileService} from '@shared/types/platform/files';
+import {createId} from '@shared/utils/ids';
+
+import {convertPathToUri, convertUriToPath, getPersistentDirectory} from './filePaths';
+
+export const files: FileService = {
+  async appendChunk(form, file, {start, end}) {
+    const chunkPath = `${BlobUtil.fs.dirs.CacheDir}/${createId()}.chunk`;
+    await BlobUtil.fs.slice(convertUriToPath(file.uri), chunkPath, start, end);
+    form.append('chunk', {
+      uri: convertPathToUri(chunkPath),
+      name: 'chunk',
+      type: 'application/octet-stream',
+    });
+    return () => BlobUtil.fs.unlink(chunkPath);
+  },
+
+  async persistFile(file) {
+    const sourcePath = convertUriToPath(file.uri);
+    const directory = getPersistentDirectory();
+    if (sourcePath.startsWith(directory)) {
+      return file;
+    }
+    if (!(await BlobUtil.fs.isDir(directory))) {
+      await BlobUtil.fs.mkdir(directory);
+    }
+    const extension = /\.\w+$/.exec(file.name)?.[0] ?? '';
+    const persistentPath = `${directory}/${createId()}${extension}`;
+    await BlobUtil.fs.mv(sourcePath, persistentPath);
+    return {...file, uri: convertPathToUri(persistentPath)};
+  },
+
+  deleteFile: file => BlobUtil.fs.unlink(convertUriToPath(file.uri)),
+};

@@ -1,0 +1,4 @@
+import type {RealtimeEvent} from '../../api/generated';
+import type {AppStore} from '../../store/types';
+
+export function handleActivityEvent(_event: RealtimeEvent, _store: AppStore): void {}

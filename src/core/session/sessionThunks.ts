@@ -1,0 +1,54 @@
+import type {SessionTokens} from '@shared/types/platform';
+
+import {api, type UserProfile} from '../api/generated';
+import {unsentWorkDiscarded} from '../offlineQueue/queueSlice';
+import type {AppThunk} from '../store/types';
+import {selectUnsentFiles} from '../uploads/selectors';
+import {selectUser, sessionEnded, sessionStarted} from './sessionSlice';
+
+export function startSession(tokens: SessionTokens): AppThunk<Promise<void>> {
+  return async (dispatch, _getState, {httpClient, tokenManager}) => {
+    await tokenManager.setTokens(tokens);
+    const response = await httpClient.get<UserProfile>('/me');
+    dispatch(api.util.resetApiState());
+    dispatch(sessionStarted(response.data));
+  };
+}
+
+/** Clears the cached server data and keeps the offline queue for the user's next sign-in. */
+export function endSession(): AppThunk {
+  return dispatch => {
+    dispatch(sessionEnded());
+    dispatch(api.util.resetApiState());
+  };
+}
+
+/** Reconciles the persisted user with the keychain at launch; works offline when both exist. */
+export function restoreSession(): AppThunk<Promise<void>> {
+  return async (dispatch, getState, {httpClient, tokenManager}) => {
+    const hasTokens = await tokenManager.restoreTokens().catch(() => false);
+    if (!hasTokens) {
+      dispatch(endSession());
+    } else if (selectUser(getState()) === null) {
+      const response = await httpClient.get<UserProfile>('/me').catch(() => null);
+      if (response) {
+        dispatch(sessionStarted(response.data));
+      }
+    }
+  };
+}
+
+/** Ends the session on the server if it is reachable, and clears everything on the device. */
+export function signOut(): AppThunk<Promise<void>> {
+  return async (dispatch, getState, {platform, tokenManager}) => {
+    const user = selectUser(getState());
+    const unsentFiles = selectUnsentFiles(getState());
+    if (user) {
+      dispatch(unsentWorkDiscarded(user.id));
+    }
+    await dispatch(api.endpoints.signOut.initiate());
+    await tokenManager.setTokens(null);
+    dispatch(endSession());
+    await Promise.allSettled(unsentFiles.map(file => platform.files.deleteFile(file)));
+  };
+}
