@@ -1,0 +1,20 @@
+import {AppRegistry} from 'react-native';
+import {SafeAreaProvider} from 'react-native-safe-area-context';
+
+import {createNativePlatform} from '@core/platform';
+import {getApiUrl} from '@core/platform/apiUrl';
+
+import {App} from './App';
+import {name as appName} from './app.json';
+
+const platform = createNativePlatform();
+
+function PhoneApp() {
+  return (
+    <SafeAreaProvider>
+      <App apiUrl={getApiUrl()} platform={platform} />
+    </SafeAreaProvider>
+  );
+}
+
+AppRegistry.registerComponent(appName, () => PhoneApp);

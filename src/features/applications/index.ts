@@ -1,0 +1,3 @@
+import type {FeatureDefinition} from '@shared/types/feature';
+
+export const applicationsFeature: FeatureDefinition = {};

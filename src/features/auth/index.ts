@@ -1,0 +1,3 @@
+export {CodeField} from './components/CodeField';
+export {CodeScreen} from './screens/CodeScreen';
+export {SignInScreen} from './screens/SignInScreen';

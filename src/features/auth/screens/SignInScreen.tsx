@@ -1,0 +1,40 @@
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {KeyboardAwareScrollView} from 'react-native-keyboard-controller';
+
+import {AppText} from '@shared/components';
+import {useBottomInset} from '@shared/hooks/useBottomInset';
+import {useTheme} from '@shared/hooks/useTheme';
+import type {ScreenProps} from '@shared/types/routes';
+
+import {BrandMark} from '../components/BrandMark';
+import {SignInForm} from '../components/SignInForm';
+import {WaveArtwork} from '../components/WaveArtwork';
+
+const SUBMIT_BUTTON_CLEARANCE = 110;
+
+export function SignInScreen({navigation}: ScreenProps<'SignIn'>): ReactElement {
+  const {t} = useTranslation('auth');
+  const {tw} = useTheme();
+  const paddingBottom = useBottomInset() + 8;
+  return (
+    <KeyboardAwareScrollView
+      bottomOffset={SUBMIT_BUTTON_CLEARANCE}
+      bounces={false}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={tw`grow`}>
+      <WaveArtwork />
+      <View style={[tw`gap-3 px-6 pt-6`, {paddingBottom}]}>
+        <BrandMark />
+        <AppText role="heading" variant="title" style={tw`mt-1`}>
+          {t('headline')}
+        </AppText>
+        <AppText color="secondary" style={tw`-mt-1 mb-2`}>
+          {t('introduction')}
+        </AppText>
+        <SignInForm onCodeSent={email => navigation.navigate('SignInCode', {email})} />
+      </View>
+    </KeyboardAwareScrollView>
+  );
+}

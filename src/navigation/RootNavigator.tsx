@@ -1,0 +1,40 @@
+import {BottomSheetModalProvider} from '@gorhom/bottom-sheet';
+import {DefaultTheme, NavigationContainer} from '@react-navigation/native';
+import type {ReactElement} from 'react';
+
+import {selectUser} from '@core/session/sessionSlice';
+import {CurrentUserContext} from '@core/session/useCurrentUser';
+import {useAppSelector} from '@core/store/hooks';
+import {usePlatform} from '@shared/hooks/usePlatform';
+import {useTheme} from '@shared/hooks/useTheme';
+
+import {SignedInNavigator} from './SignedInNavigator';
+import {SignedOutNavigator} from './SignedOutNavigator';
+import {useLinking} from './useLinking';
+
+export function RootNavigator(): ReactElement {
+  const {colors, scheme} = useTheme();
+  const {device} = usePlatform();
+  const user = useAppSelector(selectUser);
+  const linking = useLinking(user);
+  const theme = {
+    ...DefaultTheme,
+    dark: scheme === 'dark',
+    colors: {...DefaultTheme.colors, background: colors.background},
+  };
+
+  // The key restarts navigation for each user, which makes it read the pending deep link.
+  return (
+    <NavigationContainer
+      key={user?.id}
+      linking={linking}
+      theme={theme}
+      onReady={device.hideSplashScreen}>
+      <CurrentUserContext value={user}>
+        <BottomSheetModalProvider>
+          {user ? <SignedInNavigator /> : <SignedOutNavigator />}
+        </BottomSheetModalProvider>
+      </CurrentUserContext>
+    </NavigationContainer>
+  );
+}
