@@ -1,0 +1,5 @@
+import type {WidgetServices} from '@shared/types/platform/widgets';
+
+export function createWidgetServices(): WidgetServices {
+  return {};
+}
