@@ -398,6 +398,15 @@ def upgrade() -> None:
     op.create_index(
         op.f("ix_applications_startup_id"), "applications", ["startup_id"], unique=False
     )
+    op.create_index(
+        "ix_applications_unrevealed_stage",
+        "applications",
+        ["stage_changed_at"],
+        unique=False,
+        postgresql_where=sa.text(
+            "stage != founder_stage AND startup_id IS NOT NULL AND deleted_at IS NULL"
+        ),
+    )
     op.create_table(
         "device_sessions",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -614,9 +623,23 @@ def upgrade() -> None:
         ["fund_id", "created_at"],
         unique=False,
     )
+    op.create_table(
+        "step_progress",
+        sa.Column("application_id", sa.Uuid(), nullable=False),
+        sa.Column("criterion_key", sa.Text(), nullable=False),
+        sa.Column("is_ticked", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["application_id"],
+            ["applications.id"],
+            name=op.f("fk_step_progress_application_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("application_id", "criterion_key", name=op.f("pk_step_progress")),
+    )
 
 
 def downgrade() -> None:
+    op.drop_table("step_progress")
     op.drop_index(op.f("ix_stage_changes_fund_id_created_at"), table_name="stage_changes")
     op.drop_index(op.f("ix_stage_changes_application_id"), table_name="stage_changes")
     op.drop_table("stage_changes")
@@ -637,6 +660,13 @@ def downgrade() -> None:
         op.f("ix_device_sessions_previous_refresh_token_hash"), table_name="device_sessions"
     )
     op.drop_table("device_sessions")
+    op.drop_index(
+        "ix_applications_unrevealed_stage",
+        table_name="applications",
+        postgresql_where=sa.text(
+            "stage != founder_stage AND startup_id IS NOT NULL AND deleted_at IS NULL"
+        ),
+    )
     op.drop_index(op.f("ix_applications_startup_id"), table_name="applications")
     op.drop_index(
         op.f("ix_applications_search_text"),
