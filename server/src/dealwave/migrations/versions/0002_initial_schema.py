@@ -481,6 +481,68 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "meetings",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("version", sa.Integer(), nullable=False),
+        sa.Column("fund_id", sa.Uuid(), nullable=False),
+        sa.Column("application_id", sa.Uuid(), nullable=True),
+        sa.Column("organizer_id", sa.Uuid(), nullable=False),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("start_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("duration_min", sa.Integer(), nullable=False),
+        sa.Column("time_zone", sa.Text(), nullable=False),
+        sa.Column("attendee_ids", postgresql.ARRAY(sa.Uuid()), nullable=False),
+        sa.Column("invites_founders", sa.Boolean(), nullable=False),
+        sa.Column("location", sa.Text(), nullable=False),
+        sa.Column("notes", sa.Text(), nullable=False),
+        sa.Column("reminder_min", sa.Integer(), nullable=True),
+        sa.Column("remind_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("sequence", sa.Integer(), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("cancelled_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("series_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "frequency",
+            sa.Enum(
+                "weekly", "biweekly", "monthly", name="frequency", native_enum=False, length=32
+            ),
+            nullable=True,
+        ),
+        sa.Column("until_date", sa.Date(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["application_id"],
+            ["applications.id"],
+            name=op.f("fk_meetings_application_id"),
+            ondelete="SET NULL",
+        ),
+        sa.ForeignKeyConstraint(["fund_id"], ["funds.id"], name=op.f("fk_meetings_fund_id")),
+        sa.ForeignKeyConstraint(
+            ["organizer_id"], ["users.id"], name=op.f("fk_meetings_organizer_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_meetings")),
+    )
+    op.create_index(
+        op.f("ix_meetings_application_id_start_at_id"),
+        "meetings",
+        ["application_id", "start_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_meetings_fund_id_start_at_id"),
+        "meetings",
+        ["fund_id", "start_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_meetings_remind_at"),
+        "meetings",
+        ["remind_at"],
+        unique=False,
+        postgresql_where=sa.text("remind_at IS NOT NULL"),
+    )
+    op.create_index(op.f("ix_meetings_series_id"), "meetings", ["series_id"], unique=False)
+    op.create_table(
         "notifications",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
@@ -636,9 +698,27 @@ def upgrade() -> None:
         ),
         sa.PrimaryKeyConstraint("application_id", "criterion_key", name=op.f("pk_step_progress")),
     )
+    op.create_table(
+        "meeting_changes",
+        sa.Column("meeting_id", sa.Uuid(), nullable=False),
+        sa.Column("change_id", sa.Uuid(), nullable=False),
+        sa.Column("actor_id", sa.Uuid(), nullable=False),
+        sa.Column("version", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["actor_id"], ["users.id"], name=op.f("fk_meeting_changes_actor_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["meeting_id"],
+            ["meetings.id"],
+            name=op.f("fk_meeting_changes_meeting_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("meeting_id", "change_id", name=op.f("pk_meeting_changes")),
+    )
 
 
 def downgrade() -> None:
+    op.drop_table("meeting_changes")
     op.drop_table("step_progress")
     op.drop_index(op.f("ix_stage_changes_fund_id_created_at"), table_name="stage_changes")
     op.drop_index(op.f("ix_stage_changes_application_id"), table_name="stage_changes")
@@ -651,6 +731,15 @@ def downgrade() -> None:
     )
     op.drop_index(op.f("ix_notifications_application_id"), table_name="notifications")
     op.drop_table("notifications")
+    op.drop_index(op.f("ix_meetings_series_id"), table_name="meetings")
+    op.drop_index(
+        op.f("ix_meetings_remind_at"),
+        table_name="meetings",
+        postgresql_where=sa.text("remind_at IS NOT NULL"),
+    )
+    op.drop_index(op.f("ix_meetings_fund_id_start_at_id"), table_name="meetings")
+    op.drop_index(op.f("ix_meetings_application_id_start_at_id"), table_name="meetings")
+    op.drop_table("meetings")
     op.drop_index(
         op.f("ix_application_documents_application_id"), table_name="application_documents"
     )
