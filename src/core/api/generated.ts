@@ -6,6 +6,15 @@ const injectedRtkApi = api
   })
   .injectEndpoints({
     endpoints: build => ({
+      getAnalytics: build.query<GetAnalyticsApiResponse, GetAnalyticsApiArg>({
+        query: queryArg => ({
+          url: `/analytics`,
+          params: {
+            days: queryArg.days,
+          },
+        }),
+        providesTags: [],
+      }),
       listApplications: build.query<ListApplicationsApiResponse, ListApplicationsApiArg>({
         query: queryArg => ({
           url: `/applications`,
@@ -135,6 +144,10 @@ const injectedRtkApi = api
     overrideExisting: false,
   });
 export {injectedRtkApi as api};
+export type GetAnalyticsApiResponse = /** status 200 Successful Response */ Analytics;
+export type GetAnalyticsApiArg = {
+  days?: PeriodDays;
+};
 export type ListApplicationsApiResponse = /** status 200 Successful Response */ ApplicationPage;
 export type ListApplicationsApiArg = {
   cursor?: string | null;
@@ -215,9 +228,52 @@ export type MarkHintSeenApiArg = {
 };
 export type DescribeSocketApiResponse = /** status 200 Successful Response */ RealtimeEvent;
 export type DescribeSocketApiArg = void;
-export type Round = 'pre_seed' | 'seed' | 'series_a' | 'series_b' | 'series_c_plus';
 export type Stage = 'new' | 'in_review' | 'pipeline' | 'portfolio' | 'passed';
+export type FunnelStep = {
+  stage: Stage;
+  count: number;
+  conversionPercent: number | null;
+};
+export type PeriodFigures = {
+  applicationCount: number;
+  averageScore: number | null;
+  medianDecisionHours: number | null;
+  funnel: FunnelStep[];
+};
+export type WeekCount = {
+  weekStart: string;
+  count: number;
+};
+export type ManagerCount = {
+  managerId: string;
+  name: string;
+  count: number;
+};
 export type PassReason = 'thesis' | 'too_early' | 'traction' | 'team' | 'market' | 'terms';
+export type PassReasonCount = {
+  reason: PassReason | null;
+  count: number;
+};
+export type Analytics = {
+  days: number;
+  current: PeriodFigures;
+  previous: PeriodFigures;
+  weeks: WeekCount[];
+  managers: ManagerCount[];
+  passReasons: PassReasonCount[];
+};
+export type ErrorResponse = {
+  code: string;
+  message: string;
+  fields: {
+    [key: string]: string;
+  } | null;
+  details: {
+    [key: string]: string;
+  } | null;
+};
+export type PeriodDays = 30 | 90;
+export type Round = 'pre_seed' | 'seed' | 'series_a' | 'series_b' | 'series_c_plus';
 export type CategoryScores = {
   application: number;
   deck: number;
@@ -274,16 +330,6 @@ export type ApplicationCard = {
 export type ApplicationPage = {
   items: ApplicationCard[];
   nextCursor: string | null;
-};
-export type ErrorResponse = {
-  code: string;
-  message: string;
-  fields: {
-    [key: string]: string;
-  } | null;
-  details: {
-    [key: string]: string;
-  } | null;
 };
 export type ApplicationSort = 'score' | 'newest' | 'oldest' | 'recently_moved';
 export type ProductStage = 'idea' | 'prototype' | 'beta' | 'live';
@@ -591,6 +637,8 @@ export type RealtimeEvent =
   | NotificationCreatedEvent
   | ProfileUpdatedEvent;
 export const {
+  useGetAnalyticsQuery,
+  useLazyGetAnalyticsQuery,
   useListApplicationsQuery,
   useLazyListApplicationsQuery,
   useGetApplicationQuery,
