@@ -20,15 +20,14 @@ export function createFakePush(): PushService {
   const socketPush = createSocketPush();
   return {
     ...socketPush,
-    register: subscribeToSocket =>
-      socketPush.register(listener => {
-        const channel = new BroadcastChannel(CHANNEL_NAME);
-        channel.onmessage = event => listener(event.data);
-        const unsubscribeFromSocket = subscribeToSocket(listener);
-        return () => {
-          channel.close();
-          unsubscribeFromSocket();
-        };
-      }),
+    register() {
+      const unregister = socketPush.register();
+      const channel = new BroadcastChannel(CHANNEL_NAME);
+      channel.onmessage = event => socketPush.receiveSocketMessage(event.data);
+      return () => {
+        channel.close();
+        unregister();
+      };
+    },
   };
 }

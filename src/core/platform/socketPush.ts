@@ -5,8 +5,19 @@ import {createEmitter} from '@shared/utils/emitter';
 export function createSocketPush(): PushService {
   const receivedMessages = createEmitter<PushMessage>();
   const openedMessages = createEmitter<PushMessage>();
+  let isRegistered = false;
   return {
-    register: subscribeToSocket => subscribeToSocket(receivedMessages.emitValue),
+    register() {
+      isRegistered = true;
+      return () => {
+        isRegistered = false;
+      };
+    },
+    receiveSocketMessage(message) {
+      if (isRegistered) {
+        receivedMessages.emitValue(message);
+      }
+    },
     onMessage: receivedMessages.addListener,
     onOpen: openedMessages.addListener,
     openMessage: openedMessages.emitValue,

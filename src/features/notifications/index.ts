@@ -1,3 +1,18 @@
 import type {FeatureDefinition} from '@shared/types/feature';
 
-export const notificationsFeature: FeatureDefinition = {};
+import {PushBannerHost} from './components/PushBannerHost';
+import {NotificationsScreen} from './screens/NotificationsScreen';
+
+export {NotificationBell} from './components/NotificationBell';
+
+export const notificationsFeature: FeatureDefinition = {
+  screens: [
+    {
+      name: 'Notifications',
+      component: NotificationsScreen,
+      audience: 'everyone',
+      path: 'notifications',
+    },
+  ],
+  Overlay: PushBannerHost,
+};

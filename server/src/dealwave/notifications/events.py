@@ -7,3 +7,9 @@ from dealwave.notifications.schemas import NotificationItem
 class NotificationCreatedEvent(Event):
     type: Literal["notification.created"] = "notification.created"
     notification: NotificationItem
+
+
+class NotificationsReadEvent(Event):
+    """The user read notifications, possibly on another device."""
+
+    type: Literal["notifications.read"] = "notifications.read"

@@ -5,19 +5,18 @@ export interface PushMessage {
   linkPath: string;
 }
 
-export type PushListener = (message: PushMessage) => void;
+type PushListener = (message: PushMessage) => void;
 
 /** Subscribes a listener and returns the function that unsubscribes it. */
-export type PushSubscription = (listener: PushListener) => () => void;
+type PushSubscription = (listener: PushListener) => () => void;
 
 export interface PushService {
-  /**
-   * Starts delivery for the signed-in user and returns the function that stops it.
-   * `subscribeToSocket` gives the notifications that arrive on the app's own WebSocket.
-   */
-  register(subscribeToSocket: PushSubscription): () => void;
+  /** Starts delivery for the signed-in user and returns the function that stops it. */
+  register(): () => void;
   onMessage: PushSubscription;
   onOpen: PushSubscription;
+  /** Receives each notification that arrives on the app's own WebSocket. */
+  receiveSocketMessage: PushListener;
   /** Reports a tap on the in-app banner to the `onOpen` listeners. */
   openMessage: PushListener;
 }

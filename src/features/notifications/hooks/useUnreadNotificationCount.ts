@@ -1,0 +1,5 @@
+import {useCountUnreadNotificationsQuery} from '@core/api/generated';
+
+export function useUnreadNotificationCount(): number {
+  return useCountUnreadNotificationsQuery().data?.count ?? 0;
+}
