@@ -1,5 +1,12 @@
 import {baseApi as api} from './baseApi';
-export const addTagTypes = ['applicationLists', 'applicationDetails', 'fund', 'profile'] as const;
+export const addTagTypes = [
+  'applicationLists',
+  'applicationDetails',
+  'chats',
+  'fund',
+  'notifications',
+  'profile',
+] as const;
 const injectedRtkApi = api
   .enhanceEndpoints({
     addTagTypes,
@@ -94,6 +101,59 @@ const injectedRtkApi = api
         query: () => ({url: `/auth/logout`, method: 'POST'}),
         invalidatesTags: [],
       }),
+      listChatThreads: build.query<ListChatThreadsApiResponse, ListChatThreadsApiArg>({
+        query: queryArg => ({
+          url: `/chats`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ['chats'],
+      }),
+      searchChats: build.query<SearchChatsApiResponse, SearchChatsApiArg>({
+        query: queryArg => ({
+          url: `/chats/search`,
+          params: {
+            text: queryArg.text,
+          },
+        }),
+        providesTags: ['chats'],
+      }),
+      countUnreadMessages: build.query<CountUnreadMessagesApiResponse, CountUnreadMessagesApiArg>({
+        query: () => ({url: `/chats/unread-count`}),
+        providesTags: ['chats'],
+      }),
+      getChatThread: build.query<GetChatThreadApiResponse, GetChatThreadApiArg>({
+        query: queryArg => ({url: `/chats/${encodeURIComponent(String(queryArg.applicationId))}`}),
+        providesTags: ['chats'],
+      }),
+      listMessages: build.query<ListMessagesApiResponse, ListMessagesApiArg>({
+        query: queryArg => ({
+          url: `/chats/${encodeURIComponent(String(queryArg.applicationId))}/messages`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: [],
+      }),
+      sendMessage: build.mutation<SendMessageApiResponse, SendMessageApiArg>({
+        query: queryArg => ({
+          url: `/chats/${encodeURIComponent(String(queryArg.applicationId))}/messages`,
+          method: 'POST',
+          body: queryArg.messageCreate,
+        }),
+        invalidatesTags: [],
+      }),
+      markMessagesRead: build.mutation<MarkMessagesReadApiResponse, MarkMessagesReadApiArg>({
+        query: queryArg => ({
+          url: `/chats/${encodeURIComponent(String(queryArg.applicationId))}/read`,
+          method: 'POST',
+          body: queryArg.messageReadMarks,
+        }),
+        invalidatesTags: [],
+      }),
       getFund: build.query<GetFundApiResponse, GetFundApiArg>({
         query: () => ({url: `/fund`}),
         providesTags: ['fund'],
@@ -120,6 +180,41 @@ const injectedRtkApi = api
           method: 'DELETE',
         }),
         invalidatesTags: [],
+      }),
+      listNotifications: build.query<ListNotificationsApiResponse, ListNotificationsApiArg>({
+        query: queryArg => ({
+          url: `/notifications`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ['notifications'],
+      }),
+      countUnreadNotifications: build.query<
+        CountUnreadNotificationsApiResponse,
+        CountUnreadNotificationsApiArg
+      >({
+        query: () => ({url: `/notifications/unread-count`}),
+        providesTags: ['notifications'],
+      }),
+      markNotificationsRead: build.mutation<
+        MarkNotificationsReadApiResponse,
+        MarkNotificationsReadApiArg
+      >({
+        query: queryArg => ({
+          url: `/notifications/read`,
+          method: 'POST',
+          body: queryArg.notificationReadMarks,
+        }),
+        invalidatesTags: ['notifications'],
+      }),
+      markAllNotificationsRead: build.mutation<
+        MarkAllNotificationsReadApiResponse,
+        MarkAllNotificationsReadApiArg
+      >({
+        query: () => ({url: `/notifications/read-all`, method: 'POST'}),
+        invalidatesTags: ['notifications'],
       }),
       getProfile: build.query<GetProfileApiResponse, GetProfileApiArg>({
         query: () => ({url: `/me`}),
@@ -199,6 +294,38 @@ export type RefreshTokensApiArg = {
 };
 export type SignOutApiResponse = unknown;
 export type SignOutApiArg = void;
+export type ListChatThreadsApiResponse = /** status 200 Successful Response */ ThreadPage;
+export type ListChatThreadsApiArg = {
+  cursor?: string | null;
+  limit?: number;
+};
+export type SearchChatsApiResponse = /** status 200 Successful Response */ ChatSearchResults;
+export type SearchChatsApiArg = {
+  text?: string;
+};
+export type CountUnreadMessagesApiResponse =
+  /** status 200 Successful Response */ UnreadMessageCount;
+export type CountUnreadMessagesApiArg = void;
+export type GetChatThreadApiResponse = /** status 200 Successful Response */ ThreadDetail;
+export type GetChatThreadApiArg = {
+  applicationId: string;
+};
+export type ListMessagesApiResponse = /** status 200 Successful Response */ MessagePage;
+export type ListMessagesApiArg = {
+  applicationId: string;
+  cursor?: number | null;
+  limit?: number;
+};
+export type SendMessageApiResponse = /** status 200 Successful Response */ MessageItem;
+export type SendMessageApiArg = {
+  applicationId: string;
+  messageCreate: MessageCreate;
+};
+export type MarkMessagesReadApiResponse = unknown;
+export type MarkMessagesReadApiArg = {
+  applicationId: string;
+  messageReadMarks: MessageReadMarks;
+};
 export type GetFundApiResponse = /** status 200 Successful Response */ FundProfile;
 export type GetFundApiArg = void;
 export type GetHealthApiResponse = /** status 200 Successful Response */ Health;
@@ -216,6 +343,20 @@ export type CancelUploadApiResponse = unknown;
 export type CancelUploadApiArg = {
   uploadId: string;
 };
+export type ListNotificationsApiResponse = /** status 200 Successful Response */ NotificationPage;
+export type ListNotificationsApiArg = {
+  cursor?: string | null;
+  limit?: number;
+};
+export type CountUnreadNotificationsApiResponse =
+  /** status 200 Successful Response */ UnreadNotificationCount;
+export type CountUnreadNotificationsApiArg = void;
+export type MarkNotificationsReadApiResponse = unknown;
+export type MarkNotificationsReadApiArg = {
+  notificationReadMarks: NotificationReadMarks;
+};
+export type MarkAllNotificationsReadApiResponse = unknown;
+export type MarkAllNotificationsReadApiArg = void;
 export type GetProfileApiResponse = /** status 200 Successful Response */ UserProfile;
 export type GetProfileApiArg = void;
 export type UpdateProfileApiResponse = /** status 200 Successful Response */ UserProfile;
@@ -502,6 +643,95 @@ export type PasswordSignInRequest = {
 export type RefreshRequest = {
   refreshToken: string;
 };
+export type MessageKind = 'text' | 'file' | 'voice';
+export type MessageImage = {
+  url: string;
+  aspectRatio: number;
+};
+export type MessageItem = {
+  id: string;
+  applicationId: string;
+  sequence: number;
+  senderId: string;
+  senderName: string;
+  isFromFounder: boolean;
+  kind: MessageKind;
+  body: string;
+  file: FileLink | null;
+  image: MessageImage | null;
+  durationSec: number | null;
+  levels: number[];
+  readBy: string[];
+  isRead: boolean;
+  createdAt: string;
+};
+export type ThreadSummary = {
+  id: string;
+  title: string;
+  logoUrl: string | null;
+  applicationName: string;
+  contactName: string | null;
+  previewMessage: MessageItem | null;
+  unreadCount: number;
+};
+export type ThreadPage = {
+  items: ThreadSummary[];
+  nextCursor: string | null;
+};
+export type ChatSearchResults = {
+  nameMatches: ThreadSummary[];
+  messageMatches: ThreadSummary[];
+};
+export type UnreadMessageCount = {
+  count: number;
+};
+export type ThreadStatus = 'open' | 'awaiting_fund' | 'founder_not_invited';
+export type ThreadDetail = {
+  id: string;
+  title: string;
+  logoUrl: string | null;
+  applicationName: string;
+  contactName: string | null;
+  previewMessage: MessageItem | null;
+  unreadCount: number;
+  status: ThreadStatus;
+  participantNames: string[];
+  firstUnreadSequence: number | null;
+};
+export type MessagePage = {
+  items: MessageItem[];
+  nextCursor: string | null;
+};
+export type FileMessageContent = {
+  kind: 'file';
+  uploadId: string;
+};
+export type TextMessageContent = {
+  kind: 'text';
+  body: string;
+};
+export type VoiceMessageContent = {
+  kind: 'voice';
+  uploadId: string;
+  durationSec: number;
+  levels: number[];
+};
+export type MessageCreate = {
+  id: string;
+  content:
+    | ({
+        kind: 'file';
+      } & FileMessageContent)
+    | ({
+        kind: 'text';
+      } & TextMessageContent)
+    | ({
+        kind: 'voice';
+      } & VoiceMessageContent);
+};
+export type MessageReadMarks = {
+  messageIds: string[];
+};
 export type Thesis = {
   sectors: string[];
   rounds: Round[];
@@ -550,6 +780,35 @@ export type UploadCreate = {
 export type BodyAppendUploadChunk = {
   offset: number;
   chunk: Blob;
+};
+export type NotificationKind =
+  | 'new_application'
+  | 'mention'
+  | 'lead_assigned'
+  | 'status_changed'
+  | 'document'
+  | 'message'
+  | 'meeting'
+  | 'recording'
+  | 'pitch';
+export type NotificationItem = {
+  id: string;
+  kind: NotificationKind;
+  title: string;
+  body: string;
+  linkPath: string;
+  createdAt: string;
+  readAt: string | null;
+};
+export type NotificationPage = {
+  items: NotificationItem[];
+  nextCursor: string | null;
+};
+export type UnreadNotificationCount = {
+  count: number;
+};
+export type NotificationReadMarks = {
+  notificationIds: string[];
 };
 export type UserProfile = {
   id: string;
@@ -600,28 +859,23 @@ export type FundUpdatedEvent = {
 export type HeartbeatEvent = {
   type: 'connection.heartbeat';
 };
-export type NotificationKind =
-  | 'new_application'
-  | 'mention'
-  | 'lead_assigned'
-  | 'status_changed'
-  | 'document'
-  | 'message'
-  | 'meeting'
-  | 'recording'
-  | 'pitch';
-export type NotificationItem = {
-  id: string;
-  kind: NotificationKind;
-  title: string;
-  body: string;
-  linkPath: string;
-  createdAt: string;
-  readAt: string | null;
+export type MessageCreatedEvent = {
+  type: 'message.created';
+  message: MessageItem;
+};
+export type MessageReadEvent = {
+  type: 'message.read';
+  applicationId: string;
+  messageIds: string[];
+  readerId: string;
+  isReaderFounder: boolean;
 };
 export type NotificationCreatedEvent = {
   type: 'notification.created';
   notification: NotificationItem;
+};
+export type NotificationsReadEvent = {
+  type: 'notifications.read';
 };
 export type ProfileUpdatedEvent = {
   type: 'profile.updated';
@@ -634,7 +888,10 @@ export type RealtimeEvent =
   | FounderApplicationUpdatedEvent
   | FundUpdatedEvent
   | HeartbeatEvent
+  | MessageCreatedEvent
+  | MessageReadEvent
   | NotificationCreatedEvent
+  | NotificationsReadEvent
   | ProfileUpdatedEvent;
 export const {
   useGetAnalyticsQuery,
@@ -653,6 +910,18 @@ export const {
   useSignInWithPasswordMutation,
   useRefreshTokensMutation,
   useSignOutMutation,
+  useListChatThreadsQuery,
+  useLazyListChatThreadsQuery,
+  useSearchChatsQuery,
+  useLazySearchChatsQuery,
+  useCountUnreadMessagesQuery,
+  useLazyCountUnreadMessagesQuery,
+  useGetChatThreadQuery,
+  useLazyGetChatThreadQuery,
+  useListMessagesQuery,
+  useLazyListMessagesQuery,
+  useSendMessageMutation,
+  useMarkMessagesReadMutation,
   useGetFundQuery,
   useLazyGetFundQuery,
   useGetHealthQuery,
@@ -660,6 +929,12 @@ export const {
   useCreateUploadMutation,
   useAppendUploadChunkMutation,
   useCancelUploadMutation,
+  useListNotificationsQuery,
+  useLazyListNotificationsQuery,
+  useCountUnreadNotificationsQuery,
+  useLazyCountUnreadNotificationsQuery,
+  useMarkNotificationsReadMutation,
+  useMarkAllNotificationsReadMutation,
   useGetProfileQuery,
   useLazyGetProfileQuery,
   useUpdateProfileMutation,

@@ -1,3 +1,5 @@
 import type {FeatureDefinition} from '@shared/types/feature';
 
+export {useUnreadMessageCount} from './hooks/useUnreadMessageCount';
+
 export const chatsFeature: FeatureDefinition = {};

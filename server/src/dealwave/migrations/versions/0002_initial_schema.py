@@ -481,6 +481,26 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "chat_threads",
+        sa.Column("application_id", sa.Uuid(), nullable=False),
+        sa.Column("participant_ids", postgresql.ARRAY(sa.Uuid()), nullable=False),
+        sa.Column("last_sequence", sa.Integer(), nullable=False),
+        sa.Column("last_message_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["application_id"],
+            ["applications.id"],
+            name=op.f("fk_chat_threads_application_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("application_id", name=op.f("pk_chat_threads")),
+    )
+    op.create_index(
+        op.f("ix_chat_threads_last_message_at_application_id"),
+        "chat_threads",
+        ["last_message_at", "application_id"],
+        unique=False,
+    )
+    op.create_table(
         "meetings",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
@@ -542,6 +562,56 @@ def upgrade() -> None:
         postgresql_where=sa.text("remind_at IS NOT NULL"),
     )
     op.create_index(op.f("ix_meetings_series_id"), "meetings", ["series_id"], unique=False)
+    op.create_table(
+        "messages",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("application_id", sa.Uuid(), nullable=False),
+        sa.Column("sequence", sa.Integer(), nullable=False),
+        sa.Column("sender_id", sa.Uuid(), nullable=False),
+        sa.Column("is_from_founder", sa.Boolean(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum("text", "file", "voice", name="messagekind", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("body", sa.Text(), nullable=False),
+        sa.Column(
+            "search_text",
+            sa.Text(),
+            sa.Computed("normalize_search_text(body)", persisted=True),
+            nullable=False,
+        ),
+        sa.Column("file_id", sa.Uuid(), nullable=True),
+        sa.Column("image_aspect_ratio", sa.Double(), nullable=True),
+        sa.Column("duration_sec", sa.Double(), nullable=True),
+        sa.Column("levels", postgresql.ARRAY(sa.Float()), nullable=False),
+        sa.Column("read_by", postgresql.ARRAY(sa.Uuid()), nullable=False),
+        sa.Column("is_read", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["application_id"],
+            ["applications.id"],
+            name=op.f("fk_messages_application_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["file_id"], ["stored_files.id"], name=op.f("fk_messages_file_id"), ondelete="SET NULL"
+        ),
+        sa.ForeignKeyConstraint(["sender_id"], ["users.id"], name=op.f("fk_messages_sender_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_messages")),
+        sa.UniqueConstraint(
+            "application_id", "sequence", name=op.f("uq_messages_application_id_sequence")
+        ),
+        sa.UniqueConstraint("file_id", name=op.f("uq_messages_file_id")),
+    )
+    op.create_index(
+        op.f("ix_messages_search_text"),
+        "messages",
+        ["search_text"],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_ops={"search_text": "gin_trgm_ops"},
+    )
     op.create_table(
         "notifications",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -699,6 +769,33 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("application_id", "criterion_key", name=op.f("pk_step_progress")),
     )
     op.create_table(
+        "unread_messages",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("application_id", sa.Uuid(), nullable=False),
+        sa.Column("sequence", sa.Integer(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["application_id"],
+            ["applications.id"],
+            name=op.f("fk_unread_messages_application_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_unread_messages_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_unread_messages")),
+    )
+    op.create_index(
+        op.f("ix_unread_messages_application_id_user_id_sequence"),
+        "unread_messages",
+        ["application_id", "user_id", "sequence"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_unread_messages_user_id"), "unread_messages", ["user_id"], unique=False
+    )
+    op.create_table(
         "meeting_changes",
         sa.Column("meeting_id", sa.Uuid(), nullable=False),
         sa.Column("change_id", sa.Uuid(), nullable=False),
@@ -719,6 +816,11 @@ def upgrade() -> None:
 
 def downgrade() -> None:
     op.drop_table("meeting_changes")
+    op.drop_index(op.f("ix_unread_messages_user_id"), table_name="unread_messages")
+    op.drop_index(
+        op.f("ix_unread_messages_application_id_user_id_sequence"), table_name="unread_messages"
+    )
+    op.drop_table("unread_messages")
     op.drop_table("step_progress")
     op.drop_index(op.f("ix_stage_changes_fund_id_created_at"), table_name="stage_changes")
     op.drop_index(op.f("ix_stage_changes_application_id"), table_name="stage_changes")
@@ -731,6 +833,13 @@ def downgrade() -> None:
     )
     op.drop_index(op.f("ix_notifications_application_id"), table_name="notifications")
     op.drop_table("notifications")
+    op.drop_index(
+        op.f("ix_messages_search_text"),
+        table_name="messages",
+        postgresql_using="gin",
+        postgresql_ops={"search_text": "gin_trgm_ops"},
+    )
+    op.drop_table("messages")
     op.drop_index(op.f("ix_meetings_series_id"), table_name="meetings")
     op.drop_index(
         op.f("ix_meetings_remind_at"),
@@ -740,6 +849,8 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_meetings_fund_id_start_at_id"), table_name="meetings")
     op.drop_index(op.f("ix_meetings_application_id_start_at_id"), table_name="meetings")
     op.drop_table("meetings")
+    op.drop_index(op.f("ix_chat_threads_last_message_at_application_id"), table_name="chat_threads")
+    op.drop_table("chat_threads")
     op.drop_index(
         op.f("ix_application_documents_application_id"), table_name="application_documents"
     )
