@@ -3,6 +3,9 @@ export const addTagTypes = [
   'applicationLists',
   'applicationDetails',
   'chats',
+  'activity',
+  'documentRequests',
+  'founderDocumentRequests',
   'fund',
   'notifications',
   'profile',
@@ -153,6 +156,166 @@ const injectedRtkApi = api
           body: queryArg.messageReadMarks,
         }),
         invalidatesTags: [],
+      }),
+      listComments: build.query<ListCommentsApiResponse, ListCommentsApiArg>({
+        query: queryArg => ({
+          url: `/comments`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+            applicationId: queryArg.applicationId,
+          },
+        }),
+        providesTags: ['activity'],
+      }),
+      createComment: build.mutation<CreateCommentApiResponse, CreateCommentApiArg>({
+        query: queryArg => ({url: `/comments`, method: 'POST', body: queryArg.commentCreate}),
+        invalidatesTags: [],
+      }),
+      updateComment: build.mutation<UpdateCommentApiResponse, UpdateCommentApiArg>({
+        query: queryArg => ({
+          url: `/comments/${encodeURIComponent(String(queryArg.commentId))}`,
+          method: 'PATCH',
+          body: queryArg.commentUpdate,
+        }),
+        invalidatesTags: [],
+      }),
+      deleteComment: build.mutation<DeleteCommentApiResponse, DeleteCommentApiArg>({
+        query: queryArg => ({
+          url: `/comments/${encodeURIComponent(String(queryArg.commentId))}`,
+          method: 'DELETE',
+        }),
+        invalidatesTags: [],
+      }),
+      listLikes: build.query<ListLikesApiResponse, ListLikesApiArg>({
+        query: queryArg => ({
+          url: `/likes`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+            applicationId: queryArg.applicationId,
+          },
+        }),
+        providesTags: [],
+      }),
+      addLike: build.mutation<AddLikeApiResponse, AddLikeApiArg>({
+        query: queryArg => ({url: `/likes`, method: 'POST', body: queryArg.likeCreate}),
+        invalidatesTags: [],
+      }),
+      removeLike: build.mutation<RemoveLikeApiResponse, RemoveLikeApiArg>({
+        query: queryArg => ({
+          url: `/likes/${encodeURIComponent(String(queryArg.applicationId))}`,
+          method: 'DELETE',
+        }),
+        invalidatesTags: [],
+      }),
+      getExchangeRates: build.query<GetExchangeRatesApiResponse, GetExchangeRatesApiArg>({
+        query: () => ({url: `/exchange-rates`}),
+        providesTags: [],
+      }),
+      setLead: build.mutation<SetLeadApiResponse, SetLeadApiArg>({
+        query: queryArg => ({
+          url: `/applications/${encodeURIComponent(String(queryArg.applicationId))}/lead`,
+          method: 'PUT',
+          body: queryArg.leadUpdate,
+        }),
+        invalidatesTags: [],
+      }),
+      attachFundDocument: build.mutation<AttachFundDocumentApiResponse, AttachFundDocumentApiArg>({
+        query: queryArg => ({
+          url: `/applications/${encodeURIComponent(String(queryArg.applicationId))}/documents`,
+          method: 'POST',
+          body: queryArg.fundDocumentCreate,
+        }),
+        invalidatesTags: ['applicationDetails'],
+      }),
+      deleteFundDocument: build.mutation<DeleteFundDocumentApiResponse, DeleteFundDocumentApiArg>({
+        query: queryArg => ({
+          url: `/applications/${encodeURIComponent(String(queryArg.applicationId))}/documents/${encodeURIComponent(String(queryArg.documentId))}`,
+          method: 'DELETE',
+        }),
+        invalidatesTags: ['applicationDetails'],
+      }),
+      listDocumentRequests: build.query<
+        ListDocumentRequestsApiResponse,
+        ListDocumentRequestsApiArg
+      >({
+        query: queryArg => ({
+          url: `/document-requests`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+            applicationId: queryArg.applicationId,
+          },
+        }),
+        providesTags: ['documentRequests'],
+      }),
+      createDocumentRequest: build.mutation<
+        CreateDocumentRequestApiResponse,
+        CreateDocumentRequestApiArg
+      >({
+        query: queryArg => ({
+          url: `/document-requests`,
+          method: 'POST',
+          body: queryArg.documentRequestCreate,
+        }),
+        invalidatesTags: ['documentRequests'],
+      }),
+      acceptDocumentRequest: build.mutation<
+        AcceptDocumentRequestApiResponse,
+        AcceptDocumentRequestApiArg
+      >({
+        query: queryArg => ({
+          url: `/document-requests/${encodeURIComponent(String(queryArg.requestId))}/accept`,
+          method: 'POST',
+        }),
+        invalidatesTags: ['documentRequests'],
+      }),
+      reopenDocumentRequest: build.mutation<
+        ReopenDocumentRequestApiResponse,
+        ReopenDocumentRequestApiArg
+      >({
+        query: queryArg => ({
+          url: `/document-requests/${encodeURIComponent(String(queryArg.requestId))}/reopen`,
+          method: 'POST',
+          body: queryArg.documentReview,
+        }),
+        invalidatesTags: ['documentRequests'],
+      }),
+      withdrawDocumentRequest: build.mutation<
+        WithdrawDocumentRequestApiResponse,
+        WithdrawDocumentRequestApiArg
+      >({
+        query: queryArg => ({
+          url: `/document-requests/${encodeURIComponent(String(queryArg.requestId))}`,
+          method: 'DELETE',
+        }),
+        invalidatesTags: ['documentRequests'],
+      }),
+      listFounderDocumentRequests: build.query<
+        ListFounderDocumentRequestsApiResponse,
+        ListFounderDocumentRequestsApiArg
+      >({
+        query: queryArg => ({
+          url: `/founder/document-requests`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+            applicationId: queryArg.applicationId,
+          },
+        }),
+        providesTags: ['founderDocumentRequests'],
+      }),
+      uploadRequestedDocument: build.mutation<
+        UploadRequestedDocumentApiResponse,
+        UploadRequestedDocumentApiArg
+      >({
+        query: queryArg => ({
+          url: `/founder/document-requests/${encodeURIComponent(String(queryArg.requestId))}/file`,
+          method: 'PUT',
+          body: queryArg.requestedFileUpload,
+        }),
+        invalidatesTags: ['founderDocumentRequests'],
       }),
       getFund: build.query<GetFundApiResponse, GetFundApiArg>({
         query: () => ({url: `/fund`}),
@@ -325,6 +488,96 @@ export type MarkMessagesReadApiResponse = unknown;
 export type MarkMessagesReadApiArg = {
   applicationId: string;
   messageReadMarks: MessageReadMarks;
+};
+export type ListCommentsApiResponse = /** status 200 Successful Response */ CommentPage;
+export type ListCommentsApiArg = {
+  cursor?: string | null;
+  limit?: number;
+  applicationId: string;
+};
+export type CreateCommentApiResponse = /** status 200 Successful Response */ CommentItem;
+export type CreateCommentApiArg = {
+  commentCreate: CommentCreate;
+};
+export type UpdateCommentApiResponse = /** status 200 Successful Response */ CommentItem;
+export type UpdateCommentApiArg = {
+  commentId: string;
+  commentUpdate: CommentUpdate;
+};
+export type DeleteCommentApiResponse = unknown;
+export type DeleteCommentApiArg = {
+  commentId: string;
+};
+export type ListLikesApiResponse = /** status 200 Successful Response */ LikePage;
+export type ListLikesApiArg = {
+  cursor?: string | null;
+  limit?: number;
+  applicationId: string;
+};
+export type AddLikeApiResponse = /** status 200 Successful Response */ ApplicationCard;
+export type AddLikeApiArg = {
+  likeCreate: LikeCreate;
+};
+export type RemoveLikeApiResponse = /** status 200 Successful Response */ ApplicationCard;
+export type RemoveLikeApiArg = {
+  applicationId: string;
+};
+export type GetExchangeRatesApiResponse = /** status 200 Successful Response */ ExchangeRateTable;
+export type GetExchangeRatesApiArg = void;
+export type SetLeadApiResponse = /** status 200 Successful Response */ ApplicationCard;
+export type SetLeadApiArg = {
+  applicationId: string;
+  leadUpdate: LeadUpdate;
+};
+export type AttachFundDocumentApiResponse = /** status 200 Successful Response */ DocumentItem;
+export type AttachFundDocumentApiArg = {
+  applicationId: string;
+  fundDocumentCreate: FundDocumentCreate;
+};
+export type DeleteFundDocumentApiResponse = unknown;
+export type DeleteFundDocumentApiArg = {
+  applicationId: string;
+  documentId: string;
+};
+export type ListDocumentRequestsApiResponse =
+  /** status 200 Successful Response */ DocumentRequestPage;
+export type ListDocumentRequestsApiArg = {
+  cursor?: string | null;
+  limit?: number;
+  applicationId?: string | null;
+};
+export type CreateDocumentRequestApiResponse =
+  /** status 200 Successful Response */ DocumentRequestItem;
+export type CreateDocumentRequestApiArg = {
+  documentRequestCreate: DocumentRequestCreate;
+};
+export type AcceptDocumentRequestApiResponse =
+  /** status 200 Successful Response */ DocumentRequestItem;
+export type AcceptDocumentRequestApiArg = {
+  requestId: string;
+};
+export type ReopenDocumentRequestApiResponse =
+  /** status 200 Successful Response */ DocumentRequestItem;
+export type ReopenDocumentRequestApiArg = {
+  requestId: string;
+  documentReview: DocumentReview;
+};
+export type WithdrawDocumentRequestApiResponse = unknown;
+export type WithdrawDocumentRequestApiArg = {
+  requestId: string;
+};
+export type ListFounderDocumentRequestsApiResponse =
+  /** status 200 Successful Response */ FounderDocumentRequestPage;
+export type ListFounderDocumentRequestsApiArg = {
+  cursor?: string | null;
+  limit?: number;
+  applicationId?: string | null;
+};
+export type UploadRequestedDocumentApiResponse =
+  /** status 200 Successful Response */ FounderDocumentRequest;
+export type UploadRequestedDocumentApiArg = {
+  requestId: string;
+  requestedFileUpload: RequestedFileUpload;
 };
 export type GetFundApiResponse = /** status 200 Successful Response */ FundProfile;
 export type GetFundApiArg = void;
@@ -732,6 +985,101 @@ export type MessageCreate = {
 export type MessageReadMarks = {
   messageIds: string[];
 };
+export type CommentItem = {
+  kind: 'comment';
+  id: string;
+  applicationId: string;
+  authorId: string;
+  text: string;
+  mentions: string[];
+  createdAt: string;
+  editedAt: string | null;
+};
+export type CommentPage = {
+  items: CommentItem[];
+  nextCursor: string | null;
+};
+export type CommentCreate = {
+  text: string;
+  id: string;
+  applicationId: string;
+};
+export type CommentUpdate = {
+  text: string;
+};
+export type LikeItem = {
+  applicationId: string;
+  userId: string;
+  createdAt: string;
+};
+export type LikePage = {
+  items: LikeItem[];
+  nextCursor: string | null;
+};
+export type LikeCreate = {
+  applicationId: string;
+};
+export type ExchangeRateTable = {
+  rateDate: string | null;
+  validUntil: string | null;
+  rates: {
+    [key: string]: number;
+  };
+};
+export type LeadUpdate = {
+  leadManagerId: string | null;
+};
+export type FundDocumentCreate = {
+  uploadId: string;
+  kind: DocumentKind;
+};
+export type DocumentStatus = 'requested' | 'uploaded' | 'accepted';
+export type DocumentRequestItem = {
+  id: string;
+  applicationId: string;
+  name: string;
+  note: string | null;
+  dueDate: string | null;
+  kind: DocumentKind;
+  status: DocumentStatus;
+  reviewNote: string | null;
+  file: FileLink | null;
+  createdAt: string;
+  requestedBy: string;
+};
+export type DocumentRequestPage = {
+  items: DocumentRequestItem[];
+  nextCursor: string | null;
+};
+export type DocumentRequestCreate = {
+  id?: string;
+  applicationId: string;
+  name: string;
+  note?: string | null;
+  dueDate?: string | null;
+};
+export type DocumentReview = {
+  note: string;
+};
+export type FounderDocumentRequest = {
+  id: string;
+  applicationId: string;
+  name: string;
+  note: string | null;
+  dueDate: string | null;
+  kind: DocumentKind;
+  status: DocumentStatus;
+  reviewNote: string | null;
+  file: FileLink | null;
+  createdAt: string;
+};
+export type FounderDocumentRequestPage = {
+  items: FounderDocumentRequest[];
+  nextCursor: string | null;
+};
+export type RequestedFileUpload = {
+  uploadId: string;
+};
 export type Thesis = {
   sectors: string[];
   rounds: Round[];
@@ -849,6 +1197,9 @@ export type ApplicationsInvalidatedEvent = {
 export type ConnectionReadyEvent = {
   type: 'connection.ready';
 };
+export type DocumentRequestsChangedEvent = {
+  type: 'document_requests.changed';
+};
 export type FounderApplicationUpdatedEvent = {
   type: 'founder.application.updated';
   applicationId: string;
@@ -885,6 +1236,7 @@ export type RealtimeEvent =
   | ApplicationUpdatedEvent
   | ApplicationsInvalidatedEvent
   | ConnectionReadyEvent
+  | DocumentRequestsChangedEvent
   | FounderApplicationUpdatedEvent
   | FundUpdatedEvent
   | HeartbeatEvent
@@ -922,6 +1274,29 @@ export const {
   useLazyListMessagesQuery,
   useSendMessageMutation,
   useMarkMessagesReadMutation,
+  useListCommentsQuery,
+  useLazyListCommentsQuery,
+  useCreateCommentMutation,
+  useUpdateCommentMutation,
+  useDeleteCommentMutation,
+  useListLikesQuery,
+  useLazyListLikesQuery,
+  useAddLikeMutation,
+  useRemoveLikeMutation,
+  useGetExchangeRatesQuery,
+  useLazyGetExchangeRatesQuery,
+  useSetLeadMutation,
+  useAttachFundDocumentMutation,
+  useDeleteFundDocumentMutation,
+  useListDocumentRequestsQuery,
+  useLazyListDocumentRequestsQuery,
+  useCreateDocumentRequestMutation,
+  useAcceptDocumentRequestMutation,
+  useReopenDocumentRequestMutation,
+  useWithdrawDocumentRequestMutation,
+  useListFounderDocumentRequestsQuery,
+  useLazyListFounderDocumentRequestsQuery,
+  useUploadRequestedDocumentMutation,
   useGetFundQuery,
   useLazyGetFundQuery,
   useGetHealthQuery,

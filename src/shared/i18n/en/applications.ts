@@ -1,1 +1,4 @@
-export const applications = {} as const;
+export const applications = {
+  findings: {strength: 'Strength: {{text}}', risk: 'Risk: {{text}}'},
+  likes: {describeLike: 'Like {{name}}', describeUnlike: 'Remove your like of {{name}}'},
+} as const;

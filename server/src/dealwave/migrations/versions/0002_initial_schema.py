@@ -20,6 +20,13 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_email_codes_email"), "email_codes", ["email"], unique=False)
     op.create_table(
+        "exchange_rates",
+        sa.Column("rate_date", sa.Date(), nullable=False),
+        sa.Column("currency", sa.Text(), nullable=False),
+        sa.Column("units_per_eur", sa.Numeric(), nullable=False),
+        sa.PrimaryKeyConstraint("rate_date", "currency", name=op.f("pk_exchange_rates")),
+    )
+    op.create_table(
         "outgoing_emails",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
@@ -501,6 +508,129 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "comments",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("application_id", sa.Uuid(), nullable=False),
+        sa.Column("fund_id", sa.Uuid(), nullable=False),
+        sa.Column("author_id", sa.Uuid(), nullable=False),
+        sa.Column("text", sa.Text(), nullable=False),
+        sa.Column("mentions", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("edited_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["application_id"],
+            ["applications.id"],
+            name=op.f("fk_comments_application_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(["author_id"], ["users.id"], name=op.f("fk_comments_author_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_comments")),
+    )
+    op.create_index(
+        op.f("ix_comments_application_id_created_at_id"),
+        "comments",
+        ["application_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_comments_fund_id_created_at_id"),
+        "comments",
+        ["fund_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_table(
+        "document_requests",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("application_id", sa.Uuid(), nullable=False),
+        sa.Column("requested_by_id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("note", sa.Text(), nullable=True),
+        sa.Column("due_date", sa.Date(), nullable=True),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "deck",
+                "financial_model",
+                "cap_table",
+                "other",
+                name="documentkind",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "requested",
+                "uploaded",
+                "accepted",
+                name="documentstatus",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("file_id", sa.Uuid(), nullable=True),
+        sa.Column("review_note", sa.Text(), nullable=True),
+        sa.Column("accepted_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("accepted_by_id", sa.Uuid(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["accepted_by_id"], ["users.id"], name=op.f("fk_document_requests_accepted_by_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["application_id"],
+            ["applications.id"],
+            name=op.f("fk_document_requests_application_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["file_id"],
+            ["stored_files.id"],
+            name=op.f("fk_document_requests_file_id"),
+            ondelete="SET NULL",
+        ),
+        sa.ForeignKeyConstraint(
+            ["requested_by_id"], ["users.id"], name=op.f("fk_document_requests_requested_by_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_document_requests")),
+    )
+    op.create_index(
+        op.f("ix_document_requests_application_id"),
+        "document_requests",
+        ["application_id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_document_requests_file_id"), "document_requests", ["file_id"], unique=False
+    )
+    op.create_table(
+        "likes",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("application_id", sa.Uuid(), nullable=False),
+        sa.Column("fund_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["application_id"],
+            ["applications.id"],
+            name=op.f("fk_likes_application_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_likes_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_likes")),
+        sa.UniqueConstraint(
+            "application_id", "user_id", name=op.f("uq_likes_application_id_user_id")
+        ),
+    )
+    op.create_index(
+        op.f("ix_likes_fund_id_created_at_id"),
+        "likes",
+        ["fund_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_table(
         "meetings",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
@@ -849,6 +979,14 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_meetings_fund_id_start_at_id"), table_name="meetings")
     op.drop_index(op.f("ix_meetings_application_id_start_at_id"), table_name="meetings")
     op.drop_table("meetings")
+    op.drop_index(op.f("ix_likes_fund_id_created_at_id"), table_name="likes")
+    op.drop_table("likes")
+    op.drop_index(op.f("ix_document_requests_file_id"), table_name="document_requests")
+    op.drop_index(op.f("ix_document_requests_application_id"), table_name="document_requests")
+    op.drop_table("document_requests")
+    op.drop_index(op.f("ix_comments_fund_id_created_at_id"), table_name="comments")
+    op.drop_index(op.f("ix_comments_application_id_created_at_id"), table_name="comments")
+    op.drop_table("comments")
     op.drop_index(op.f("ix_chat_threads_last_message_at_application_id"), table_name="chat_threads")
     op.drop_table("chat_threads")
     op.drop_index(
@@ -893,5 +1031,6 @@ def downgrade() -> None:
     op.drop_table("funds")
     op.drop_table("stored_files")
     op.drop_table("outgoing_emails")
+    op.drop_table("exchange_rates")
     op.drop_index(op.f("ix_email_codes_email"), table_name="email_codes")
     op.drop_table("email_codes")

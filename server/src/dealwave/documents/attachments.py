@@ -1,0 +1,59 @@
+"""Files that the fund attaches to an application. Founders never receive them."""
+
+from uuid import UUID
+
+from sqlalchemy import select
+
+from dealwave.accounts.models import User
+from dealwave.applications.assessment import rescore_application
+from dealwave.applications.editing import attach_document
+from dealwave.applications.models import ApplicationDocument
+from dealwave.applications.scope import get_fund_application
+from dealwave.core.database import DatabaseSession
+from dealwave.core.errors import ConflictError, ForbiddenError, NotFoundError
+from dealwave.documents.schemas import FundDocumentCreate
+from dealwave.media.models import FilePurpose, StoredFile
+from dealwave.media.service import claim_upload, delete_files, get_upload
+
+
+async def claim_document_upload(
+    session: DatabaseSession, *, user: User, upload_id: UUID
+) -> StoredFile:
+    """Refuse an upload that is in use, because deleting a shared file would affect both rows."""
+    if (await get_upload(session, user=user, upload_id=upload_id)).is_claimed:
+        raise ConflictError(f"upload {upload_id} is already attached to another row")
+    return await claim_upload(session, user=user, upload_id=upload_id, purpose=FilePurpose.DOCUMENT)
+
+
+async def attach_fund_document(
+    session: DatabaseSession, *, user: User, application_id: UUID, request: FundDocumentCreate
+) -> ApplicationDocument:
+    application = await get_fund_application(
+        session, user=user, application_id=application_id, for_update=True
+    )
+    statement = select(ApplicationDocument).filter_by(
+        application_id=application_id, file_id=request.upload_id
+    )
+    if stored_document := await session.scalar(statement):
+        return stored_document
+    stored_file = await claim_document_upload(session, user=user, upload_id=request.upload_id)
+    document = attach_document(
+        session, application, stored_file=stored_file, kind=request.kind, is_from_fund=True
+    )
+    await rescore_application(session, application)
+    return document
+
+
+async def delete_fund_document(
+    session: DatabaseSession, *, user: User, application_id: UUID, document_id: UUID
+) -> None:
+    application = await get_fund_application(
+        session, user=user, application_id=application_id, for_update=True
+    )
+    document = await session.get(ApplicationDocument, document_id)
+    if document is None or document.application_id != application_id:
+        raise NotFoundError(f"document {document_id} not found")
+    if not document.is_from_fund:
+        raise ForbiddenError(f"document {document_id} must have been attached by the fund")
+    await delete_files(session, file_ids=[document.file_id])
+    await rescore_application(session, application)
