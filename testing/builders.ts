@@ -74,6 +74,7 @@ export function buildCard(overrides = {}) {
     stageChangedById: null,
     latestChangeId: null,
     passReason: null,
+    hasPassNote: false,
     leadManagerId: null,
     scoreTotal: 80,
     scores: {application: 90, deck: 70, traction: 85, team: 75, product: 80, materials: 80},

@@ -27,11 +27,12 @@ from dealwave.media.urls import build_image_url
 TEAM_NAMES = func.jsonb_path_query_array(
     Application.team, literal_column("'$[*].name'"), type_=JSONB
 )
-# Selecting columns is about 1.5 times as fast as loading `Application` entities.
+# Selecting columns skips the long written answers and the cost of building entities.
 CARD_COLUMNS = [
     *(column for column in Application.__table__.c if column.name in ApplicationCard.model_fields),
     Application.logo_id,
     Application.startup_id.is_(None).label("is_private"),
+    Application.pass_note.is_not(None).label("has_pass_note"),
     TEAM_NAMES.label("team_names"),
     THESIS_FIT.label("thesis_fit"),
 ]

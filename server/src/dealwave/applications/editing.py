@@ -8,10 +8,13 @@ from uuid import UUID, uuid4
 from dealwave.applications.models import Application, ApplicationDocument
 from dealwave.core.clock import get_current_time
 from dealwave.core.database import DatabaseSession
+from dealwave.core.errors import FieldError
 from dealwave.core.jobs import enqueue_job
 from dealwave.media.models import StoredFile
 from dealwave.media.service import delete_files
 from dealwave.scoring.facts import ApplicationFacts, DocumentKind
+
+AMOUNT_FIELDS = {"ask_amount", "round_size", "monthly_revenue"}
 
 
 def set_facts(application: Application, facts: ApplicationFacts) -> None:
@@ -22,6 +25,23 @@ def set_facts(application: Application, facts: ApplicationFacts) -> None:
     # A model-written summary describes the previous facts.
     application.model_assessment = None
     application.last_activity_at = get_current_time()
+
+
+def merge_facts(application: Application, facts: ApplicationFacts) -> None:
+    """Apply only the fields that are set in `facts`, never relabelling a kept amount's currency."""
+    changes = facts.model_dump(exclude_unset=True)
+    omitted_fields = AMOUNT_FIELDS - changes.keys()
+    keeps_an_amount = any(getattr(application, field) for field in omitted_fields)
+    if keeps_an_amount and omitted_fields == AMOUNT_FIELDS:
+        changes.pop("currency", None)
+    if keeps_an_amount and changes.get("currency", application.currency) != application.currency:
+        message = (
+            f"The earlier amounts are in {application.currency}. To change the currency, "
+            "give the ask, the round size and the monthly revenue again."
+        )
+        raise FieldError({"currency": message})
+    current_values = ApplicationFacts.model_validate(application).model_dump()
+    set_facts(application, ApplicationFacts.model_validate(current_values | changes))
 
 
 async def replace_logo(

@@ -79,6 +79,7 @@ def parse_number(text: str, currency: str) -> Decimal:
 def parse_facts_form(form: FactsForm) -> ApplicationFacts:
     """Raise one `FieldError` with every invalid field, keyed like `askAmount` or `team.0.name`."""
     values: JsonObject = form.model_dump(by_alias=True, exclude_defaults=True)
+    values["currency"] = form.currency
     messages: dict[str, str] = {}
     for field in map(to_camel, NUMBER_FIELDS):
         if field in values:

@@ -68,6 +68,7 @@ class ApplicationCard(Schema):
     stage_changed_by_id: UUID | None
     latest_change_id: UUID | None
     pass_reason: PassReason | None
+    has_pass_note: bool
     lead_manager_id: UUID | None
     score_total: int
     scores: CategoryScores

@@ -2,7 +2,8 @@
 
 from typing import Any
 
-from sqlalchemy import ColumnElement, and_, any_, case, func, or_
+from sqlalchemy import ColumnElement, Text, and_, any_, case, cast, func, or_
+from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import InstrumentedAttribute
 
 from dealwave.accounts.models import Fund
@@ -14,7 +15,8 @@ def build_list_match(
     value: InstrumentedAttribute[Any], accepted_values: InstrumentedAttribute[list[str]]
 ) -> ColumnElement[bool]:
     """True for an empty list or a listed value (in any case), and NULL for an unknown value."""
-    return or_(func.cardinality(accepted_values) == 0, value.ilike(any_(accepted_values)))
+    lowercase_values = cast(func.lower(cast(accepted_values, Text)), ARRAY(Text))
+    return or_(func.cardinality(accepted_values) == 0, func.lower(value) == any_(lowercase_values))
 
 
 def build_thesis_fit() -> ColumnElement[str | None]:

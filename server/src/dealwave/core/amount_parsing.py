@@ -42,7 +42,7 @@ CURRENCY_BY_WORD = {code.lower(): code for code in REFERENCE_RATES} | {
 }
 
 DIGITS = re.compile(r"(?:(?<![a-z])[.,])?[0-9]+(?:[.,'’ ][0-9]+)*")
-WORD = re.compile(r"[^\W\d]+\$?|[^\s.]")
+WORD = re.compile(r"(?:a|au|c|ca|r|s|us)\$|[^\W\d]+|[^\s.]")
 # Groups of three, or the Indian grouping of two before the last three.
 GROUPED_INTEGER = re.compile(r"[0-9]*|[1-9][0-9]{0,2}(?:[.,'’ ][0-9]{2,3})*[.,'’ ][0-9]{3}")
 

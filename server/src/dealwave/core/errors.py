@@ -54,6 +54,7 @@ class FieldError(ServiceError):
 
     status = HTTPStatus.UNPROCESSABLE_ENTITY
     default_code = "validation_failed"
+    fields: dict[str, str]
 
     def __init__(self, fields: dict[str, str]) -> None:
         super().__init__(f"invalid fields: {', '.join(fields)}")

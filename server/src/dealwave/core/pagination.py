@@ -9,6 +9,7 @@ from pydantic import Field, TypeAdapter
 from pydantic_core import from_json, to_json
 from sqlalchemy import Select, literal, tuple_
 from sqlalchemy.orm import InstrumentedAttribute
+from sqlalchemy.sql.elements import KeyedColumnElement
 
 from dealwave.core.errors import FieldError
 from dealwave.core.schemas import Schema
@@ -36,7 +37,7 @@ class Page(Schema, Generic[ItemT]):
 class Keyset:
     """A sort order over non-null `columns`, the last of which is unique."""
 
-    columns: Sequence[InstrumentedAttribute[Any]]
+    columns: Sequence[InstrumentedAttribute[Any] | KeyedColumnElement[Any]]
     is_descending: bool = True
 
     def select_page(self, statement: Select[*ColumnTs], query: PageQuery) -> Select[*ColumnTs]:

@@ -97,11 +97,14 @@ async def get_upload(session: DatabaseSession, *, user: User, upload_id: UUID) -
     return stored_file
 
 
+async def verify_image(session: DatabaseSession, stored_file: StoredFile, *, field: str) -> None:
+    await to_thread.run_sync(write_thumbnail, session.storage.get_directory(stored_file.id), field)
+
+
 async def claim_file(session: DatabaseSession, stored_file: StoredFile, *, field: str) -> None:
     """Keep `stored_file` permanently. An invalid image raises a `FieldError` for `field`."""
     if stored_file.purpose is FilePurpose.IMAGE and not stored_file.is_claimed:
-        directory = session.storage.get_directory(stored_file.id)
-        await to_thread.run_sync(write_thumbnail, directory, field)
+        await verify_image(session, stored_file, field=field)
     stored_file.is_claimed = True
 
 
