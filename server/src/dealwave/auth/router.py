@@ -11,7 +11,7 @@ from dealwave.auth.schemas import (
     RefreshRequest,
     TokenPair,
 )
-from dealwave.auth.sessions import revoke_sessions, rotate_tokens
+from dealwave.auth.sessions import revoke_session, rotate_tokens
 from dealwave.core.dependencies import RequestRuntime, RequestSession
 
 router = APIRouter(prefix="/auth")
@@ -47,4 +47,4 @@ async def refresh_tokens(body: RefreshRequest, session: RequestSession) -> Token
 
 @router.post("/logout", status_code=HTTPStatus.NO_CONTENT)
 async def sign_out(session: RequestSession, user: CurrentUser, claims: CurrentClaims) -> None:
-    await revoke_sessions(session, user_id=user.id, device_session_id=claims.device_session_id)
+    await revoke_session(session, user_id=user.id, device_session_id=claims.device_session_id)

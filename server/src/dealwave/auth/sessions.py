@@ -12,7 +12,7 @@ from dealwave.auth.schemas import TokenPair
 from dealwave.auth.tokens import AccessClaims, create_access_token, generate_token, hash_token
 from dealwave.core.clock import get_current_time
 from dealwave.core.database import DatabaseSession
-from dealwave.core.errors import UnauthorizedError
+from dealwave.core.errors import NotFoundError, UnauthorizedError
 from dealwave.core.settings import Settings
 
 SESSION_IDLE_TIMEOUT = timedelta(days=90)
@@ -66,12 +66,26 @@ async def get_session_user(session: DatabaseSession, *, claims: AccessClaims) ->
     return user
 
 
-async def revoke_sessions(
-    session: DatabaseSession, *, user_id: UUID, device_session_id: UUID | None = None
+async def revoke_session(
+    session: DatabaseSession, *, user_id: UUID, device_session_id: UUID
 ) -> None:
-    """Revoke one session of the user, or all of them when `device_session_id` is None."""
-    statement = delete(DeviceSession).where(DeviceSession.user_id == user_id)
-    if device_session_id is not None:
-        statement = statement.where(DeviceSession.id == device_session_id)
-    await session.execute(statement)
+    statement = delete(DeviceSession).filter_by(id=device_session_id, user_id=user_id)
+    if await session.scalar(statement.returning(DeviceSession.id)) is None:
+        raise NotFoundError(f"device session {device_session_id} not found")
     publish_access_change(session, user_id=user_id)
+
+
+async def revoke_other_sessions(
+    session: DatabaseSession, *, user_id: UUID, kept_session_id: UUID | None
+) -> None:
+    statement = delete(DeviceSession).filter_by(user_id=user_id)
+    await session.execute(statement.where(DeviceSession.id.is_distinct_from(kept_session_id)))
+    publish_access_change(session, user_id=user_id)
+
+
+async def deactivate_user(session: DatabaseSession, user: User) -> None:
+    """End every session and socket of `user` and free their email for a new account."""
+    user.removed_at = get_current_time()
+    user.email = user.password_hash = user.ai_consent_at = None
+    user.is_admin = False
+    await revoke_other_sessions(session, user_id=user.id, kept_session_id=None)
