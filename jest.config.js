@@ -19,7 +19,7 @@ module.exports = {
   preset: '@react-native/jest-preset',
   resolver: 'react-native-reanimated/jest/resolver',
   roots: ['<rootDir>/src'],
-  testMatch: ['**/*.test.{ts,tsx}'],
+  testMatch: ['**/*.{test,perf-test}.{ts,tsx}'],
   setupFiles: ['react-native-gesture-handler/jestSetup', '@shopify/flash-list/jestSetup'],
   setupFilesAfterEnv: ['<rootDir>/testing/setup.ts'],
   transform: {'\\.mjs$': 'babel-jest'},

@@ -1,5 +1,7 @@
 import {baseApi as api} from './baseApi';
 export const addTagTypes = [
+  'profile',
+  'devices',
   'applicationLists',
   'applicationDetails',
   'chats',
@@ -8,7 +10,7 @@ export const addTagTypes = [
   'founderDocumentRequests',
   'fund',
   'notifications',
-  'profile',
+  'apiKeys',
 ] as const;
 const injectedRtkApi = api
   .enhanceEndpoints({
@@ -16,6 +18,53 @@ const injectedRtkApi = api
   })
   .injectEndpoints({
     endpoints: build => ({
+      updatePhoto: build.mutation<UpdatePhotoApiResponse, UpdatePhotoApiArg>({
+        query: queryArg => ({url: `/me/photo`, method: 'PUT', body: queryArg.photoUpdate}),
+        invalidatesTags: ['profile'],
+      }),
+      sendPasswordCode: build.mutation<SendPasswordCodeApiResponse, SendPasswordCodeApiArg>({
+        query: () => ({url: `/me/password/code`, method: 'POST'}),
+        invalidatesTags: [],
+      }),
+      updatePassword: build.mutation<UpdatePasswordApiResponse, UpdatePasswordApiArg>({
+        query: queryArg => ({url: `/me/password`, method: 'PUT', body: queryArg.passwordUpdate}),
+        invalidatesTags: ['profile', 'devices'],
+      }),
+      listDevices: build.query<ListDevicesApiResponse, ListDevicesApiArg>({
+        query: queryArg => ({
+          url: `/me/devices`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ['devices'],
+      }),
+      revokeDevice: build.mutation<RevokeDeviceApiResponse, RevokeDeviceApiArg>({
+        query: queryArg => ({
+          url: `/me/devices/${encodeURIComponent(String(queryArg.deviceId))}`,
+          method: 'DELETE',
+        }),
+        invalidatesTags: ['devices'],
+      }),
+      deleteAccount: build.mutation<DeleteAccountApiResponse, DeleteAccountApiArg>({
+        query: queryArg => ({
+          url: `/me`,
+          method: 'DELETE',
+          params: {
+            successorId: queryArg.successorId,
+          },
+        }),
+        invalidatesTags: [],
+      }),
+      getProfile: build.query<GetProfileApiResponse, GetProfileApiArg>({
+        query: () => ({url: `/me`}),
+        providesTags: ['profile'],
+      }),
+      updateProfile: build.mutation<UpdateProfileApiResponse, UpdateProfileApiArg>({
+        query: queryArg => ({url: `/me`, method: 'PATCH', body: queryArg.profileUpdate}),
+        invalidatesTags: [],
+      }),
       getAnalytics: build.query<GetAnalyticsApiResponse, GetAnalyticsApiArg>({
         query: queryArg => ({
           url: `/analytics`,
@@ -379,12 +428,36 @@ const injectedRtkApi = api
         query: () => ({url: `/notifications/read-all`, method: 'POST'}),
         invalidatesTags: ['notifications'],
       }),
-      getProfile: build.query<GetProfileApiResponse, GetProfileApiArg>({
-        query: () => ({url: `/me`}),
-        providesTags: ['profile'],
+      listApiKeys: build.query<ListApiKeysApiResponse, ListApiKeysApiArg>({
+        query: queryArg => ({
+          url: `/api-keys`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ['apiKeys'],
       }),
-      updateProfile: build.mutation<UpdateProfileApiResponse, UpdateProfileApiArg>({
-        query: queryArg => ({url: `/me`, method: 'PATCH', body: queryArg.profileUpdate}),
+      createApiKey: build.mutation<CreateApiKeyApiResponse, CreateApiKeyApiArg>({
+        query: queryArg => ({url: `/api-keys`, method: 'POST', body: queryArg.apiKeyCreate}),
+        invalidatesTags: ['apiKeys'],
+      }),
+      revokeApiKey: build.mutation<RevokeApiKeyApiResponse, RevokeApiKeyApiArg>({
+        query: queryArg => ({
+          url: `/api-keys/${encodeURIComponent(String(queryArg.keyId))}`,
+          method: 'DELETE',
+        }),
+        invalidatesTags: ['apiKeys'],
+      }),
+      upsertPlatformApplication: build.mutation<
+        UpsertPlatformApplicationApiResponse,
+        UpsertPlatformApplicationApiArg
+      >({
+        query: queryArg => ({
+          url: `/platform/applications/${encodeURIComponent(String(queryArg.externalId))}`,
+          method: 'PUT',
+          body: queryArg.platformApplication,
+        }),
         invalidatesTags: [],
       }),
       markHintSeen: build.mutation<MarkHintSeenApiResponse, MarkHintSeenApiArg>({
@@ -398,10 +471,68 @@ const injectedRtkApi = api
         query: () => ({url: `/ws`}),
         providesTags: [],
       }),
+      inviteMember: build.mutation<InviteMemberApiResponse, InviteMemberApiArg>({
+        query: queryArg => ({url: `/members`, method: 'POST', body: queryArg.memberInvitation}),
+        invalidatesTags: ['fund'],
+      }),
+      resendInvitation: build.mutation<ResendInvitationApiResponse, ResendInvitationApiArg>({
+        query: queryArg => ({
+          url: `/members/${encodeURIComponent(String(queryArg.memberId))}/invitation`,
+          method: 'POST',
+        }),
+        invalidatesTags: ['fund'],
+      }),
+      updateMember: build.mutation<UpdateMemberApiResponse, UpdateMemberApiArg>({
+        query: queryArg => ({
+          url: `/members/${encodeURIComponent(String(queryArg.memberId))}`,
+          method: 'PATCH',
+          body: queryArg.memberUpdate,
+        }),
+        invalidatesTags: ['fund'],
+      }),
+      removeMember: build.mutation<RemoveMemberApiResponse, RemoveMemberApiArg>({
+        query: queryArg => ({
+          url: `/members/${encodeURIComponent(String(queryArg.memberId))}`,
+          method: 'DELETE',
+          params: {
+            successorId: queryArg.successorId,
+          },
+        }),
+        invalidatesTags: ['fund'],
+      }),
     }),
     overrideExisting: false,
   });
 export {injectedRtkApi as api};
+export type UpdatePhotoApiResponse = unknown;
+export type UpdatePhotoApiArg = {
+  photoUpdate: PhotoUpdate;
+};
+export type SendPasswordCodeApiResponse = unknown;
+export type SendPasswordCodeApiArg = void;
+export type UpdatePasswordApiResponse = unknown;
+export type UpdatePasswordApiArg = {
+  passwordUpdate: PasswordUpdate;
+};
+export type ListDevicesApiResponse = /** status 200 Successful Response */ SignedInDevicePage;
+export type ListDevicesApiArg = {
+  cursor?: string | null;
+  limit?: number;
+};
+export type RevokeDeviceApiResponse = unknown;
+export type RevokeDeviceApiArg = {
+  deviceId: string;
+};
+export type DeleteAccountApiResponse = unknown;
+export type DeleteAccountApiArg = {
+  successorId?: string | null;
+};
+export type GetProfileApiResponse = /** status 200 Successful Response */ UserProfile;
+export type GetProfileApiArg = void;
+export type UpdateProfileApiResponse = /** status 200 Successful Response */ UserProfile;
+export type UpdateProfileApiArg = {
+  profileUpdate: ProfileUpdate;
+};
 export type GetAnalyticsApiResponse = /** status 200 Successful Response */ Analytics;
 export type GetAnalyticsApiArg = {
   days?: PeriodDays;
@@ -610,11 +741,24 @@ export type MarkNotificationsReadApiArg = {
 };
 export type MarkAllNotificationsReadApiResponse = unknown;
 export type MarkAllNotificationsReadApiArg = void;
-export type GetProfileApiResponse = /** status 200 Successful Response */ UserProfile;
-export type GetProfileApiArg = void;
-export type UpdateProfileApiResponse = /** status 200 Successful Response */ UserProfile;
-export type UpdateProfileApiArg = {
-  profileUpdate: ProfileUpdate;
+export type ListApiKeysApiResponse = /** status 200 Successful Response */ ApiKeyPage;
+export type ListApiKeysApiArg = {
+  cursor?: string | null;
+  limit?: number;
+};
+export type CreateApiKeyApiResponse = /** status 200 Successful Response */ CreatedApiKey;
+export type CreateApiKeyApiArg = {
+  apiKeyCreate: ApiKeyCreate;
+};
+export type RevokeApiKeyApiResponse = unknown;
+export type RevokeApiKeyApiArg = {
+  keyId: string;
+};
+export type UpsertPlatformApplicationApiResponse =
+  /** status 200 Successful Response */ PlatformApplicationResult;
+export type UpsertPlatformApplicationApiArg = {
+  externalId: string;
+  platformApplication: PlatformApplication;
 };
 export type MarkHintSeenApiResponse = /** status 200 Successful Response */ UserProfile;
 export type MarkHintSeenApiArg = {
@@ -622,6 +766,79 @@ export type MarkHintSeenApiArg = {
 };
 export type DescribeSocketApiResponse = /** status 200 Successful Response */ RealtimeEvent;
 export type DescribeSocketApiArg = void;
+export type InviteMemberApiResponse = /** status 200 Successful Response */ Member;
+export type InviteMemberApiArg = {
+  memberInvitation: MemberInvitation;
+};
+export type ResendInvitationApiResponse = unknown;
+export type ResendInvitationApiArg = {
+  memberId: string;
+};
+export type UpdateMemberApiResponse = /** status 200 Successful Response */ Member;
+export type UpdateMemberApiArg = {
+  memberId: string;
+  memberUpdate: MemberUpdate;
+};
+export type RemoveMemberApiResponse = unknown;
+export type RemoveMemberApiArg = {
+  memberId: string;
+  successorId?: string | null;
+};
+export type ErrorResponse = {
+  code: string;
+  message: string;
+  fields: {
+    [key: string]: string;
+  } | null;
+  details: {
+    [key: string]: string;
+  } | null;
+};
+export type PhotoUpdate = {
+  uploadId: string | null;
+};
+export type PasswordUpdate = {
+  code: string;
+  password: string;
+};
+export type SignedInDevice = {
+  id: string;
+  deviceName: string;
+  isCurrent: boolean;
+  createdAt: string;
+  lastActiveAt: string;
+};
+export type SignedInDevicePage = {
+  items: SignedInDevice[];
+  nextCursor: string | null;
+};
+export type Role = 'manager' | 'director' | 'admin' | 'founder';
+export type UserProfile = {
+  id: string;
+  email: string;
+  name: string;
+  role: Role;
+  isAdmin: boolean;
+  fundId: string | null;
+  startupId: string | null;
+  tenantName: string | null;
+  photoUrl: string | null;
+  hasPassword: boolean;
+  aiConsent: boolean;
+  aiConsentAt: string | null;
+  seenHints: string[];
+  currency: string;
+  timeZone: string;
+  emailNotifications: boolean;
+};
+export type ProfileUpdate = {
+  name?: string | null;
+  currency?: string | null;
+  timeZone?: string | null;
+  emailNotifications?: boolean | null;
+  aiConsent?: boolean | null;
+  seenHints?: string[] | null;
+};
 export type Stage = 'new' | 'in_review' | 'pipeline' | 'portfolio' | 'passed';
 export type FunnelStep = {
   stage: Stage;
@@ -656,16 +873,6 @@ export type Analytics = {
   managers: ManagerCount[];
   passReasons: PassReasonCount[];
 };
-export type ErrorResponse = {
-  code: string;
-  message: string;
-  fields: {
-    [key: string]: string;
-  } | null;
-  details: {
-    [key: string]: string;
-  } | null;
-};
 export type PeriodDays = 30 | 90;
 export type Round = 'pre_seed' | 'seed' | 'series_a' | 'series_b' | 'series_c_plus';
 export type CategoryScores = {
@@ -693,6 +900,7 @@ export type ApplicationCard = {
   stageChangedById: string | null;
   latestChangeId: string | null;
   passReason: PassReason | null;
+  hasPassNote: boolean;
   leadManagerId: string | null;
   scoreTotal: number;
   scores: CategoryScores;
@@ -811,6 +1019,7 @@ export type ApplicationDetail = {
   stageChangedById: string | null;
   latestChangeId: string | null;
   passReason: PassReason | null;
+  hasPassNote: boolean;
   leadManagerId: string | null;
   scoreTotal: number;
   scores: CategoryScores;
@@ -1087,7 +1296,6 @@ export type Thesis = {
   minCheque: number | null;
   maxCheque: number | null;
 };
-export type Role = 'manager' | 'director' | 'admin' | 'founder';
 export type Member = {
   id: string;
   name: string;
@@ -1158,31 +1366,70 @@ export type UnreadNotificationCount = {
 export type NotificationReadMarks = {
   notificationIds: string[];
 };
-export type UserProfile = {
+export type ApiKeyItem = {
   id: string;
-  email: string;
   name: string;
-  role: Role;
-  isAdmin: boolean;
-  fundId: string | null;
-  startupId: string | null;
-  tenantName: string | null;
-  photoUrl: string | null;
-  hasPassword: boolean;
-  aiConsent: boolean;
-  aiConsentAt: string | null;
-  seenHints: string[];
-  currency: string;
-  timeZone: string;
-  emailNotifications: boolean;
+  secretSuffix: string;
+  createdAt: string;
+  lastUsedAt: string | null;
 };
-export type ProfileUpdate = {
-  name?: string | null;
-  currency?: string | null;
-  timeZone?: string | null;
-  emailNotifications?: boolean | null;
-  aiConsent?: boolean | null;
-  seenHints?: string[] | null;
+export type ApiKeyPage = {
+  items: ApiKeyItem[];
+  nextCursor: string | null;
+};
+export type CreatedApiKey = {
+  id: string;
+  secret: string;
+};
+export type ApiKeyCreate = {
+  name: string;
+};
+export type PlatformApplicationResult = {
+  id: string;
+  externalId: string;
+  stage: Stage;
+  scoreTotal: number;
+  scores: CategoryScores;
+};
+export type TeamMember2 = {
+  name: string;
+  role?: string | null;
+  isFullTime?: boolean;
+  isTechnical?: boolean;
+  hasFoundedBefore?: boolean;
+  experienceYears?: number | null;
+};
+export type PlatformApplication = {
+  scores?: CategoryScores | null;
+  scoreTotal?: number | null;
+  summary?: string | null;
+  strengths?: string[] | null;
+  risks?: string[] | null;
+  name: string;
+  website?: string | null;
+  description?: string | null;
+  problem?: string | null;
+  market?: string | null;
+  businessModel?: string | null;
+  advantage?: string | null;
+  useOfFunds?: string | null;
+  sector?: string | null;
+  round?: Round | null;
+  country?: string | null;
+  city?: string | null;
+  currency?: string;
+  askAmount?: number | null;
+  roundSize?: number | null;
+  monthlyRevenue?: number | null;
+  monthlyGrowthPercent?: number | null;
+  customerCount?: number | null;
+  runwayMonths?: number | null;
+  productStage?: ProductStage | null;
+  demoUrl?: string | null;
+  metrics?: Metric[];
+  team?: TeamMember2[];
+  contactEmail?: string | null;
+  contactName?: string | null;
 };
 export type AccessChangedEvent = {
   type: 'access.changed';
@@ -1245,7 +1492,26 @@ export type RealtimeEvent =
   | NotificationCreatedEvent
   | NotificationsReadEvent
   | ProfileUpdatedEvent;
+export type MemberInvitation = {
+  email: string;
+  role: 'manager' | 'director' | 'admin';
+  name?: string | null;
+};
+export type MemberUpdate = {
+  role: 'manager' | 'director' | 'admin';
+  isAdmin?: boolean;
+};
 export const {
+  useUpdatePhotoMutation,
+  useSendPasswordCodeMutation,
+  useUpdatePasswordMutation,
+  useListDevicesQuery,
+  useLazyListDevicesQuery,
+  useRevokeDeviceMutation,
+  useDeleteAccountMutation,
+  useGetProfileQuery,
+  useLazyGetProfileQuery,
+  useUpdateProfileMutation,
   useGetAnalyticsQuery,
   useLazyGetAnalyticsQuery,
   useListApplicationsQuery,
@@ -1310,10 +1576,16 @@ export const {
   useLazyCountUnreadNotificationsQuery,
   useMarkNotificationsReadMutation,
   useMarkAllNotificationsReadMutation,
-  useGetProfileQuery,
-  useLazyGetProfileQuery,
-  useUpdateProfileMutation,
+  useListApiKeysQuery,
+  useLazyListApiKeysQuery,
+  useCreateApiKeyMutation,
+  useRevokeApiKeyMutation,
+  useUpsertPlatformApplicationMutation,
   useMarkHintSeenMutation,
   useDescribeSocketQuery,
   useLazyDescribeSocketQuery,
+  useInviteMemberMutation,
+  useResendInvitationMutation,
+  useUpdateMemberMutation,
+  useRemoveMemberMutation,
 } = injectedRtkApi;

@@ -96,6 +96,35 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_startups")),
     )
     op.create_table(
+        "api_keys",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("fund_id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("secret_hash", sa.Text(), nullable=False),
+        sa.Column("secret_suffix", sa.Text(), nullable=False),
+        sa.Column("last_used_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(["fund_id"], ["funds.id"], name=op.f("fk_api_keys_fund_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_api_keys")),
+        sa.UniqueConstraint("secret_hash", name=op.f("uq_api_keys_secret_hash")),
+    )
+    op.create_index(op.f("ix_api_keys_fund_id"), "api_keys", ["fund_id"], unique=False)
+    op.create_table(
+        "form_drafts",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("fund_id", sa.Uuid(), nullable=False),
+        sa.Column("token_hash", sa.Text(), nullable=False),
+        sa.Column(
+            "answers", postgresql.JSONB(none_as_null=True, astext_type=sa.Text()), nullable=False
+        ),
+        sa.Column("is_email_verified", sa.Boolean(), nullable=False),
+        sa.Column("is_submitted", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(["fund_id"], ["funds.id"], name=op.f("fk_form_drafts_fund_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_form_drafts")),
+        sa.UniqueConstraint("token_hash", name=op.f("uq_form_drafts_token_hash")),
+    )
+    op.create_table(
         "startup_founders",
         sa.Column("startup_id", sa.Uuid(), nullable=False),
         sa.Column("email", sa.Text(), nullable=False),
@@ -439,6 +468,28 @@ def upgrade() -> None:
     )
     op.create_index(
         op.f("ix_device_sessions_user_id"), "device_sessions", ["user_id"], unique=False
+    )
+    op.create_table(
+        "form_draft_files",
+        sa.Column("draft_id", sa.Uuid(), nullable=False),
+        sa.Column("file_id", sa.Uuid(), nullable=False),
+        sa.Column("field", sa.Text(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["draft_id"],
+            ["form_drafts.id"],
+            name=op.f("fk_form_draft_files_draft_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["file_id"],
+            ["stored_files.id"],
+            name=op.f("fk_form_draft_files_file_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("file_id", name=op.f("pk_form_draft_files")),
+    )
+    op.create_index(
+        op.f("ix_form_draft_files_draft_id"), "form_draft_files", ["draft_id"], unique=False
     )
     op.create_table(
         "application_documents",
@@ -993,6 +1044,8 @@ def downgrade() -> None:
         op.f("ix_application_documents_application_id"), table_name="application_documents"
     )
     op.drop_table("application_documents")
+    op.drop_index(op.f("ix_form_draft_files_draft_id"), table_name="form_draft_files")
+    op.drop_table("form_draft_files")
     op.drop_index(op.f("ix_device_sessions_user_id"), table_name="device_sessions")
     op.drop_index(
         op.f("ix_device_sessions_previous_refresh_token_hash"), table_name="device_sessions"
@@ -1027,6 +1080,9 @@ def downgrade() -> None:
     op.drop_table("users")
     op.drop_index(op.f("ix_startup_founders_email"), table_name="startup_founders")
     op.drop_table("startup_founders")
+    op.drop_table("form_drafts")
+    op.drop_index(op.f("ix_api_keys_fund_id"), table_name="api_keys")
+    op.drop_table("api_keys")
     op.drop_table("startups")
     op.drop_table("funds")
     op.drop_table("stored_files")
