@@ -3,4 +3,5 @@ pytest_plugins = [
     "tests.fixtures.accounts",
     "tests.fixtures.applications",
     "tests.fixtures.side_effects",
+    "tests.fixtures.model_server",
 ]

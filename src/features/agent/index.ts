@@ -1,3 +1,5 @@
 import type {FeatureDefinition} from '@shared/types/feature';
 
-export const agentFeature: FeatureDefinition = {};
+import {AiConsentSheet} from './components/AiConsentSheet';
+
+export const agentFeature: FeatureDefinition = {Overlay: AiConsentSheet};

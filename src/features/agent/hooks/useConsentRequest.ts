@@ -1,0 +1,43 @@
+import {useEffect, useState} from 'react';
+
+import {useUpdateProfileMutation} from '@core/api/generated';
+import {consentRequests, type ConsentResolver} from '@core/consent/consentRequests';
+
+interface ConsentRequest {
+  isOpen: boolean;
+  isSaving: boolean;
+  error: unknown;
+  acceptRequest: () => Promise<void>;
+  declineRequest: () => void;
+}
+
+export function useConsentRequest(): ConsentRequest {
+  const [resolvers, setResolvers] = useState<ConsentResolver[]>([]);
+  const [updateProfile, {isLoading, error, reset}] = useUpdateProfileMutation();
+
+  useEffect(
+    () => consentRequests.addListener(resolve => setResolvers(pending => [...pending, resolve])),
+    [],
+  );
+
+  function closeRequest(hasConsent: boolean): void {
+    resolvers.forEach(resolve => resolve(hasConsent));
+    setResolvers([]);
+    reset();
+  }
+
+  async function acceptRequest(): Promise<void> {
+    const {data: profile} = await updateProfile({profileUpdate: {aiConsent: true}});
+    if (profile) {
+      closeRequest(true);
+    }
+  }
+
+  return {
+    isOpen: resolvers.length > 0,
+    isSaving: isLoading,
+    error,
+    acceptRequest,
+    declineRequest: () => closeRequest(false),
+  };
+}
