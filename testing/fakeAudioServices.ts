@@ -1,5 +1,39 @@
-import type {AudioServices} from '@shared/types/platform/audio';
+import {createEmitter} from '@shared/utils/emitter';
 
-export function createFakeAudioServices(): AudioServices {
-  return {};
+/** `recorder.emitReading` and `recordingSession.emitInterruption` stand in for the device. */
+export function createFakeAudioServices() {
+  const meter = createEmitter();
+  const interruptions = createEmitter();
+  return {
+    microphone: {
+      requestPermission: jest.fn(async () => true),
+      openSettings: jest.fn(async () => {}),
+    },
+    recorder: {
+      startSegment: jest.fn(async () => {}),
+      stopSegment: jest.fn(async () => {}),
+      findSegmentFile: jest.fn(async segmentId => ({
+        uri: `file:///unsent-files/${segmentId}.aac`,
+        name: `${segmentId}.aac`,
+        contentType: 'audio/aac',
+        sizeBytes: 1000,
+      })),
+      getSegmentLimitSec: jest.fn(() => Infinity),
+      addMeterListener: meter.addListener,
+      emitReading: meter.emitValue,
+    },
+    recordingSession: {
+      beginSession: jest.fn(async () => {}),
+      updateNotification: jest.fn(),
+      endSession: jest.fn(),
+      addInterruptionListener: interruptions.addListener,
+      emitInterruption: interruptions.emitValue,
+    },
+    voiceNotePlayer: {
+      startPlayback: jest.fn(async () => {}),
+      pausePlayback: jest.fn(async () => {}),
+      resumePlayback: jest.fn(async () => {}),
+      stopPlayback: jest.fn(async () => {}),
+    },
+  };
 }

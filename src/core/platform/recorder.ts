@@ -1,0 +1,72 @@
+import {AppState, Platform} from 'react-native';
+import BlobUtil from 'react-native-blob-util';
+import {createSound, OutputFormatAndroidType, type AudioSet} from 'react-native-nitro-sound';
+
+import type {MeterReading, RecorderService} from '@shared/types/platform/audio';
+import {convertDecibelsToLevel, METER_INTERVAL_SEC} from '@shared/utils/audioLevels';
+import {createEmitter} from '@shared/utils/emitter';
+
+import {convertPathToUri, getPersistentDirectory} from './filePaths';
+
+const IOS_SEGMENT_LIMIT_SEC = 120;
+
+/** Mono AAC at 64 kbit/s, 58 MB for two hours. ADTS has no index that a kill could leave out. */
+const AUDIO_SETTINGS: AudioSet = {
+  AudioQuality: 'low',
+  OutputFormatAndroid: OutputFormatAndroidType.AAC_ADTS,
+};
+
+// On iOS, AVAudioRecorder selects the ADTS container from this extension.
+function getSegmentName(segmentId: string): string {
+  return `${segmentId}.aac`;
+}
+
+function getSegmentPath(segmentId: string): string {
+  return `${getPersistentDirectory()}/${getSegmentName(segmentId)}`;
+}
+
+export function createRecorder(): RecorderService {
+  const sound = createSound();
+  const meter = createEmitter<MeterReading>();
+  sound.setSubscriptionDuration(METER_INTERVAL_SEC);
+
+  return {
+    async startSegment(segmentId) {
+      if (!(await BlobUtil.fs.isDir(getPersistentDirectory()))) {
+        await BlobUtil.fs.mkdir(getPersistentDirectory());
+      }
+      await sound.startRecorder(getSegmentPath(segmentId), AUDIO_SETTINGS, true);
+      sound.addRecordBackListener(({currentPosition, currentMetering = -Infinity}) =>
+        meter.emitValue({
+          positionSec: currentPosition / 1000,
+          level: convertDecibelsToLevel(currentMetering),
+        }),
+      );
+    },
+
+    async stopSegment() {
+      sound.removeRecordBackListener();
+      // Android rejects a stop before the first frame, and releases the microphone regardless.
+      await sound.stopRecorder().catch(() => undefined);
+    },
+
+    async findSegmentFile(segmentId) {
+      const path = getSegmentPath(segmentId);
+      if (!(await BlobUtil.fs.exists(path))) {
+        return null;
+      }
+      const sizeBytes = Number((await BlobUtil.fs.stat(path)).size);
+      const name = getSegmentName(segmentId);
+      const file = {uri: convertPathToUri(path), name, contentType: 'audio/aac', sizeBytes};
+      return sizeBytes > 0 ? file : null;
+    },
+
+    getSegmentLimitSec() {
+      // Stopping deactivates the audio session, which iOS lets only a foreground app activate.
+      const canRestart = Platform.OS === 'ios' && AppState.currentState === 'active';
+      return canRestart ? IOS_SEGMENT_LIMIT_SEC : Infinity;
+    },
+
+    addMeterListener: meter.addListener,
+  };
+}
