@@ -3,7 +3,7 @@ import type {LocalFile} from '@shared/types/platform/files';
 import {convertDecibelsToLevel, METER_INTERVAL_SEC} from '@shared/utils/audioLevels';
 import {createEmitter} from '@shared/utils/emitter';
 
-import {findPersistedBlob, persistBlob} from './files';
+import {createLocalFile, files} from './files';
 
 const CONTENT_TYPE = 'audio/webm';
 const FLUSH_INTERVAL_MS = 1000;
@@ -14,9 +14,19 @@ const AUDIO_CONSTRAINTS = {
   noiseSuppression: false,
 };
 
-function describeSegment(segmentId: string, sizeBytes = 0): LocalFile {
-  const name = `${segmentId}.webm`;
-  return {uri: `segment:${segmentId}`, name, contentType: CONTENT_TYPE, sizeBytes};
+function findSegmentFile(segmentId: string): LocalFile | null {
+  return JSON.parse(localStorage.getItem(`segment:${segmentId}`) ?? 'null');
+}
+
+/** A blob cannot grow, so each flush replaces the segment's file with a longer one. */
+async function replaceSegmentFile(segmentId: string, blob: Blob): Promise<void> {
+  const previousFile = findSegmentFile(segmentId);
+  const file = await files.persistFile(createLocalFile(blob, `${segmentId}.webm`));
+  localStorage.setItem(`segment:${segmentId}`, JSON.stringify(file));
+  URL.revokeObjectURL(file.uri);
+  if (previousFile) {
+    await files.deleteFile(previousFile);
+  }
 }
 
 /** Returns the function that stops the meter. */
@@ -40,13 +50,16 @@ function startMeter(stream: MediaStream, onReading: (reading: MeterReading) => v
 }
 
 /** Returns the function that stops writing and resolves once the file is complete. */
-function startWriting(stream: MediaStream, file: LocalFile): () => Promise<void> {
+function startWriting(stream: MediaStream, segmentId: string): () => Promise<void> {
   const mediaRecorder = new MediaRecorder(stream, {mimeType: CONTENT_TYPE});
   const parts: Blob[] = [];
   let lastWrite = Promise.resolve();
   mediaRecorder.ondataavailable = ({data}) => {
-    parts.push(data);
-    lastWrite = lastWrite.then(() => persistBlob(file.uri, new Blob(parts, {type: CONTENT_TYPE})));
+    if (data.size > 0) {
+      parts.push(data);
+      const blob = new Blob(parts, {type: CONTENT_TYPE});
+      lastWrite = lastWrite.then(() => replaceSegmentFile(segmentId, blob));
+    }
   };
   const stopEvent = new Promise(resolve => mediaRecorder.addEventListener('stop', resolve));
   mediaRecorder.start(FLUSH_INTERVAL_MS);
@@ -64,7 +77,7 @@ export function createRecorder(): RecorderService {
   return {
     async startSegment(segmentId) {
       const stream = await navigator.mediaDevices.getUserMedia({audio: AUDIO_CONSTRAINTS});
-      const stopWriting = startWriting(stream, describeSegment(segmentId));
+      const stopWriting = startWriting(stream, segmentId);
       const stopMeter = startMeter(stream, meter.emitValue);
       stopCapture = async () => {
         stopCapture = null;
@@ -78,11 +91,7 @@ export function createRecorder(): RecorderService {
       await stopCapture?.();
     },
 
-    async findSegmentFile(segmentId) {
-      const blob = await findPersistedBlob(describeSegment(segmentId).uri);
-      return blob?.size ? describeSegment(segmentId, blob.size) : null;
-    },
-
+    findSegmentFile: async segmentId => findSegmentFile(segmentId),
     getSegmentLimitSec: () => Infinity,
     addMeterListener: meter.addListener,
   };

@@ -1,6 +1,14 @@
 import type {VoiceNotePlayerService} from '@shared/types/platform/audio';
 
-import {findPersistedBlob} from './files';
+import {readBlob} from './files';
+
+/** A local file's own object URL does not survive a reload. */
+async function resolveSourceUrl(url: string): Promise<string> {
+  if (!url.startsWith('blob:')) {
+    return url;
+  }
+  return URL.createObjectURL(await readBlob({uri: url, name: '', contentType: '', sizeBytes: 0}));
+}
 
 export function createVoiceNotePlayer(): VoiceNotePlayerService {
   let currentPlayback: {audio: HTMLAudioElement; onEnd: () => void} | null = null;
@@ -16,8 +24,7 @@ export function createVoiceNotePlayer(): VoiceNotePlayerService {
 
   return {
     async startPlayback(url, {onProgress, onEnd}) {
-      const localBlob = await findPersistedBlob(url);
-      const audio = new Audio(localBlob ? URL.createObjectURL(localBlob) : url);
+      const audio = new Audio(await resolveSourceUrl(url));
       endPlayback();
       currentPlayback = {audio, onEnd};
       audio.ontimeupdate = () => onProgress(audio.currentTime);

@@ -34,7 +34,7 @@ class AudioTooLongError(AudioError):
 @contextmanager
 def open_audio(path: Path) -> Iterator[InputContainer]:
     try:
-        with av.open(str(path), options=INPUT_OPTIONS, metadata_errors="ignore") as container:
+        with av.open(path, options=INPUT_OPTIONS) as container:
             if not container.streams.audio:
                 raise UnreadableAudioError("file has no audio stream")
             yield container

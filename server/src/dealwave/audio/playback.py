@@ -42,7 +42,7 @@ def align_to_frames(blocks: Iterable[Samples]) -> Iterator[Samples]:
 def encode_blocks(blocks: Iterable[Samples], output_path: Path) -> AudioProfile:
     sample_count = 0
     loudness_blocks = []
-    with av.open(str(output_path), "w", "ipod", options={"movflags": "faststart"}) as container:
+    with av.open(output_path, "w", "ipod", options={"movflags": "faststart"}) as container:
         stream = container.add_stream(
             "aac", SAMPLE_RATE_HZ, {"aac_coder": "fast"}, layout="mono", bit_rate=PLAYBACK_BIT_RATE
         )
@@ -74,7 +74,7 @@ def read_playback_samples(directory: Path, *, start_sec: float, end_sec: float) 
     with open_audio(directory / PLAYBACK_FILE_NAME) as container:
         container.seek(int(start_sec * av.time_base))
         for frame in container.decode(audio=0):
-            if frame.time >= end_sec:
+            if (frame.time or 0) >= end_sec:
                 break
             blocks += [convert_frame_to_samples(block) for block in resampler.resample(frame)]
     return np.concatenate(blocks)

@@ -993,9 +993,123 @@ def upgrade() -> None:
         ),
         sa.PrimaryKeyConstraint("meeting_id", "change_id", name=op.f("pk_meeting_changes")),
     )
+    op.create_table(
+        "recordings",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("version", sa.Integer(), nullable=False),
+        sa.Column("fund_id", sa.Uuid(), nullable=False),
+        sa.Column("author_id", sa.Uuid(), nullable=False),
+        sa.Column("meeting_id", sa.Uuid(), nullable=True),
+        sa.Column("application_id", sa.Uuid(), nullable=True),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("notes", sa.Text(), nullable=False),
+        sa.Column("started_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("duration_sec", sa.Double(), nullable=False),
+        sa.Column("segment_file_ids", postgresql.ARRAY(sa.Uuid()), nullable=False),
+        sa.Column(
+            "state",
+            sa.Enum(
+                "processing",
+                "untranscribed",
+                "ready",
+                "failed",
+                name="recordingstate",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "failure",
+            sa.Enum(
+                "audio_unreadable",
+                "audio_too_long",
+                "transcription_unavailable",
+                "attempts_exhausted",
+                name="recordingfailure",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=True,
+        ),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("progressed_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("requester_id", sa.Uuid(), nullable=True),
+        sa.Column("requested_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("levels", postgresql.ARRAY(sa.Double()), nullable=False),
+        sa.Column("chunk_ends_sec", postgresql.ARRAY(sa.Double()), nullable=False),
+        sa.Column("unreadable_segment_count", sa.Integer(), nullable=False),
+        sa.Column("transcribed_sec", sa.Double(), nullable=False),
+        sa.Column("is_draft", sa.Boolean(), nullable=False),
+        sa.Column(
+            "summary", postgresql.JSONB(none_as_null=True, astext_type=sa.Text()), nullable=True
+        ),
+        sa.ForeignKeyConstraint(
+            ["application_id"],
+            ["applications.id"],
+            name=op.f("fk_recordings_application_id"),
+            ondelete="SET NULL",
+        ),
+        sa.ForeignKeyConstraint(["author_id"], ["users.id"], name=op.f("fk_recordings_author_id")),
+        sa.ForeignKeyConstraint(["fund_id"], ["funds.id"], name=op.f("fk_recordings_fund_id")),
+        sa.ForeignKeyConstraint(
+            ["meeting_id"],
+            ["meetings.id"],
+            name=op.f("fk_recordings_meeting_id"),
+            ondelete="SET NULL",
+        ),
+        sa.ForeignKeyConstraint(
+            ["requester_id"], ["users.id"], name=op.f("fk_recordings_requester_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_recordings")),
+    )
+    op.create_index(
+        op.f("ix_recordings_application_id_started_at"),
+        "recordings",
+        ["application_id", "started_at"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_recordings_fund_id_started_at_id"),
+        "recordings",
+        ["fund_id", "started_at", "id"],
+        unique=False,
+    )
+    op.create_index(op.f("ix_recordings_meeting_id"), "recordings", ["meeting_id"], unique=False)
+    op.create_index(
+        op.f("ix_recordings_progressed_at"),
+        "recordings",
+        ["progressed_at"],
+        unique=False,
+        postgresql_where=sa.text("state = 'processing'"),
+    )
+    op.create_table(
+        "transcript_lines",
+        sa.Column("recording_id", sa.Uuid(), nullable=False),
+        sa.Column("start_sec", sa.Double(), nullable=False),
+        sa.Column("text", sa.Text(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["recording_id"],
+            ["recordings.id"],
+            name=op.f("fk_transcript_lines_recording_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("recording_id", "start_sec", name=op.f("pk_transcript_lines")),
+    )
 
 
 def downgrade() -> None:
+    op.drop_table("transcript_lines")
+    op.drop_index(
+        op.f("ix_recordings_progressed_at"),
+        table_name="recordings",
+        postgresql_where=sa.text("state = 'processing'"),
+    )
+    op.drop_index(op.f("ix_recordings_meeting_id"), table_name="recordings")
+    op.drop_index(op.f("ix_recordings_fund_id_started_at_id"), table_name="recordings")
+    op.drop_index(op.f("ix_recordings_application_id_started_at"), table_name="recordings")
+    op.drop_table("recordings")
     op.drop_table("meeting_changes")
     op.drop_index(op.f("ix_unread_messages_user_id"), table_name="unread_messages")
     op.drop_index(
