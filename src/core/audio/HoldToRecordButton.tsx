@@ -23,7 +23,7 @@ function VoiceNoteMeter({readings}: {readings: MeterReading[]}): ReactElement {
   const {t} = useTranslation('meetings');
   const {tw} = useTheme();
   return (
-    <View style={tw`absolute inset-0 flex-row items-center gap-2 bg-surface pl-4 pr-19`}>
+    <View style={tw`absolute inset-0 flex-row items-center gap-2 bg-surface pl-2 pr-15`}>
       <View style={tw`size-2.5 rounded-full bg-danger-fill`} />
       <AppText weight="semibold" isTabular>
         {formatDuration(readings.at(-1)?.positionSec ?? 0)}

@@ -39,6 +39,12 @@ def align_to_frames(blocks: Iterable[Samples]) -> Iterator[Samples]:
         yield remainder
 
 
+def convert_samples_to_frame(samples: Samples) -> av.AudioFrame:
+    frame = av.AudioFrame.from_ndarray(samples.reshape(1, -1), "s16", "mono")
+    frame.sample_rate = SAMPLE_RATE_HZ
+    return frame
+
+
 def encode_blocks(blocks: Iterable[Samples], output_path: Path) -> AudioProfile:
     sample_count = 0
     loudness_blocks = []
@@ -47,8 +53,7 @@ def encode_blocks(blocks: Iterable[Samples], output_path: Path) -> AudioProfile:
             "aac", SAMPLE_RATE_HZ, {"aac_coder": "fast"}, layout="mono", bit_rate=PLAYBACK_BIT_RATE
         )
         for block in align_to_frames(blocks):
-            frame = av.AudioFrame.from_ndarray(block.reshape(1, -1), "s16", "mono")
-            frame.sample_rate = SAMPLE_RATE_HZ
+            frame = convert_samples_to_frame(block)
             frame.pts = sample_count
             container.mux(stream.encode(frame))
             sample_count += len(block)

@@ -8,10 +8,12 @@ from anyio import to_thread
 from pocketsphinx import Decoder
 
 from dealwave.audio.decoding import Samples
-from dealwave.transcription.language_model import activate_language_model
+from dealwave.transcription.language_model import create_restricted_decoder
 from dealwave.transcription.transcriber import Utterance
 
 DECODER_FRAMES_PER_SEC = 100
+# Bounds the states searched per frame, so that noisy audio cannot slow decoding down.
+SEARCH_OPTIONS = {"maxhmmpf": 3000}
 SENTENCE_PAUSE_SEC = 0.3
 MAX_UTTERANCE_WORD_COUNT = 30
 # Excludes fillers ("<sil>", "[NOISE]") and a pronunciation's number ("the(2)").
@@ -26,11 +28,9 @@ class TimedWord:
 
 
 def create_decoder(example_sentences: Sequence[str]) -> Decoder:
-    if not example_sentences:
-        return Decoder(loglevel="FATAL")
-    decoder = Decoder(lm=None, loglevel="FATAL")
-    activate_language_model(decoder, example_sentences)
-    return decoder
+    if example_sentences:
+        return create_restricted_decoder(example_sentences)
+    return Decoder(loglevel="FATAL", **SEARCH_OPTIONS)
 
 
 def recognize_words(samples: Samples, example_sentences: Sequence[str]) -> list[TimedWord]:

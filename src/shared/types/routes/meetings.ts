@@ -1,5 +1,5 @@
 export type MeetingsRoutes = {
   Meetings: undefined;
-  Recorder: {meetingId?: string; applicationId?: string} | undefined;
+  Recorder: {meetingId?: string; applicationId?: string; title?: string} | undefined;
   Recording: {recordingId: string};
 };
