@@ -4,6 +4,7 @@ export const addTagTypes = [
   'devices',
   'applicationLists',
   'applicationDetails',
+  'boardSummary',
   'chats',
   'activity',
   'documentRequests',
@@ -152,6 +153,25 @@ const injectedRtkApi = api
       signOut: build.mutation<SignOutApiResponse, SignOutApiArg>({
         query: () => ({url: `/auth/logout`, method: 'POST'}),
         invalidatesTags: [],
+      }),
+      getBoardSummary: build.query<GetBoardSummaryApiResponse, GetBoardSummaryApiArg>({
+        query: queryArg => ({
+          url: `/board/summary`,
+          params: {
+            stage: queryArg.stage,
+            minScore: queryArg.minScore,
+            sectors: queryArg.sectors,
+            rounds: queryArg.rounds,
+            countries: queryArg.countries,
+            fitsThesis: queryArg.fitsThesis,
+            leadManagerId: queryArg.leadManagerId,
+          },
+        }),
+        providesTags: ['applicationLists', 'boardSummary'],
+      }),
+      getFilterOptions: build.query<GetFilterOptionsApiResponse, GetFilterOptionsApiArg>({
+        query: () => ({url: `/board/filter-options`}),
+        providesTags: ['applicationLists'],
       }),
       listChatThreads: build.query<ListChatThreadsApiResponse, ListChatThreadsApiArg>({
         query: queryArg => ({
@@ -428,6 +448,14 @@ const injectedRtkApi = api
         query: () => ({url: `/notifications/read-all`, method: 'POST'}),
         invalidatesTags: ['notifications'],
       }),
+      sendPassNote: build.mutation<SendPassNoteApiResponse, SendPassNoteApiArg>({
+        query: queryArg => ({
+          url: `/applications/${encodeURIComponent(String(queryArg.applicationId))}/pass-note`,
+          method: 'POST',
+          body: queryArg.passNoteCreate,
+        }),
+        invalidatesTags: ['applicationDetails'],
+      }),
       listApiKeys: build.query<ListApiKeysApiResponse, ListApiKeysApiArg>({
         query: queryArg => ({
           url: `/api-keys`,
@@ -470,6 +498,15 @@ const injectedRtkApi = api
       describeSocket: build.query<DescribeSocketApiResponse, DescribeSocketApiArg>({
         query: () => ({url: `/ws`}),
         providesTags: [],
+      }),
+      searchApplications: build.query<SearchApplicationsApiResponse, SearchApplicationsApiArg>({
+        query: queryArg => ({
+          url: `/search`,
+          params: {
+            text: queryArg.text,
+          },
+        }),
+        providesTags: ['applicationLists'],
       }),
       inviteMember: build.mutation<InviteMemberApiResponse, InviteMemberApiArg>({
         query: queryArg => ({url: `/members`, method: 'POST', body: queryArg.memberInvitation}),
@@ -588,6 +625,18 @@ export type RefreshTokensApiArg = {
 };
 export type SignOutApiResponse = unknown;
 export type SignOutApiArg = void;
+export type GetBoardSummaryApiResponse = /** status 200 Successful Response */ BoardSummary;
+export type GetBoardSummaryApiArg = {
+  stage?: Stage | null;
+  minScore?: number | null;
+  sectors?: string[];
+  rounds?: Round[];
+  countries?: string[];
+  fitsThesis?: boolean;
+  leadManagerId?: string | null;
+};
+export type GetFilterOptionsApiResponse = /** status 200 Successful Response */ FilterOptions;
+export type GetFilterOptionsApiArg = void;
 export type ListChatThreadsApiResponse = /** status 200 Successful Response */ ThreadPage;
 export type ListChatThreadsApiArg = {
   cursor?: string | null;
@@ -741,6 +790,11 @@ export type MarkNotificationsReadApiArg = {
 };
 export type MarkAllNotificationsReadApiResponse = unknown;
 export type MarkAllNotificationsReadApiArg = void;
+export type SendPassNoteApiResponse = /** status 200 Successful Response */ ApplicationCard;
+export type SendPassNoteApiArg = {
+  applicationId: string;
+  passNoteCreate: PassNoteCreate;
+};
 export type ListApiKeysApiResponse = /** status 200 Successful Response */ ApiKeyPage;
 export type ListApiKeysApiArg = {
   cursor?: string | null;
@@ -766,6 +820,10 @@ export type MarkHintSeenApiArg = {
 };
 export type DescribeSocketApiResponse = /** status 200 Successful Response */ RealtimeEvent;
 export type DescribeSocketApiArg = void;
+export type SearchApplicationsApiResponse = /** status 200 Successful Response */ SearchResults;
+export type SearchApplicationsApiArg = {
+  text: string;
+};
 export type InviteMemberApiResponse = /** status 200 Successful Response */ Member;
 export type InviteMemberApiArg = {
   memberInvitation: MemberInvitation;
@@ -1105,6 +1163,28 @@ export type PasswordSignInRequest = {
 export type RefreshRequest = {
   refreshToken: string;
 };
+export type StageTotal = {
+  stage: Stage;
+  currency: string;
+  applicationCount: number;
+  askTotal: number;
+};
+export type OwnStageChange = {
+  id: string;
+  applicationId: string;
+  fromStage: Stage;
+  toStage: Stage;
+  createdAt: string;
+};
+export type BoardSummary = {
+  totals: StageTotal[];
+  ownChanges: OwnStageChange[];
+  ownChangesSince: string;
+};
+export type FilterOptions = {
+  sectors: string[];
+  countries: CountryOption[];
+};
 export type MessageKind = 'text' | 'file' | 'voice';
 export type MessageImage = {
   url: string;
@@ -1366,6 +1446,9 @@ export type UnreadNotificationCount = {
 export type NotificationReadMarks = {
   notificationIds: string[];
 };
+export type PassNoteCreate = {
+  text: string;
+};
 export type ApiKeyItem = {
   id: string;
   name: string;
@@ -1492,6 +1575,11 @@ export type RealtimeEvent =
   | NotificationCreatedEvent
   | NotificationsReadEvent
   | ProfileUpdatedEvent;
+export type SearchResults = {
+  items: ApplicationCard[];
+  hasMore: boolean;
+  isApproximate: boolean;
+};
 export type MemberInvitation = {
   email: string;
   role: 'manager' | 'director' | 'admin';
@@ -1528,6 +1616,10 @@ export const {
   useSignInWithPasswordMutation,
   useRefreshTokensMutation,
   useSignOutMutation,
+  useGetBoardSummaryQuery,
+  useLazyGetBoardSummaryQuery,
+  useGetFilterOptionsQuery,
+  useLazyGetFilterOptionsQuery,
   useListChatThreadsQuery,
   useLazyListChatThreadsQuery,
   useSearchChatsQuery,
@@ -1576,6 +1668,7 @@ export const {
   useLazyCountUnreadNotificationsQuery,
   useMarkNotificationsReadMutation,
   useMarkAllNotificationsReadMutation,
+  useSendPassNoteMutation,
   useListApiKeysQuery,
   useLazyListApiKeysQuery,
   useCreateApiKeyMutation,
@@ -1584,6 +1677,8 @@ export const {
   useMarkHintSeenMutation,
   useDescribeSocketQuery,
   useLazyDescribeSocketQuery,
+  useSearchApplicationsQuery,
+  useLazySearchApplicationsQuery,
   useInviteMemberMutation,
   useResendInvitationMutation,
   useUpdateMemberMutation,

@@ -20,6 +20,7 @@ import {undoStageChange} from './stageThunks';
 import {selectUndoableChange, undoClosed, type UndoableChange} from './undoSlice';
 
 const HEADER_HEIGHT = 56;
+const REASON_ROW_HEIGHT = 44;
 
 interface UndoCountdownProps {
   change: UndoableChange;
@@ -29,10 +30,11 @@ function UndoCountdown({change}: UndoCountdownProps): ReactElement {
   const {t} = useTranslation();
   const {tw} = useTheme();
   const dispatch = useAppDispatch();
-  const top = useSafeAreaInsets().top + HEADER_HEIGHT;
+  const isPass = change.stage === 'passed';
+  const headerOverlap = isPass && change.canCoverHeader ? REASON_ROW_HEIGHT : 0;
+  const top = useSafeAreaInsets().top + HEADER_HEIGHT - headerOverlap;
   const remainingFraction = useSharedValue(1);
   const countdownStyle = useAnimatedStyle(() => ({transform: [{scaleX: remainingFraction.get()}]}));
-  const isPass = change.stage === 'passed';
   const outcome = isPass
     ? t('stageChange.passed')
     : t('stageChange.moved', {stage: t(`stages.${change.stage}`)});

@@ -5,6 +5,7 @@ import type {ApplicationCard, ApplicationPage, ListApplicationsApiArg} from '../
 import type {QueuedOperation} from '../offlineQueue/queueSlice';
 import type {ReceivedCard} from './receivedCardsSlice';
 import {isStageOperation, resolveCard} from './resolveCard';
+import type {CountedCard} from './reviewSlice';
 
 export type CardListQuery = Omit<ListApplicationsApiArg, 'cursor' | 'limit'>;
 
@@ -25,7 +26,7 @@ function isAccepted(value: string | null, acceptedValues: string[] = []): boolea
   return acceptedValues.length === 0 || (value !== null && acceptedValues.includes(value));
 }
 
-export function matchesQuery(card: ApplicationCard, query: CardListQuery): boolean {
+export function matchesQuery(card: CountedCard, query: CardListQuery): boolean {
   return (
     (!query.stage || card.stage === query.stage) &&
     (!query.leadManagerId || card.leadManagerId === query.leadManagerId) &&

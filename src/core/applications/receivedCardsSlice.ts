@@ -19,6 +19,7 @@ const isCardResponse = isAnyOf(
   api.endpoints.updateStage.matchFulfilled,
   api.endpoints.undoStageChange.matchFulfilled,
   api.endpoints.setPassReason.matchFulfilled,
+  api.endpoints.sendPassNote.matchFulfilled,
 );
 
 function storeCard(state: ReceivedCardsState, {card, receivedAt}: ReceivedCard): void {

@@ -9,10 +9,26 @@ import {selectOperations} from '../offlineQueue/selectors';
 import type {AppThunk} from '../store/types';
 import {cardReceived} from './receivedCardsSlice';
 import {isStageOperation} from './resolveCard';
+import {COUNTED_FIELDS, moveRecorded} from './reviewSlice';
 import {UNDO_TIMEOUT_MS, undoClosed, undoOffered, type UndoableChange} from './undoSlice';
+import {selectCurrentCard} from './useCurrentCard';
+
+function recordMove(changeId: string, previousCard: ApplicationCard): AppThunk {
+  return (dispatch, getState) => {
+    const movedCard = selectCurrentCard(getState(), previousCard);
+    const before = pick(previousCard, COUNTED_FIELDS);
+    const after = pick(movedCard, COUNTED_FIELDS);
+    const createdAt = movedCard.stageChangedAt;
+    dispatch(moveRecorded({changeId, before, after, createdAt, isApplied: false}));
+  };
+}
 
 /** Takes, passes or moves `card`, as the user sees it, and offers Undo. */
-export function moveStage(card: ApplicationCard, stage: Stage): AppThunk {
+export function moveStage(
+  card: ApplicationCard,
+  stage: Stage,
+  undoOptions: Pick<UndoableChange, 'canCoverHeader'> = {},
+): AppThunk {
   return (dispatch, getState) => {
     if (card.stage === stage) {
       return;
@@ -33,7 +49,9 @@ export function moveStage(card: ApplicationCard, stage: Stage): AppThunk {
       expectedStage: card.stage,
     };
     dispatch(enqueueOperation({kind: 'moveStage', payload}));
-    dispatch(undoOffered({changeId, card, stage, expiresAt: Date.now() + UNDO_TIMEOUT_MS}));
+    dispatch(recordMove(changeId, card));
+    const expiresAt = Date.now() + UNDO_TIMEOUT_MS;
+    dispatch(undoOffered({changeId, card, stage, expiresAt, ...undoOptions}));
   };
 }
 
@@ -60,7 +78,7 @@ export function undoStageChange({changeId, card}: UndoableChange): AppThunk {
 export function setPassReason(
   card: ApplicationCard,
   changeId: string,
-  passReason: PassReason,
+  passReason: PassReason | null,
 ): AppThunk {
   const payload = {applicationId: card.id, applicationName: card.name, changeId, passReason};
   return enqueueOperation({kind: 'setPassReason', payload});

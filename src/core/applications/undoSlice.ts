@@ -12,6 +12,8 @@ export interface UndoableChange {
   card: ApplicationCard;
   stage: Stage;
   expiresAt: number;
+  /** Lets the pass reasons extend the bar upwards, so that they do not hide the next card. */
+  canCoverHeader?: boolean;
 }
 
 interface UndoState {

@@ -1,9 +1,12 @@
+import {createSelector} from '@reduxjs/toolkit';
+import isEqual from 'lodash-es/isEqual';
 import {useMemo} from 'react';
 
 import {api, type ApplicationCard, type ApplicationPage} from '../api/generated';
 import {CURSOR_PAGING} from '../api/paging';
 import {selectOperations} from '../offlineQueue/selectors';
 import {useAppSelector} from '../store/hooks';
+import type {RootState} from '../store/types';
 import {buildCardList, type CardListQuery, type CardPage} from './cardList';
 
 const {useListCardPagesInfiniteQuery} = api.injectEndpoints({
@@ -35,14 +38,18 @@ interface CardList {
 export function useCardList(query: CardListQuery): CardList {
   const {currentData, originalArgs, error, isFetching, hasNextPage, fetchNextPage, refetch} =
     useListCardPagesInfiniteQuery(query);
-  const receivedCards = useAppSelector(state => state.receivedCards);
-  const operations = useAppSelector(selectOperations);
-  const cards = useMemo(
+  const selectCards = useMemo(
     () =>
-      currentData &&
-      originalArgs &&
-      buildCardList(originalArgs, currentData.pages, receivedCards, operations),
-    [currentData, originalArgs, receivedCards, operations],
+      createSelector(
+        [(state: RootState) => state.receivedCards, selectOperations],
+        (receivedCards, operations) =>
+          currentData &&
+          originalArgs &&
+          buildCardList(originalArgs, currentData.pages, receivedCards, operations),
+      ),
+    [currentData, originalArgs],
   );
+  // Most changes to the queue and the received cards leave this list as it is.
+  const cards = useAppSelector(selectCards, isEqual);
   return {currentData: cards, error, isFetching, hasNextPage, fetchNextPage, refetch};
 }

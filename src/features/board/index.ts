@@ -1,3 +1,21 @@
 import type {FeatureDefinition} from '@shared/types/feature';
 
-export const boardFeature: FeatureDefinition = {};
+import {BoardScreen} from './screens/BoardScreen';
+import {PassedScreen} from './screens/PassedScreen';
+import {PassNoteScreen} from './screens/PassNoteScreen';
+import {SearchScreen} from './screens/SearchScreen';
+
+export const boardFeature: FeatureDefinition = {
+  tabs: [{name: 'Board', component: BoardScreen}],
+  screens: [
+    {name: 'Search', component: SearchScreen, audience: 'member', path: 'search'},
+    {name: 'Passed', component: PassedScreen, audience: 'member', path: 'passed'},
+    {
+      name: 'PassNote',
+      component: PassNoteScreen,
+      audience: 'member',
+      path: 'passed/:applicationId/note',
+      isModal: true,
+    },
+  ],
+};

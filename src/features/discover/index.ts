@@ -1,3 +1,7 @@
 import type {FeatureDefinition} from '@shared/types/feature';
 
-export const discoverFeature: FeatureDefinition = {};
+import {DiscoverScreen} from './screens/DiscoverScreen';
+
+export const discoverFeature: FeatureDefinition = {
+  tabs: [{name: 'Discover', component: DiscoverScreen}],
+};

@@ -1,7 +1,9 @@
 import {i18n} from '@shared/i18n';
 
+import {toApiError} from '../../api/errors';
 import {api, type ApplicationCard, type PassReason, type Stage} from '../../api/generated';
-import type {OperationDefinition} from '../types';
+import {refreshCard} from '../../applications/refreshCard';
+import type {ApiDispatch, OperationDefinition} from '../types';
 
 /** The fields of a card that a stage change sets and its undo restores. */
 export const DECISION_FIELDS = [
@@ -30,7 +32,7 @@ interface UndoPayload extends StageChangeReference {
 }
 
 interface PassReasonPayload extends StageChangeReference {
-  passReason: PassReason;
+  passReason: PassReason | null;
 }
 
 const stageRow: Pick<OperationDefinition<StageChangeReference>, 'getRowKey' | 'staleTags'> = {
@@ -38,12 +40,29 @@ const stageRow: Pick<OperationDefinition<StageChangeReference>, 'getRowKey' | 's
   staleTags: ['applicationLists', 'applicationDetails'],
 };
 
+/** Fetches the colleague's decision before the operation is dropped, so the card never jumps back. */
+async function refreshOnConflict(
+  response: Promise<ApplicationCard>,
+  applicationId: string,
+  dispatch: ApiDispatch,
+): Promise<void> {
+  try {
+    await response;
+  } catch (error) {
+    if (toApiError(error).code === 'stage_conflict') {
+      await refreshCard(applicationId, dispatch);
+    }
+    throw error;
+  }
+}
+
 const moveStage: OperationDefinition<MovePayload> = {
   ...stageRow,
   hasDependents: true,
   sendRequest({applicationId, stage, expectedStage, changeId}, dispatch) {
     const request = {applicationId, stageUpdate: {stage, expectedStage, changeId}};
-    return dispatch(api.endpoints.updateStage.initiate(request, {track: false})).unwrap();
+    const response = dispatch(api.endpoints.updateStage.initiate(request, {track: false}));
+    return refreshOnConflict(response.unwrap(), applicationId, dispatch);
   },
   describeChange: ({applicationName, stage}) =>
     i18n.t('stageChange.describeMove', {name: applicationName, stage: i18n.t(`stages.${stage}`)}),
@@ -52,8 +71,10 @@ const moveStage: OperationDefinition<MovePayload> = {
 const undoStageChange: OperationDefinition<UndoPayload> = {
   ...stageRow,
   hasDependents: true,
-  sendRequest: ({changeId}, dispatch) =>
-    dispatch(api.endpoints.undoStageChange.initiate({changeId}, {track: false})).unwrap(),
+  sendRequest({applicationId, changeId}, dispatch) {
+    const response = dispatch(api.endpoints.undoStageChange.initiate({changeId}, {track: false}));
+    return refreshOnConflict(response.unwrap(), applicationId, dispatch);
+  },
   describeChange: ({applicationName}) =>
     i18n.t('stageChange.describeUndo', {name: applicationName}),
 };

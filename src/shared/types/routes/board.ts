@@ -1,4 +1,5 @@
 export type BoardRoutes = {
   Search: undefined;
   Passed: undefined;
+  PassNote: {applicationId: string};
 };

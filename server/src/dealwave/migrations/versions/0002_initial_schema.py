@@ -389,6 +389,22 @@ def upgrade() -> None:
         ),
     )
     op.create_index(
+        "ix_applications_board_totals",
+        "applications",
+        ["fund_id", "stage", "currency"],
+        unique=False,
+        postgresql_include=[
+            "ask_amount",
+            "ask_reference_eur",
+            "score_total",
+            "sector",
+            "round",
+            "country",
+            "lead_manager_id",
+        ],
+        postgresql_where=sa.text("deleted_at IS NULL"),
+    )
+    op.create_index(
         op.f("ix_applications_fund_id_created_at_id"),
         "applications",
         ["fund_id", "created_at", "id"],
@@ -423,6 +439,14 @@ def upgrade() -> None:
         op.f("ix_applications_lead_manager_id"), "applications", ["lead_manager_id"], unique=False
     )
     op.create_index(op.f("ix_applications_logo_id"), "applications", ["logo_id"], unique=False)
+    op.create_index(
+        "ix_applications_normalized_name",
+        "applications",
+        [sa.literal_column("normalize_search_text(name)").label("normalized_name")],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_ops={"normalized_name": "gin_trgm_ops"},
+    )
     op.create_index(
         op.f("ix_applications_search_text"),
         "applications",
@@ -1179,6 +1203,12 @@ def downgrade() -> None:
         postgresql_using="gin",
         postgresql_ops={"search_text": "gin_trgm_ops"},
     )
+    op.drop_index(
+        "ix_applications_normalized_name",
+        table_name="applications",
+        postgresql_using="gin",
+        postgresql_ops={"normalized_name": "gin_trgm_ops"},
+    )
     op.drop_index(op.f("ix_applications_logo_id"), table_name="applications")
     op.drop_index(op.f("ix_applications_lead_manager_id"), table_name="applications")
     op.drop_index(op.f("ix_applications_import_id"), table_name="applications")
@@ -1189,6 +1219,20 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_applications_fund_id_stage_created_at_id"), table_name="applications")
     op.drop_index(op.f("ix_applications_fund_id_score_total_id"), table_name="applications")
     op.drop_index(op.f("ix_applications_fund_id_created_at_id"), table_name="applications")
+    op.drop_index(
+        "ix_applications_board_totals",
+        table_name="applications",
+        postgresql_include=[
+            "ask_amount",
+            "ask_reference_eur",
+            "score_total",
+            "sector",
+            "round",
+            "country",
+            "lead_manager_id",
+        ],
+        postgresql_where=sa.text("deleted_at IS NULL"),
+    )
     op.drop_table("applications")
     op.drop_index(op.f("ix_users_fund_id"), table_name="users")
     op.drop_table("users")

@@ -1,0 +1,5 @@
+from dealwave.core.schemas import LongText, Schema
+
+
+class PassNoteCreate(Schema):
+    text: LongText

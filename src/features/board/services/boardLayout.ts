@@ -1,0 +1,43 @@
+import {clamp, interpolate} from 'react-native-reanimated';
+
+export const BOARD_STAGES = ['new', 'in_review', 'pipeline', 'portfolio'] as const;
+const LAST_COLUMN_INDEX = BOARD_STAGES.length - 1;
+/** With a column's own padding, it makes the 16-point page margin. */
+export const BOARD_PADDING = 10;
+export const COLUMN_PADDING = 6;
+const NEXT_COLUMN_VISIBLE_WIDTH = 70;
+const MAX_COLUMN_WIDTH = 380;
+const EDGE_ZONE_WIDTH = 48;
+const MAX_SCROLL_POINTS_PER_MS = 0.6;
+
+export type BoardStage = (typeof BOARD_STAGES)[number];
+
+export interface BoardLayout {
+  viewportWidth: number;
+  columnWidth: number;
+  maxScrollX: number;
+}
+
+export function getBoardLayout(viewportWidth: number): BoardLayout {
+  const availableWidth = viewportWidth - BOARD_PADDING - NEXT_COLUMN_VISIBLE_WIDTH;
+  const columnWidth = Math.min(availableWidth, MAX_COLUMN_WIDTH);
+  const contentWidth = BOARD_STAGES.length * columnWidth + 2 * BOARD_PADDING;
+  return {viewportWidth, columnWidth, maxScrollX: Math.max(contentWidth - viewportWidth, 0)};
+}
+
+/** Returns the index of the column at `contentX`, which is measured from the board's left end. */
+export function getColumnIndex(contentX: number, {columnWidth}: BoardLayout): number {
+  'worklet';
+  return clamp(Math.floor((contentX - BOARD_PADDING) / columnWidth), 0, LAST_COLUMN_INDEX);
+}
+
+/** Returns points per millisecond, which grow as `fingerX` nears an edge; negative is leftwards. */
+export function getEdgeScrollSpeed(fingerX: number, {viewportWidth}: BoardLayout): number {
+  'worklet';
+  return interpolate(
+    fingerX,
+    [0, EDGE_ZONE_WIDTH, viewportWidth - EDGE_ZONE_WIDTH, viewportWidth],
+    [-MAX_SCROLL_POINTS_PER_MS, 0, 0, MAX_SCROLL_POINTS_PER_MS],
+    'clamp',
+  );
+}

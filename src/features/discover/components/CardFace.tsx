@@ -1,0 +1,65 @@
+import {memo, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+
+import type {ApplicationCard} from '@core/api/generated';
+import {CardBadges} from '@core/applications/CardBadges';
+import {AppText, ScoreBars} from '@shared/components';
+import {usePlatform} from '@shared/hooks/usePlatform';
+import {useTheme} from '@shared/hooks/useTheme';
+import {getScoreTone} from '@shared/utils/scores';
+
+import type {CardDensity} from '../services/cardDensity';
+import {CardFindings} from './CardFindings';
+import {CardFooter} from './CardFooter';
+import {CardHeader} from './CardHeader';
+import {CardMetrics} from './CardMetrics';
+
+interface CardFaceProps {
+  card: ApplicationCard;
+  density: CardDensity;
+  onOpen: () => void;
+}
+
+function CardFaceView({card, density, onOpen}: CardFaceProps): ReactElement {
+  const {t} = useTranslation('discover');
+  const {colors, tw} = useTheme();
+  const {Gradient} = usePlatform();
+  const {isCompact, summaryLineCount, hasMetrics} = density;
+  return (
+    <View
+      style={tw.style(
+        'flex-1 overflow-hidden rounded-[26px] border border-border bg-surface px-4',
+        isCompact ? 'py-3' : 'py-4',
+      )}>
+      <Gradient
+        angle={180}
+        colors={[colors[`${getScoreTone(card.scoreTotal)}Tint`], colors.surface]}
+        style={tw`absolute inset-x-0 top-0 h-28`}
+      />
+      <View style={tw.style('shrink overflow-hidden', isCompact ? 'gap-2' : 'gap-3')}>
+        <CardHeader card={card} isCompact={isCompact} onOpen={onOpen} />
+        <CardBadges card={card} isSingleRow={isCompact} />
+        <AppText numberOfLines={summaryLineCount} style={tw`shrink`}>
+          {card.summarySource !== 'rubric' && (
+            <AppText weight="semibold" color="accent">
+              {t(`card.summarySources.${card.summarySource}`)}
+              {' · '}
+            </AppText>
+          )}
+          {card.summary}
+        </AppText>
+        {hasMetrics && <CardMetrics card={card} />}
+        <ScoreBars
+          scores={card.scores}
+          missingCategories={card.missingCategories}
+          columnCount={3}
+        />
+      </View>
+      <CardFindings strengths={card.strengths} risks={card.risks} />
+      <CardFooter card={card} />
+    </View>
+  );
+}
+
+export const CardFace = memo(CardFaceView);
