@@ -38,17 +38,21 @@ export function restoreSession(): AppThunk<Promise<void>> {
   };
 }
 
-/** Ends the session on the server if it is reachable, and clears everything on the device. */
-export function signOut(): AppThunk<Promise<void>> {
+/** Removes the tokens, the cache and all unsent work of the user from the device. */
+export function clearDevice(userId: string): AppThunk<Promise<void>> {
   return async (dispatch, getState, {platform, tokenManager}) => {
-    const user = selectUser(getState());
-    const unsentFiles = selectUnsentFiles(getState());
-    if (user) {
-      dispatch(unsentWorkDiscarded(user.id));
-    }
-    await dispatch(api.endpoints.signOut.initiate());
+    const unsentFiles = selectUnsentFiles(getState(), userId);
+    dispatch(unsentWorkDiscarded(userId));
     await tokenManager.setTokens(null);
     dispatch(endSession());
     await Promise.allSettled(unsentFiles.map(file => platform.files.deleteFile(file)));
+  };
+}
+
+/** Ends the session on the server if it is reachable, and clears the device either way. */
+export function signOut(userId: string): AppThunk<Promise<void>> {
+  return async dispatch => {
+    await dispatch(api.endpoints.signOut.initiate());
+    await dispatch(clearDevice(userId));
   };
 }

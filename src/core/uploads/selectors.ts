@@ -18,9 +18,11 @@ export function selectUnsentCount(state: RootState): number {
   return changes.length + selectUploads(state).length;
 }
 
-export function selectUnsentFiles(state: RootState): LocalFile[] {
+export function selectUnsentFiles({queue, uploads}: RootState, userId: string): LocalFile[] {
+  const ownUploads = uploads.items.filter(upload => upload.userId === userId);
+  const ownOperations = queue.operations.filter(operation => operation.userId === userId);
   return [
-    ...selectUploads(state).flatMap(({parts}) => parts.map(({file}) => file)),
-    ...selectOperations(state).flatMap(({localFiles}) => localFiles),
+    ...ownUploads.flatMap(({parts}) => parts.map(({file}) => file)),
+    ...ownOperations.flatMap(({localFiles}) => localFiles),
   ];
 }

@@ -1,3 +1,15 @@
 import type {FeatureDefinition} from '@shared/types/feature';
 
-export const analyticsFeature: FeatureDefinition = {};
+import {AnalyticsScreen} from './screens/AnalyticsScreen';
+
+export const analyticsFeature: FeatureDefinition = {
+  screens: [
+    {
+      name: 'Analytics',
+      component: AnalyticsScreen,
+      audience: 'director',
+      path: 'analytics',
+      keepsTabBar: true,
+    },
+  ],
+};

@@ -10,6 +10,7 @@ export {useConfirm, ConfirmProvider} from './ConfirmProvider';
 export {CountBadge} from './CountBadge';
 export {EmptyView} from './EmptyView';
 export {FLOATING_BUTTON_CLEARANCE, FloatingButton} from './FloatingButton';
+export {FormError} from './FormError';
 export {FormTextField} from './FormTextField';
 export {Icon, type IconName} from './Icon';
 export {IconButton} from './IconButton';

@@ -38,6 +38,9 @@ def build_scored_document(document: ApplicationDocument) -> ScoredDocument:
 def evaluate_application(
     application: Application, documents: Sequence[ApplicationDocument]
 ) -> RubricResult:
+    # Once founders have access, their score must not reveal the files that the fund attached.
+    if application.startup_id is not None:
+        documents = [document for document in documents if not document.is_from_fund]
     rubric_input = RubricInput(
         facts=ApplicationFacts.model_validate(application),
         documents=[build_scored_document(document) for document in documents],

@@ -4,7 +4,7 @@ import {useTranslation} from 'react-i18next';
 
 import {getErrorMessage, toApiError} from '@core/api/errors';
 import {applyFormError} from '@core/api/formErrors';
-import {Button, Callout, FormTextField, IconButton} from '@shared/components';
+import {Button, FormError, FormTextField, IconButton} from '@shared/components';
 import {useTheme} from '@shared/hooks/useTheme';
 import {EMAIL_INPUT_PROPS, FORM_RULES} from '@shared/utils/formRules';
 
@@ -84,7 +84,7 @@ export function SignInForm({onCodeSent}: SignInFormProps): ReactElement {
           }
         />
       )}
-      {errors.root?.message ? <Callout tone="danger" message={errors.root.message} /> : null}
+      <FormError message={errors.root?.message} />
       <Button
         label={t(usesPassword ? 'signIn' : 'sendCode')}
         isLoading={isSubmitting}

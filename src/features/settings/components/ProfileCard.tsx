@@ -1,3 +1,4 @@
+import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 
@@ -5,12 +6,9 @@ import {useCurrentUser} from '@core/session/useCurrentUser';
 import {Avatar, ListRow, RowGroup} from '@shared/components';
 import {joinDetails} from '@shared/utils/text';
 
-interface ProfileCardProps {
-  onPress?: () => void;
-}
-
-export function ProfileCard({onPress}: ProfileCardProps): ReactElement {
+export function ProfileCard(): ReactElement {
   const {t} = useTranslation();
+  const navigation = useNavigation();
   const user = useCurrentUser();
   return (
     <RowGroup>
@@ -18,7 +16,7 @@ export function ProfileCard({onPress}: ProfileCardProps): ReactElement {
         leading={<Avatar person={user} size={52} />}
         title={user.name}
         subtitle={joinDetails(t(`roles.${user.role}`), user.tenantName)}
-        onPress={onPress}
+        onPress={() => navigation.navigate('Profile')}
       />
     </RowGroup>
   );

@@ -2,6 +2,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {signOut} from '@core/session/sessionThunks';
+import {useCurrentUser} from '@core/session/useCurrentUser';
 import {useAppDispatch, useAppSelector} from '@core/store/hooks';
 import {selectUnsentCount} from '@core/uploads/selectors';
 import {ListRow, useConfirm} from '@shared/components';
@@ -9,6 +10,7 @@ import {ListRow, useConfirm} from '@shared/components';
 export function SignOutRow(): ReactElement {
   const {t} = useTranslation('settings');
   const dispatch = useAppDispatch();
+  const user = useCurrentUser();
   const requestConfirmation = useConfirm();
   const unsentCount = useAppSelector(selectUnsentCount);
 
@@ -20,7 +22,7 @@ export function SignOutRow(): ReactElement {
       isDestructive: true,
     });
     if (isConfirmed) {
-      await dispatch(signOut());
+      await dispatch(signOut(user.id));
     }
   }
 

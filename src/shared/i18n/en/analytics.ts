@@ -1,1 +1,37 @@
-export const analytics = {} as const;
+export const analytics = {
+  title: 'Analytics',
+  period: '{{days}} days',
+  applications: 'Applications',
+  averageScore: 'Average score',
+  decisionTime: 'Median time to first decision',
+  change: '{{change}} from the previous period',
+  comparison: 'Changes compare with the {{days}} days before.',
+  faster: '{{time}} faster',
+  slower: '{{time}} slower',
+  minutes: '{{count}} min',
+  hours: '{{count}} h',
+  days_one: '{{count}} day',
+  days_other: '{{count}} days',
+  byWeek: 'Applications by week',
+  week_one: 'Week of {{date}}: {{count}} application',
+  week_other: 'Week of {{date}}: {{count}} applications',
+  conversion: 'Stage conversion',
+  reached: '{{count}} of {{total}} applications reached {{stage}}',
+  perManager: 'Cards per manager',
+  noManagers: 'No deal with a lead arrived or moved in this period.',
+  passReasons: 'Why you passed',
+  noReason: 'No reason',
+  noPasses: 'No application from this period was passed on.',
+  share: '{{label}}: {{count}} of {{total}} ({{percent}}%)',
+  empty: {
+    title: 'No applications in {{days}} days',
+    message: 'Charts appear as founders apply or when you import your deals.',
+    action: 'Share application link',
+  },
+  hints: {
+    analytics: {
+      title: 'Two periods',
+      body: 'Switch between 30 and 90 days, and tap any bar for its exact value.',
+    },
+  },
+} as const;

@@ -1,3 +1,7 @@
 export type SettingsRoutes = {
   Settings: undefined;
+  Profile: undefined;
+  Password: undefined;
+  Devices: undefined;
+  DeleteAccount: undefined;
 };

@@ -1,4 +1,6 @@
 export type TeamRoutes = {
   Team: undefined;
+  InviteMember: undefined;
+  Member: {memberId: string};
   ApiKeys: undefined;
 };

@@ -1,0 +1,65 @@
+import type {ReactElement, ReactNode} from 'react';
+import {View} from 'react-native';
+import Svg, {Rect} from 'react-native-svg';
+
+import {AppText, Touchable} from '@shared/components';
+import type {ColorName} from '@shared/constants/theme.config';
+import {useTheme} from '@shared/hooks/useTheme';
+
+const MIN_VISIBLE_PERCENT = 3;
+
+interface BarRowProps {
+  label: string;
+  /** The row in words, for screen readers and for `onSelect`. */
+  description: string;
+  count: number;
+  maxCount: number;
+  color: ColorName;
+  barHeight: number;
+  leading?: ReactNode;
+  trailing?: ReactNode;
+  onSelect: (description: string) => void;
+}
+
+export function BarRow({
+  label,
+  description,
+  count,
+  maxCount,
+  color,
+  barHeight,
+  leading,
+  trailing,
+  onSelect,
+}: BarRowProps): ReactElement {
+  const {colors, tw} = useTheme();
+  const percent = count === 0 ? 0 : Math.max((100 * count) / maxCount, MIN_VISIBLE_PERCENT);
+  const shape = {height: barHeight, rx: Math.min(barHeight / 2, 6)};
+  return (
+    <Touchable
+      aria-label={description}
+      onPress={() => onSelect(description)}
+      style={tw`min-h-11 flex-row items-center gap-2.5`}>
+      <View style={tw`w-26 flex-row items-center gap-2`}>
+        {leading}
+        <AppText variant="caption" numberOfLines={2} style={tw`flex-1`}>
+          {label}
+        </AppText>
+      </View>
+      <View style={tw`flex-1`}>
+        <Svg width="100%" height={barHeight}>
+          <Rect {...shape} width="100%" fill={colors.muted} />
+          <Rect {...shape} width={`${percent}%`} fill={colors[color]} />
+        </Svg>
+      </View>
+      <AppText
+        isTabular
+        variant="caption"
+        weight="semibold"
+        style={[tw`text-right`, {minWidth: String(maxCount).length * 9}]}>
+        {count}
+      </AppText>
+      {trailing}
+    </Touchable>
+  );
+}

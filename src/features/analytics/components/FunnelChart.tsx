@@ -1,0 +1,41 @@
+import {useState, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+
+import type {FunnelStep} from '@core/api/generated';
+import {AppText} from '@shared/components';
+import {useTheme} from '@shared/hooks/useTheme';
+
+import {BarRow} from './BarRow';
+import {ChartCard} from './ChartCard';
+
+interface FunnelChartProps {
+  steps: FunnelStep[];
+  total: number;
+}
+
+export function FunnelChart({steps, total}: FunnelChartProps): ReactElement {
+  const {t} = useTranslation(['analytics', 'common']);
+  const {tw} = useTheme();
+  const [caption, setCaption] = useState<string>();
+  return (
+    <ChartCard title={t('conversion')} caption={caption}>
+      {steps.map(({stage, count, conversionPercent}) => (
+        <BarRow
+          key={stage}
+          label={t(`common:stages.${stage}`)}
+          description={t('reached', {count, total, stage: t(`common:stages.${stage}`)})}
+          count={count}
+          maxCount={total}
+          color="primaryFill"
+          barHeight={20}
+          onSelect={setCaption}
+          trailing={
+            <AppText isTabular variant="caption" color="secondary" style={tw`min-w-10 text-right`}>
+              {conversionPercent !== null && `${conversionPercent}%`}
+            </AppText>
+          }
+        />
+      ))}
+    </ChartCard>
+  );
+}

@@ -1,0 +1,86 @@
+import {useNavigation} from '@react-navigation/native';
+import {useState, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+
+import {getErrorMessage} from '@core/api/errors';
+import {
+  useRemoveMemberMutation,
+  useResendInvitationMutation,
+  type Member,
+} from '@core/api/generated';
+import {useToast} from '@core/toasts/useToast';
+import {AppText, Button, Callout, ListRow, RowGroup, Sheet} from '@shared/components';
+import {useDisclosure} from '@shared/hooks/useDisclosure';
+
+import {SuccessorPicker} from './SuccessorPicker';
+
+interface MemberActionsProps {
+  member: Member;
+}
+
+export function MemberActions({member}: MemberActionsProps): ReactElement {
+  const {t} = useTranslation(['team', 'common']);
+  const navigation = useNavigation();
+  const {showToast, showError} = useToast();
+  const removalSheet = useDisclosure();
+  const [successorId, setSuccessorId] = useState<string | null>(null);
+  const [resendInvitation, resending] = useResendInvitationMutation();
+  const [removeMember, removal] = useRemoveMemberMutation();
+  const isInvited = member.status === 'invited';
+
+  function sendAgain(): void {
+    resendInvitation({memberId: member.id})
+      .unwrap()
+      .then(() => showToast(t('invite.sent', {name: member.name})), showError);
+  }
+
+  async function confirmRemoval(): Promise<void> {
+    const {error} = await removeMember({memberId: member.id, successorId});
+    if (!error) {
+      showToast(t('member.removed', {name: member.name}));
+      navigation.goBack();
+    }
+  }
+
+  return (
+    <>
+      <RowGroup>
+        {isInvited && (
+          <ListRow
+            icon="send"
+            tone="primary"
+            title={t('member.resend')}
+            trailing={null}
+            disabled={resending.isLoading}
+            onPress={sendAgain}
+          />
+        )}
+        <ListRow
+          isDestructive
+          icon="user-minus"
+          tone="danger"
+          title={t(isInvited ? 'member.revoke' : 'member.remove')}
+          trailing={null}
+          onPress={removalSheet.onOpen}
+        />
+      </RowGroup>
+      <Sheet {...removalSheet} title={t('member.removeTitle', {name: member.name})}>
+        <AppText color="secondary">{t('member.removeMessage')}</AppText>
+        {!isInvited && (
+          <SuccessorPicker
+            leavingMemberId={member.id}
+            successorId={successorId}
+            onChange={setSuccessorId}
+          />
+        )}
+        {removal.isError && <Callout tone="danger" message={getErrorMessage(removal.error)} />}
+        <Button
+          variant="destructive"
+          label={t('common:actions.remove')}
+          isLoading={removal.isLoading}
+          onPress={confirmRemoval}
+        />
+      </Sheet>
+    </>
+  );
+}
