@@ -27,6 +27,7 @@ class Meeting(Entity):
         Index(None, "remind_at", postgresql_where=text("remind_at IS NOT NULL")),
     )
 
+    # Shared by all occurrences of a series; it rises with a change to any of them.
     version: Mapped[int] = mapped_column(default=1)
     fund_id: Mapped[UUID] = mapped_column(ForeignKey("funds.id"))
     application_id: Mapped[UUID | None] = mapped_column(
@@ -46,15 +47,17 @@ class Meeting(Entity):
     reminder_min: Mapped[int | None]
     # Null when no reminder is due any more.
     remind_at: Mapped[datetime | None]
-    # The iCalendar SEQUENCE; it rises only with changes that other calendars show.
-    sequence: Mapped[int] = mapped_column(default=0)
+    # The users whose calendars hold an emailed copy; a series keeps them on its first row.
+    emailed_user_ids: Mapped[list[UUID]] = mapped_column(default=list)
     updated_at: Mapped[datetime] = mapped_column(default=get_current_time)
     cancelled_at: Mapped[datetime | None]
 
-    # All three are null unless the meeting repeats.
+    occurrence_index: Mapped[int] = mapped_column(default=0)
+    # All four are null unless the meeting repeats.
     series_id: Mapped[UUID | None] = mapped_column(index=True)
     frequency: Mapped[Frequency | None]
     until_date: Mapped[date | None]
+    original_start_at: Mapped[datetime | None]
 
     @property
     def end_at(self) -> datetime:
@@ -73,3 +76,14 @@ class MeetingChange(Base):
     actor_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"))
     # The version of the meeting that the change produced.
     version: Mapped[int]
+
+
+class CalendarSubscription(Base):
+    """A member's private feed. `token` is stored as it is, so that the URL can be shown again."""
+
+    __tablename__ = "calendar_subscriptions"
+
+    user_id: Mapped[UUID] = mapped_column(
+        ForeignKey("users.id", ondelete="CASCADE"), primary_key=True
+    )
+    token: Mapped[str] = mapped_column(unique=True)

@@ -1,4 +1,13 @@
-import type {RealtimeEvent} from '../../api/generated';
+import {api, type RealtimeEvent} from '../../api/generated';
 import type {AppStore} from '../../store/types';
 
-export function handleMeetingEvent(_event: RealtimeEvent, _store: AppStore): void {}
+export function handleMeetingEvent(event: RealtimeEvent, {dispatch}: AppStore): void {
+  switch (event.type) {
+    case 'meetings.changed':
+      dispatch(api.util.invalidateTags(['meetings']));
+      break;
+    case 'founder.meetings.changed':
+      dispatch(api.util.invalidateTags(['founderSchedule']));
+      break;
+  }
+}

@@ -1,0 +1,145 @@
+"""Telling each participant what a change means for their own calendar."""
+
+from collections.abc import Sequence
+from dataclasses import dataclass
+from enum import StrEnum
+from uuid import UUID
+
+from dealwave.accounts.models import Fund, User
+from dealwave.core.clock import get_current_time
+from dealwave.core.database import DatabaseSession
+from dealwave.core.events import publish_event
+from dealwave.mail.service import CalendarPart, EmailContent, enqueue_email
+from dealwave.meetings.events import FounderMeetingsChangedEvent, MeetingsChangedEvent
+from dealwave.meetings.ical import build_address, build_itip_message
+from dealwave.meetings.models import CalendarSubscription, Frequency, Meeting
+from dealwave.meetings.participants import (
+    CalendarEntry,
+    EntriesByParticipant,
+    Participant,
+    load_entries_by_participant,
+)
+from dealwave.meetings.wording import describe_entry, format_period
+from dealwave.notifications.models import EmailPolicy, NotificationKind
+from dealwave.notifications.service import NotificationContent, notify_users
+
+FREQUENCY_LABELS = {
+    Frequency.WEEKLY: "weekly",
+    Frequency.BIWEEKLY: "fortnightly",
+    Frequency.MONTHLY: "monthly",
+}
+
+
+class AnnouncementKind(StrEnum):
+    INVITATION = "Invitation"
+    UPDATE = "Updated"
+    CANCELLATION = "Cancelled"
+
+
+@dataclass(frozen=True)
+class Announcement:
+    kind: AnnouncementKind
+    participant: Participant
+    changed_entries: list[CalendarEntry]
+    current_entries: list[CalendarEntry]
+
+    @property
+    def subject(self) -> str:
+        return f"{self.kind}: {self.changed_entries[0].title}"
+
+
+def build_announcement(
+    participant: Participant, previous: list[CalendarEntry], current: list[CalendarEntry]
+) -> Announcement | None:
+    """Return None when the participant's entries differ only in meetings that have ended."""
+    if all(entry.end_at < get_current_time() for entry in set(previous) ^ set(current)):
+        return None
+    if not previous:
+        return Announcement(AnnouncementKind.INVITATION, participant, current, current)
+    if updated_entries := [entry for entry in current if entry not in previous]:
+        return Announcement(AnnouncementKind.UPDATE, participant, updated_entries, current)
+    removed_entries = [entry for entry in previous if entry not in current]
+    return Announcement(AnnouncementKind.CANCELLATION, participant, removed_entries, current)
+
+
+async def build_email(
+    session: DatabaseSession, announcement: Announcement, series: Sequence[Meeting]
+) -> EmailContent:
+    first = series[0]
+    organizer = await session.get_one(User, first.organizer_id)
+    fund = await session.get_one(Fund, first.fund_id)
+    first_entry, *later_entries = announcement.changed_entries
+    paragraphs = describe_entry(first_entry, announcement.participant.time_zone)
+    if later_entries and first.frequency:
+        paragraphs.append(
+            f"This covers {len(announcement.changed_entries)} "
+            f"{FREQUENCY_LABELS[first.frequency]} meetings, starting with this one."
+        )
+    method = "REQUEST" if announcement.current_entries else "CANCEL"
+    icalendar_text = build_itip_message(
+        method,
+        announcement.current_entries or announcement.changed_entries,
+        series,
+        # Calendars ignore an invitation whose organizer is the recipient or is not the sender.
+        organizer=build_address(session.settings.mail_from_address, organizer.name),
+        recipient=announcement.participant,
+    )
+    return EmailContent(
+        subject=announcement.subject,
+        paragraphs=[*paragraphs, f"Organised by {organizer.name}, {fund.name}."],
+        calendar=CalendarPart(method, icalendar_text),
+        reply_to=organizer.email,
+    )
+
+
+async def send_email(
+    session: DatabaseSession, announcement: Announcement, series: Sequence[Meeting]
+) -> None:
+    """A subscriber is emailed only to keep current a copy that was sent before they subscribed."""
+    participant, first = announcement.participant, series[0]
+    if participant.user_id and participant.user_id not in first.emailed_user_ids:
+        if await session.get(CalendarSubscription, participant.user_id):
+            return
+        first.emailed_user_ids = [*first.emailed_user_ids, participant.user_id]
+    content = await build_email(session, announcement, series)
+    enqueue_email(session, content, recipient=participant.email)
+
+
+def build_notification(announcement: Announcement, version: int) -> NotificationContent:
+    entry = announcement.changed_entries[0]
+    return NotificationContent(
+        kind=NotificationKind.MEETING,
+        title=announcement.subject,
+        body=format_period(entry.start_at, entry.end_at, announcement.participant.time_zone),
+        link_path=announcement.participant.build_link_path(entry.meeting_id),
+        deduplication_key=f"meeting:{entry.meeting_id}:{version}",
+        application_id=announcement.participant.founder_application_id,
+        email_policy=EmailPolicy.NONE,
+    )
+
+
+async def announce_change(
+    session: DatabaseSession,
+    series: Sequence[Meeting],
+    *,
+    previous_entries: EntriesByParticipant,
+    actor_id: UUID | None,
+) -> None:
+    """The actor gets the email, which their own calendar needs, and no notification."""
+    publish_event(session, MeetingsChangedEvent(), audience="fund", audience_id=series[0].fund_id)
+    current_entries = await load_entries_by_participant(session, series)
+    for participant in previous_entries | current_entries:
+        announcement = build_announcement(
+            participant, previous_entries.get(participant, []), current_entries.get(participant, [])
+        )
+        if announcement is None:
+            continue
+        await send_email(session, announcement, series)
+        user_id = participant.user_id
+        if user_id is None or user_id == actor_id:
+            continue
+        content = build_notification(announcement, series[0].version)
+        await notify_users(session, content, user_ids=[user_id])
+        if participant.founder_application_id:
+            event = FounderMeetingsChangedEvent()
+            publish_event(session, event, audience="user", audience_id=user_id)

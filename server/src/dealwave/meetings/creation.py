@@ -1,0 +1,105 @@
+"""Creating a meeting or a series."""
+
+from datetime import datetime
+from uuid import UUID
+from zoneinfo import ZoneInfo
+
+from dealwave.accounts.models import User
+from dealwave.accounts.permissions import require_member
+from dealwave.applications.publishing import publish_application
+from dealwave.applications.scope import get_application
+from dealwave.core.clock import get_current_time
+from dealwave.core.database import DatabaseSession
+from dealwave.meetings.announcements import announce_change
+from dealwave.meetings.models import Meeting
+from dealwave.meetings.recurrence import expand_series
+from dealwave.meetings.reminders import schedule_reminder
+from dealwave.meetings.schemas import MeetingCreate
+from dealwave.meetings.scope import select_visible_meetings
+from dealwave.meetings.validation import validate_attendees, validate_founder_invitation
+
+UUID_GROUP_MODULUS = 0x10000
+
+
+def derive_occurrence_id(series_id: UUID, index: int) -> UUID:
+    """Add `index` to the second group of `series_id`.
+
+    The app derives the same ids, so that it can edit an occurrence of a series created offline.
+    """
+    groups = str(series_id).split("-")
+    groups[1] = f"{(int(groups[1], 16) + index) % UUID_GROUP_MODULUS:04x}"
+    return UUID("-".join(groups))
+
+
+def build_occurrence(
+    organizer: User, request: MeetingCreate, *, index: int, start_at: datetime
+) -> Meeting:
+    meeting = Meeting(
+        id=derive_occurrence_id(request.id, index),
+        fund_id=organizer.fund_id,
+        application_id=request.application_id,
+        organizer_id=organizer.id,
+        title=request.title,
+        start_at=start_at,
+        duration_min=request.duration_min,
+        time_zone=request.time_zone or organizer.time_zone,
+        attendee_ids=request.attendee_ids or [organizer.id],
+        invites_founders=request.invites_founders,
+        location=request.location,
+        notes=request.notes,
+        reminder_min=request.reminder_min,
+        occurrence_index=index,
+    )
+    if request.recurrence:
+        meeting.series_id = request.id
+        meeting.frequency = request.recurrence.frequency
+        meeting.until_date = request.recurrence.until_date
+        meeting.original_start_at = start_at
+    schedule_reminder(meeting)
+    return meeting
+
+
+def build_series(organizer: User, request: MeetingCreate) -> list[Meeting]:
+    starts = [request.start_at]
+    if request.recurrence:
+        zone = ZoneInfo(request.time_zone or organizer.time_zone)
+        starts = expand_series(request.start_at, request.recurrence, zone)
+    return [
+        build_occurrence(organizer, request, index=index, start_at=start_at)
+        for index, start_at in enumerate(starts)
+    ]
+
+
+async def link_application(session: DatabaseSession, *, user: User, request: MeetingCreate) -> None:
+    """Check the application of `request` and count the meeting as activity on it."""
+    application = None
+    if request.application_id:
+        application = await get_application(
+            session, user=user, application_id=request.application_id, for_update=True
+        )
+        application.last_activity_at = max(application.last_activity_at, get_current_time())
+        await publish_application(session, application)
+    if request.invites_founders:
+        validate_founder_invitation(application)
+
+
+async def create_meeting(
+    session: DatabaseSession,
+    *,
+    user: User,
+    request: MeetingCreate,
+    is_booked_by_founder: bool = False,
+) -> Meeting:
+    """Create the meeting with `user` as its organizer, and return its first occurrence."""
+    fund_id = require_member(user)
+    statement = select_visible_meetings(user, include_cancelled=True)
+    if stored_meeting := await session.scalar(statement.where(Meeting.id == request.id)):
+        return stored_meeting
+    series = build_series(user, request)
+    await validate_attendees(session, fund_id=fund_id, attendee_ids=series[0].attendee_ids)
+    await link_application(session, user=user, request=request)
+    session.add_all(series)
+    await session.flush()
+    actor_id = None if is_booked_by_founder else user.id
+    await announce_change(session, series, previous_entries={}, actor_id=actor_id)
+    return series[0]

@@ -1,0 +1,25 @@
+import {useGetMeetingQuery, type MeetingItem} from '@core/api/generated';
+import {applyMeetingChange, isTargetOfChange} from '@core/meetings/meetingChanges';
+import {useAppSelector} from '@core/store/hooks';
+
+import {selectCachedMeeting, selectMeetingChanges} from '../services/meetingSelectors';
+import type {QueryResult} from './queryResult';
+
+interface MeetingResult extends QueryResult<MeetingItem> {
+  /** True while the meeting exists only in the offline queue. */
+  isUnsent: boolean;
+}
+
+/** One meeting with its pending changes; offline, it comes from any visited month. */
+export function useMeeting(meetingId: string): MeetingResult {
+  const cachedMeeting = useAppSelector(state => selectCachedMeeting(state, meetingId));
+  const changes = useAppSelector(selectMeetingChanges);
+  const meeting = changes
+    .reduce(applyMeetingChange, cachedMeeting ? [cachedMeeting] : [])
+    .find(({id}) => id === meetingId);
+  const isUnsent = changes.some(
+    change => change.kind === 'createMeeting' && meeting && isTargetOfChange(meeting, change),
+  );
+  const {error, isFetching, refetch} = useGetMeetingQuery({meetingId}, {skip: isUnsent});
+  return {currentData: meeting, error, isFetching, refetch, isUnsent};
+}
