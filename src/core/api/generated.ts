@@ -5,13 +5,17 @@ export const addTagTypes = [
   'applicationLists',
   'applicationDetails',
   'boardSummary',
-  'chats',
+  'meetings',
   'activity',
+  'calendarFeed',
+  'chats',
   'documentRequests',
   'founderDocumentRequests',
   'fund',
   'notifications',
   'apiKeys',
+  'workingHours',
+  'founderSchedule',
 ] as const;
 const injectedRtkApi = api
   .enhanceEndpoints({
@@ -172,6 +176,30 @@ const injectedRtkApi = api
       getFilterOptions: build.query<GetFilterOptionsApiResponse, GetFilterOptionsApiArg>({
         query: () => ({url: `/board/filter-options`}),
         providesTags: ['applicationLists'],
+      }),
+      getMeetingBrief: build.query<GetMeetingBriefApiResponse, GetMeetingBriefApiArg>({
+        query: queryArg => ({
+          url: `/meetings/${encodeURIComponent(String(queryArg.meetingId))}/brief`,
+        }),
+        providesTags: ['meetings', 'activity'],
+      }),
+      getCalendarFeedLink: build.query<GetCalendarFeedLinkApiResponse, GetCalendarFeedLinkApiArg>({
+        query: () => ({url: `/me/calendar-feed`}),
+        providesTags: ['calendarFeed'],
+      }),
+      createCalendarFeedLink: build.mutation<
+        CreateCalendarFeedLinkApiResponse,
+        CreateCalendarFeedLinkApiArg
+      >({
+        query: () => ({url: `/me/calendar-feed`, method: 'POST'}),
+        invalidatesTags: ['calendarFeed'],
+      }),
+      revokeCalendarFeedLink: build.mutation<
+        RevokeCalendarFeedLinkApiResponse,
+        RevokeCalendarFeedLinkApiArg
+      >({
+        query: () => ({url: `/me/calendar-feed`, method: 'DELETE'}),
+        invalidatesTags: ['calendarFeed'],
       }),
       listChatThreads: build.query<ListChatThreadsApiResponse, ListChatThreadsApiArg>({
         query: queryArg => ({
@@ -413,6 +441,47 @@ const injectedRtkApi = api
         }),
         invalidatesTags: [],
       }),
+      listMeetings: build.query<ListMeetingsApiResponse, ListMeetingsApiArg>({
+        query: queryArg => ({
+          url: `/meetings`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+            start: queryArg.start,
+            end: queryArg.end,
+            applicationId: queryArg.applicationId,
+          },
+        }),
+        providesTags: ['meetings'],
+      }),
+      createMeeting: build.mutation<CreateMeetingApiResponse, CreateMeetingApiArg>({
+        query: queryArg => ({url: `/meetings`, method: 'POST', body: queryArg.meetingCreate}),
+        invalidatesTags: ['meetings'],
+      }),
+      listNextMeetings: build.query<ListNextMeetingsApiResponse, ListNextMeetingsApiArg>({
+        query: () => ({url: `/next-meetings`}),
+        providesTags: ['meetings'],
+      }),
+      getMeeting: build.query<GetMeetingApiResponse, GetMeetingApiArg>({
+        query: queryArg => ({url: `/meetings/${encodeURIComponent(String(queryArg.meetingId))}`}),
+        providesTags: ['meetings'],
+      }),
+      updateMeeting: build.mutation<UpdateMeetingApiResponse, UpdateMeetingApiArg>({
+        query: queryArg => ({
+          url: `/meetings/${encodeURIComponent(String(queryArg.meetingId))}`,
+          method: 'PATCH',
+          body: queryArg.meetingUpdate,
+        }),
+        invalidatesTags: ['meetings'],
+      }),
+      cancelMeeting: build.mutation<CancelMeetingApiResponse, CancelMeetingApiArg>({
+        query: queryArg => ({
+          url: `/meetings/${encodeURIComponent(String(queryArg.meetingId))}/cancel`,
+          method: 'POST',
+          body: queryArg.meetingChangeRequest,
+        }),
+        invalidatesTags: ['meetings'],
+      }),
       listNotifications: build.query<ListNotificationsApiResponse, ListNotificationsApiArg>({
         query: queryArg => ({
           url: `/notifications`,
@@ -498,6 +567,75 @@ const injectedRtkApi = api
       describeSocket: build.query<DescribeSocketApiResponse, DescribeSocketApiArg>({
         query: () => ({url: `/ws`}),
         providesTags: [],
+      }),
+      getWorkingHours: build.query<GetWorkingHoursApiResponse, GetWorkingHoursApiArg>({
+        query: () => ({url: `/me/working-hours`}),
+        providesTags: ['workingHours'],
+      }),
+      setWorkingHours: build.mutation<SetWorkingHoursApiResponse, SetWorkingHoursApiArg>({
+        query: queryArg => ({url: `/me/working-hours`, method: 'PUT', body: queryArg.workingHours}),
+        invalidatesTags: ['workingHours'],
+      }),
+      listTimeZones: build.query<ListTimeZonesApiResponse, ListTimeZonesApiArg>({
+        query: () => ({url: `/time-zones`}),
+        providesTags: [],
+      }),
+      searchAvailability: build.query<SearchAvailabilityApiResponse, SearchAvailabilityApiArg>({
+        query: queryArg => ({
+          url: `/availability`,
+          params: {
+            startAt: queryArg.startAt,
+            durationMin: queryArg.durationMin,
+            attendeeIds: queryArg.attendeeIds,
+            ignoredMeetingId: queryArg.ignoredMeetingId,
+          },
+        }),
+        providesTags: ['meetings'],
+      }),
+      searchFreeTimes: build.query<SearchFreeTimesApiResponse, SearchFreeTimesApiArg>({
+        query: queryArg => ({
+          url: `/free-times`,
+          params: {
+            startAt: queryArg.startAt,
+            durationMin: queryArg.durationMin,
+            attendeeIds: queryArg.attendeeIds,
+            ignoredMeetingId: queryArg.ignoredMeetingId,
+          },
+        }),
+        providesTags: ['meetings'],
+      }),
+      getOpenProposal: build.query<GetOpenProposalApiResponse, GetOpenProposalApiArg>({
+        query: queryArg => ({
+          url: `/applications/${encodeURIComponent(String(queryArg.applicationId))}/proposal`,
+        }),
+        providesTags: ['meetings'],
+      }),
+      createProposal: build.mutation<CreateProposalApiResponse, CreateProposalApiArg>({
+        query: queryArg => ({
+          url: `/applications/${encodeURIComponent(String(queryArg.applicationId))}/proposal`,
+          method: 'PUT',
+          body: queryArg.proposalCreate,
+        }),
+        invalidatesTags: ['meetings'],
+      }),
+      withdrawProposal: build.mutation<WithdrawProposalApiResponse, WithdrawProposalApiArg>({
+        query: queryArg => ({
+          url: `/applications/${encodeURIComponent(String(queryArg.applicationId))}/proposal`,
+          method: 'DELETE',
+        }),
+        invalidatesTags: ['meetings'],
+      }),
+      getFounderSchedule: build.query<GetFounderScheduleApiResponse, GetFounderScheduleApiArg>({
+        query: () => ({url: `/founder/schedule`}),
+        providesTags: ['founderSchedule'],
+      }),
+      pickProposedTime: build.mutation<PickProposedTimeApiResponse, PickProposedTimeApiArg>({
+        query: queryArg => ({
+          url: `/founder/proposals/${encodeURIComponent(String(queryArg.proposalId))}/pick`,
+          method: 'POST',
+          body: queryArg.slotChoice,
+        }),
+        invalidatesTags: ['founderSchedule'],
       }),
       searchApplications: build.query<SearchApplicationsApiResponse, SearchApplicationsApiArg>({
         query: queryArg => ({
@@ -637,6 +775,17 @@ export type GetBoardSummaryApiArg = {
 };
 export type GetFilterOptionsApiResponse = /** status 200 Successful Response */ FilterOptions;
 export type GetFilterOptionsApiArg = void;
+export type GetMeetingBriefApiResponse = /** status 200 Successful Response */ MeetingBrief;
+export type GetMeetingBriefApiArg = {
+  meetingId: string;
+};
+export type GetCalendarFeedLinkApiResponse = /** status 200 Successful Response */ CalendarFeedLink;
+export type GetCalendarFeedLinkApiArg = void;
+export type CreateCalendarFeedLinkApiResponse =
+  /** status 200 Successful Response */ CalendarFeedLink;
+export type CreateCalendarFeedLinkApiArg = void;
+export type RevokeCalendarFeedLinkApiResponse = unknown;
+export type RevokeCalendarFeedLinkApiArg = void;
 export type ListChatThreadsApiResponse = /** status 200 Successful Response */ ThreadPage;
 export type ListChatThreadsApiArg = {
   cursor?: string | null;
@@ -776,6 +925,34 @@ export type CancelUploadApiResponse = unknown;
 export type CancelUploadApiArg = {
   uploadId: string;
 };
+export type ListMeetingsApiResponse = /** status 200 Successful Response */ MeetingPage;
+export type ListMeetingsApiArg = {
+  cursor?: string | null;
+  limit?: number;
+  start?: string | null;
+  end?: string | null;
+  applicationId?: string | null;
+};
+export type CreateMeetingApiResponse = /** status 200 Successful Response */ MeetingItem;
+export type CreateMeetingApiArg = {
+  meetingCreate: MeetingCreate;
+};
+export type ListNextMeetingsApiResponse = /** status 200 Successful Response */ MeetingPage;
+export type ListNextMeetingsApiArg = void;
+export type GetMeetingApiResponse = /** status 200 Successful Response */ MeetingItem;
+export type GetMeetingApiArg = {
+  meetingId: string;
+};
+export type UpdateMeetingApiResponse = /** status 200 Successful Response */ MeetingItem;
+export type UpdateMeetingApiArg = {
+  meetingId: string;
+  meetingUpdate: MeetingUpdate;
+};
+export type CancelMeetingApiResponse = /** status 200 Successful Response */ MeetingItem;
+export type CancelMeetingApiArg = {
+  meetingId: string;
+  meetingChangeRequest: MeetingChangeRequest;
+};
 export type ListNotificationsApiResponse = /** status 200 Successful Response */ NotificationPage;
 export type ListNotificationsApiArg = {
   cursor?: string | null;
@@ -820,6 +997,48 @@ export type MarkHintSeenApiArg = {
 };
 export type DescribeSocketApiResponse = /** status 200 Successful Response */ RealtimeEvent;
 export type DescribeSocketApiArg = void;
+export type GetWorkingHoursApiResponse = /** status 200 Successful Response */ WorkingHours;
+export type GetWorkingHoursApiArg = void;
+export type SetWorkingHoursApiResponse = unknown;
+export type SetWorkingHoursApiArg = {
+  workingHours: WorkingHours;
+};
+export type ListTimeZonesApiResponse = /** status 200 Successful Response */ string[];
+export type ListTimeZonesApiArg = void;
+export type SearchAvailabilityApiResponse = /** status 200 Successful Response */ Availability;
+export type SearchAvailabilityApiArg = {
+  startAt: string;
+  durationMin: number;
+  attendeeIds: string[];
+  ignoredMeetingId?: string | null;
+};
+export type SearchFreeTimesApiResponse = /** status 200 Successful Response */ FreeTimes;
+export type SearchFreeTimesApiArg = {
+  startAt: string;
+  durationMin: number;
+  attendeeIds: string[];
+  ignoredMeetingId?: string | null;
+};
+export type GetOpenProposalApiResponse = /** status 200 Successful Response */ OpenProposal;
+export type GetOpenProposalApiArg = {
+  applicationId: string;
+};
+export type CreateProposalApiResponse = unknown;
+export type CreateProposalApiArg = {
+  applicationId: string;
+  proposalCreate: ProposalCreate;
+};
+export type WithdrawProposalApiResponse = unknown;
+export type WithdrawProposalApiArg = {
+  applicationId: string;
+};
+export type GetFounderScheduleApiResponse = /** status 200 Successful Response */ FounderSchedule;
+export type GetFounderScheduleApiArg = void;
+export type PickProposedTimeApiResponse = /** status 200 Successful Response */ FounderMeeting;
+export type PickProposedTimeApiArg = {
+  proposalId: string;
+  slotChoice: SlotChoice;
+};
 export type SearchApplicationsApiResponse = /** status 200 Successful Response */ SearchResults;
 export type SearchApplicationsApiArg = {
   text: string;
@@ -1185,6 +1404,59 @@ export type FilterOptions = {
   sectors: string[];
   countries: CountryOption[];
 };
+export type DocumentStatus = 'requested' | 'uploaded' | 'accepted';
+export type BriefRequest = {
+  id: string;
+  name: string;
+  status: DocumentStatus;
+};
+export type BriefComment = {
+  id: string;
+  authorId: string;
+  text: string;
+  createdAt: string;
+};
+export type PreviousMeeting = {
+  id: string;
+  title: string;
+  startAt: string;
+  notes: string;
+};
+export type TimedText = {
+  startSec: number;
+  text: string;
+};
+export type NextStepShortcut = 'request_document' | 'schedule';
+export type RecordingNextStep = {
+  text: string;
+  shortcut: NextStepShortcut | null;
+  documentName: string | null;
+};
+export type RecordingSummary = {
+  isModelWritten: boolean;
+  keyPoints: TimedText[];
+  nextSteps: RecordingNextStep[];
+};
+export type PreviousRecording = {
+  id: string;
+  title: string;
+  startedAt: string;
+  summary: RecordingSummary;
+};
+export type MeetingBrief = {
+  summary: string;
+  scoreTotal: number;
+  previousScoreTotal: number | null;
+  scoreChangedAt: string | null;
+  risks: string[];
+  openRequests: BriefRequest[];
+  comments: BriefComment[];
+  previousMeeting: PreviousMeeting | null;
+  previousRecording: PreviousRecording | null;
+};
+export type CalendarFeedLink = {
+  url: string | null;
+};
 export type MessageKind = 'text' | 'file' | 'voice';
 export type MessageImage = {
   url: string;
@@ -1322,7 +1594,6 @@ export type FundDocumentCreate = {
   uploadId: string;
   kind: DocumentKind;
 };
-export type DocumentStatus = 'requested' | 'uploaded' | 'accepted';
 export type DocumentRequestItem = {
   id: string;
   applicationId: string;
@@ -1416,6 +1687,75 @@ export type UploadCreate = {
 export type BodyAppendUploadChunk = {
   offset: number;
   chunk: Blob;
+};
+export type MeetingApplication = {
+  id: string;
+  name: string;
+  logoUrl: string | null;
+};
+export type Frequency = 'weekly' | 'biweekly' | 'monthly';
+export type Recurrence = {
+  frequency: Frequency;
+  untilDate: string;
+};
+export type MeetingItem = {
+  id: string;
+  version: number;
+  fundId: string;
+  title: string;
+  startAt: string;
+  durationMin: number;
+  timeZone: string;
+  applicationId: string | null;
+  application: MeetingApplication | null;
+  organizerId: string;
+  attendeeIds: string[];
+  invitesFounders: boolean;
+  location: string;
+  notes: string;
+  reminderMin: number | null;
+  seriesId: string | null;
+  occurrenceIndex: number;
+  recurrence: Recurrence | null;
+  isCancelled: boolean;
+};
+export type MeetingPage = {
+  items: MeetingItem[];
+  nextCursor: string | null;
+};
+export type MeetingCreate = {
+  id?: string;
+  title: string;
+  startAt: string;
+  durationMin: number;
+  timeZone?: string | null;
+  recurrence?: Recurrence | null;
+  applicationId?: string | null;
+  attendeeIds?: string[] | null;
+  invitesFounders?: boolean;
+  location?: string;
+  notes?: string;
+  reminderMin?: number | null;
+};
+export type SeriesScope = 'single' | 'following';
+export type MeetingUpdate = {
+  changeId: string;
+  baseVersion: number;
+  scope?: SeriesScope;
+  title?: string | null;
+  startAt?: string | null;
+  durationMin?: number | null;
+  applicationId?: string | null;
+  attendeeIds?: string[] | null;
+  invitesFounders?: boolean | null;
+  location?: string | null;
+  notes?: string | null;
+  reminderMin?: number | null;
+};
+export type MeetingChangeRequest = {
+  changeId: string;
+  baseVersion: number;
+  scope?: SeriesScope;
 };
 export type NotificationKind =
   | 'new_application'
@@ -1534,11 +1874,17 @@ export type FounderApplicationUpdatedEvent = {
   type: 'founder.application.updated';
   applicationId: string;
 };
+export type FounderMeetingsChangedEvent = {
+  type: 'founder.meetings.changed';
+};
 export type FundUpdatedEvent = {
   type: 'fund.updated';
 };
 export type HeartbeatEvent = {
   type: 'connection.heartbeat';
+};
+export type MeetingsChangedEvent = {
+  type: 'meetings.changed';
 };
 export type MessageCreatedEvent = {
   type: 'message.created';
@@ -1568,13 +1914,71 @@ export type RealtimeEvent =
   | ConnectionReadyEvent
   | DocumentRequestsChangedEvent
   | FounderApplicationUpdatedEvent
+  | FounderMeetingsChangedEvent
   | FundUpdatedEvent
   | HeartbeatEvent
+  | MeetingsChangedEvent
   | MessageCreatedEvent
   | MessageReadEvent
   | NotificationCreatedEvent
   | NotificationsReadEvent
   | ProfileUpdatedEvent;
+export type WorkingHours = {
+  weekdays: number[];
+  startMinute: number;
+  endMinute: number;
+};
+export type BusyAttendee = {
+  userId: string;
+  busyUntil: string;
+};
+export type Availability = {
+  busyAttendees: BusyAttendee[];
+  offHoursUserIds: string[];
+  suggestions: string[];
+};
+export type FreeTimes = {
+  starts: string[];
+};
+export type ProposalItem = {
+  id: string;
+  title: string;
+  durationMin: number;
+  openSlots: string[];
+};
+export type OpenProposal = {
+  proposal: ProposalItem | null;
+};
+export type ProposalCreate = {
+  id: string;
+  title: string;
+  durationMin: number;
+  attendeeIds: string[];
+  location?: string;
+  slots: string[];
+};
+export type FounderMeeting = {
+  id: string;
+  applicationId: string;
+  title: string;
+  startAt: string;
+  durationMin: number;
+  location: string;
+};
+export type FounderProposal = {
+  id: string;
+  title: string;
+  durationMin: number;
+  openSlots: string[];
+  applicationId: string;
+};
+export type FounderSchedule = {
+  meetings: FounderMeeting[];
+  proposals: FounderProposal[];
+};
+export type SlotChoice = {
+  startAt: string;
+};
 export type SearchResults = {
   items: ApplicationCard[];
   hasMore: boolean;
@@ -1620,6 +2024,12 @@ export const {
   useLazyGetBoardSummaryQuery,
   useGetFilterOptionsQuery,
   useLazyGetFilterOptionsQuery,
+  useGetMeetingBriefQuery,
+  useLazyGetMeetingBriefQuery,
+  useGetCalendarFeedLinkQuery,
+  useLazyGetCalendarFeedLinkQuery,
+  useCreateCalendarFeedLinkMutation,
+  useRevokeCalendarFeedLinkMutation,
   useListChatThreadsQuery,
   useLazyListChatThreadsQuery,
   useSearchChatsQuery,
@@ -1662,6 +2072,15 @@ export const {
   useCreateUploadMutation,
   useAppendUploadChunkMutation,
   useCancelUploadMutation,
+  useListMeetingsQuery,
+  useLazyListMeetingsQuery,
+  useCreateMeetingMutation,
+  useListNextMeetingsQuery,
+  useLazyListNextMeetingsQuery,
+  useGetMeetingQuery,
+  useLazyGetMeetingQuery,
+  useUpdateMeetingMutation,
+  useCancelMeetingMutation,
   useListNotificationsQuery,
   useLazyListNotificationsQuery,
   useCountUnreadNotificationsQuery,
@@ -1677,6 +2096,22 @@ export const {
   useMarkHintSeenMutation,
   useDescribeSocketQuery,
   useLazyDescribeSocketQuery,
+  useGetWorkingHoursQuery,
+  useLazyGetWorkingHoursQuery,
+  useSetWorkingHoursMutation,
+  useListTimeZonesQuery,
+  useLazyListTimeZonesQuery,
+  useSearchAvailabilityQuery,
+  useLazySearchAvailabilityQuery,
+  useSearchFreeTimesQuery,
+  useLazySearchFreeTimesQuery,
+  useGetOpenProposalQuery,
+  useLazyGetOpenProposalQuery,
+  useCreateProposalMutation,
+  useWithdrawProposalMutation,
+  useGetFounderScheduleQuery,
+  useLazyGetFounderScheduleQuery,
+  usePickProposedTimeMutation,
   useSearchApplicationsQuery,
   useLazySearchApplicationsQuery,
   useInviteMemberMutation,

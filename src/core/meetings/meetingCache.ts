@@ -52,7 +52,9 @@ export function storeConfirmedChange(
   confirmedMeeting: MeetingItem,
 ): void {
   const {selectCachedArgsForQuery, updateQueryData, upsertQueryEntries} = meetingsApi.util;
-  const queries = dispatch((_, getState) => selectCachedArgsForQuery(getState(), 'listAllMeetings'));
+  const queries = dispatch((_, getState) =>
+    selectCachedArgsForQuery(getState(), 'listAllMeetings'),
+  );
   for (const query of queries) {
     dispatch(
       updateQueryData('listAllMeetings', query, meetings =>

@@ -18,5 +18,7 @@ export function JoinButton({location, ...buttonProps}: JoinButtonProps): ReactEl
   if (!callUrl) {
     return null;
   }
-  return <Button icon="video" label={t('join')} onPress={() => openUrl(callUrl)} {...buttonProps} />;
+  return (
+    <Button icon="video" label={t('join')} onPress={() => openUrl(callUrl)} {...buttonProps} />
+  );
 }

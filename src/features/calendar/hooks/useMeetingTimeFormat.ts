@@ -9,7 +9,10 @@ import {formatShortDay} from '../services/meetingText';
 /** Returns a formatter for "Today 10:00" or "Thu 14 Jan 10:00". */
 export function useMeetingTimeFormat(): (startAt: string) => string {
   const formatClock = useClockFormat();
-  return useCallback(startAt => `${formatShortDay(startAt)} ${formatClock(startAt)}`, [formatClock]);
+  return useCallback(
+    startAt => `${formatShortDay(startAt)} ${formatClock(startAt)}`,
+    [formatClock],
+  );
 }
 
 /** Returns a formatter for "10:00–10:45". */

@@ -9,7 +9,11 @@ import type {MeetingItem} from '@core/api/generated';
 import {meetingsApi} from '@core/meetings/meetingCache';
 import {useAppDispatch, useAppSelector} from '@core/store/hooks';
 
-import {resolveMeetings, selectMeetingChanges} from '../services/meetingSelectors';
+import {
+  createListSelector,
+  resolveMeetings,
+  selectMeetingChanges,
+} from '../services/meetingSelectors';
 
 const {listAllMeetings} = meetingsApi.endpoints;
 
@@ -47,7 +51,7 @@ export function useMonthMeetings(firstDay: Date | number, lastDay: Date | number
     return () => subscriptions.forEach(subscription => subscription.unsubscribe());
   }, [dispatch, queries]);
 
-  const selectors = useMemo(() => queries.map(query => listAllMeetings.select(query)), [queries]);
+  const selectors = useMemo(() => queries.map(createListSelector), [queries]);
   const results = useAppSelector(state => selectors.map(select => select(state)), shallowEqual);
   const lists = useAppSelector(state => selectors.map(select => select(state).data), shallowEqual);
   const changes = useAppSelector(selectMeetingChanges);

@@ -7,7 +7,10 @@ import {usePlatform} from '@shared/hooks/usePlatform';
 export const DAYS_PER_WEEK = 7;
 
 // Hermes has no `Intl.Locale.getWeekInfo`, so these are the regions of Unicode CLDR's week data.
-const SUNDAY_REGIONS = 'AG AO AS BD BR BS BT BW BZ CA CO CV DM DO ET GQ GT GU GW HK HN ID IL IN IS JM JP KE KH KR LA MH MM MO MT MX MZ NI NP PA PE PH PK PR PT PY SA SG ST SV TH TL TT TW UM US VE VI WS YE ZA ZW'.split(' ');
+const SUNDAY_REGIONS =
+  'AG AS BD BR BS BT BW BZ CA CO DM DO ET GT GU HK HN ID IL IN IS JM JP KE KH KR LA MH MM MO MT MX MZ NI NP PA PE PH PK PR PT PY SA SG SV TH TT TW UM US VE VI WS YE ZA ZW'.split(
+    ' ',
+  );
 const SATURDAY_REGIONS = 'AF BH DJ DZ EG IQ IR JO KW LY OM QA SD SY'.split(' ');
 
 /** The first day of the week in the device's region; Sunday is 0. */

@@ -4,13 +4,22 @@ import sortBy from 'lodash-es/sortBy';
 import uniqBy from 'lodash-es/uniqBy';
 
 import type {MeetingItem} from '@core/api/generated';
-import {meetingsApi} from '@core/meetings/meetingCache';
+import {meetingsApi, type MeetingListQuery} from '@core/meetings/meetingCache';
 import {applyMeetingChange, type MeetingChange} from '@core/meetings/meetingChanges';
 import {MEETING_OPERATIONS} from '@core/offlineQueue/operations/meetingOperations';
 import type {QueuedOperation} from '@core/offlineQueue/queueSlice';
 import {selectOperations} from '@core/offlineQueue/selectors';
 import type {RootState} from '@core/store/types';
 
+const {getMeeting, listAllMeetings} = meetingsApi.endpoints;
+
+interface CachedList {
+  data?: MeetingItem[];
+  error?: unknown;
+  isError: boolean;
+}
+
+type ApiRootState = {api: ReturnType<typeof meetingsApi.reducer>};
 type QueuedMeetingChange = Extract<QueuedOperation, MeetingChange>;
 
 function isMeetingChange(operation: QueuedOperation): operation is QueuedMeetingChange {
@@ -21,13 +30,28 @@ export const selectMeetingChanges = createSelector([selectOperations], operation
   operations.filter(isMeetingChange),
 );
 
+function selectApiState(state: RootState): ApiRootState {
+  // `RootState` is typed from the base API, before its endpoints and tags are injected.
+  return state as unknown as ApiRootState;
+}
+
+/** Creates a memoised selector for the cache entry of one list. */
+export function createListSelector(query: MeetingListQuery): (state: RootState) => CachedList {
+  const selectList = listAllMeetings.select(query);
+  return state => selectList(selectApiState(state));
+}
+
 /** The newest cached copy, from the meeting's own query or from any list. */
 export function selectCachedMeeting(state: RootState, meetingId: string): MeetingItem | undefined {
-  const {getMeeting, listAllMeetings} = meetingsApi.endpoints;
+  const apiState = selectApiState(state);
   const listedCopies = meetingsApi.util
-    .selectCachedArgsForQuery(state, 'listAllMeetings')
-    .map(query => listAllMeetings.select(query)(state).data?.find(({id}) => id === meetingId));
-  return maxBy([getMeeting.select({meetingId})(state).data, ...listedCopies], 'version');
+    .selectCachedArgsForQuery(apiState, 'listAllMeetings')
+    .map(query =>
+      listAllMeetings
+        .select(query)(apiState)
+        .data?.find(({id}) => id === meetingId),
+    );
+  return maxBy([getMeeting.select({meetingId})(apiState).data, ...listedCopies], 'version');
 }
 
 /** Returns the uncancelled meetings in time order, with the pending `changes` applied. */

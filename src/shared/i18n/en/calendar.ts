@@ -53,12 +53,16 @@ export const calendar = {
   },
   reminder: {title: 'Reminder', none: 'None', before: '{{duration}} before'},
   scope: {single: 'Only this meeting', following: 'This and following meetings'},
+  picker: {
+    title: 'Link an application',
+    search: 'Search applications',
+    none: 'No application',
+    status: '{{stage}} · score {{score}}',
+  },
   form: {
     editTitle: 'Edit meeting',
     title: 'Title',
-    linkApplication: 'Link an application',
     linkHelp: 'Adds a brief and lets you invite its founders',
-    applicationStatus: '{{stage}} · score {{score}}',
     date: 'Date',
     startTime: 'Start time',
     endTime: 'End time',

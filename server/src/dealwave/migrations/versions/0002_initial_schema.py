@@ -468,6 +468,19 @@ def upgrade() -> None:
         ),
     )
     op.create_table(
+        "calendar_subscriptions",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("token", sa.Text(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"],
+            ["users.id"],
+            name=op.f("fk_calendar_subscriptions_user_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("user_id", name=op.f("pk_calendar_subscriptions")),
+        sa.UniqueConstraint("token", name=op.f("uq_calendar_subscriptions_token")),
+    )
+    op.create_table(
         "device_sessions",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
@@ -514,6 +527,20 @@ def upgrade() -> None:
     )
     op.create_index(
         op.f("ix_form_draft_files_draft_id"), "form_draft_files", ["draft_id"], unique=False
+    )
+    op.create_table(
+        "member_working_hours",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("weekdays", postgresql.ARRAY(sa.Integer()), nullable=False),
+        sa.Column("start_minute", sa.Integer(), nullable=False),
+        sa.Column("end_minute", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"],
+            ["users.id"],
+            name=op.f("fk_member_working_hours_user_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("user_id", name=op.f("pk_member_working_hours")),
     )
     op.create_table(
         "application_documents",
@@ -723,9 +750,10 @@ def upgrade() -> None:
         sa.Column("notes", sa.Text(), nullable=False),
         sa.Column("reminder_min", sa.Integer(), nullable=True),
         sa.Column("remind_at", sa.DateTime(timezone=True), nullable=True),
-        sa.Column("sequence", sa.Integer(), nullable=False),
+        sa.Column("emailed_user_ids", postgresql.ARRAY(sa.Uuid()), nullable=False),
         sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("cancelled_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("occurrence_index", sa.Integer(), nullable=False),
         sa.Column("series_id", sa.Uuid(), nullable=True),
         sa.Column(
             "frequency",
@@ -735,6 +763,7 @@ def upgrade() -> None:
             nullable=True,
         ),
         sa.Column("until_date", sa.Date(), nullable=True),
+        sa.Column("original_start_at", sa.DateTime(timezone=True), nullable=True),
         sa.ForeignKeyConstraint(
             ["application_id"],
             ["applications.id"],
@@ -1018,6 +1047,45 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("meeting_id", "change_id", name=op.f("pk_meeting_changes")),
     )
     op.create_table(
+        "meeting_proposals",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("fund_id", sa.Uuid(), nullable=False),
+        sa.Column("application_id", sa.Uuid(), nullable=False),
+        sa.Column("organizer_id", sa.Uuid(), nullable=False),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("duration_min", sa.Integer(), nullable=False),
+        sa.Column("attendee_ids", postgresql.ARRAY(sa.Uuid()), nullable=False),
+        sa.Column("location", sa.Text(), nullable=False),
+        sa.Column("slots", postgresql.ARRAY(sa.DateTime(timezone=True)), nullable=False),
+        sa.Column("meeting_id", sa.Uuid(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["application_id"],
+            ["applications.id"],
+            name=op.f("fk_meeting_proposals_application_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["fund_id"], ["funds.id"], name=op.f("fk_meeting_proposals_fund_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["meeting_id"],
+            ["meetings.id"],
+            name=op.f("fk_meeting_proposals_meeting_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["organizer_id"], ["users.id"], name=op.f("fk_meeting_proposals_organizer_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_meeting_proposals")),
+    )
+    op.create_index(
+        op.f("ix_meeting_proposals_application_id"),
+        "meeting_proposals",
+        ["application_id"],
+        unique=False,
+    )
+    op.create_table(
         "recordings",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
@@ -1109,6 +1177,23 @@ def upgrade() -> None:
         postgresql_where=sa.text("state = 'processing'"),
     )
     op.create_table(
+        "proposal_links",
+        sa.Column("token_hash", sa.Text(), nullable=False),
+        sa.Column("proposal_id", sa.Uuid(), nullable=False),
+        sa.Column("email", sa.Text(), nullable=False),
+        sa.Column("time_zone", sa.Text(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["proposal_id"],
+            ["meeting_proposals.id"],
+            name=op.f("fk_proposal_links_proposal_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("token_hash", name=op.f("pk_proposal_links")),
+    )
+    op.create_index(
+        op.f("ix_proposal_links_proposal_id"), "proposal_links", ["proposal_id"], unique=False
+    )
+    op.create_table(
         "transcript_lines",
         sa.Column("recording_id", sa.Uuid(), nullable=False),
         sa.Column("start_sec", sa.Double(), nullable=False),
@@ -1125,6 +1210,8 @@ def upgrade() -> None:
 
 def downgrade() -> None:
     op.drop_table("transcript_lines")
+    op.drop_index(op.f("ix_proposal_links_proposal_id"), table_name="proposal_links")
+    op.drop_table("proposal_links")
     op.drop_index(
         op.f("ix_recordings_progressed_at"),
         table_name="recordings",
@@ -1134,6 +1221,8 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_recordings_fund_id_started_at_id"), table_name="recordings")
     op.drop_index(op.f("ix_recordings_application_id_started_at"), table_name="recordings")
     op.drop_table("recordings")
+    op.drop_index(op.f("ix_meeting_proposals_application_id"), table_name="meeting_proposals")
+    op.drop_table("meeting_proposals")
     op.drop_table("meeting_changes")
     op.drop_index(op.f("ix_unread_messages_user_id"), table_name="unread_messages")
     op.drop_index(
@@ -1182,6 +1271,7 @@ def downgrade() -> None:
         op.f("ix_application_documents_application_id"), table_name="application_documents"
     )
     op.drop_table("application_documents")
+    op.drop_table("member_working_hours")
     op.drop_index(op.f("ix_form_draft_files_draft_id"), table_name="form_draft_files")
     op.drop_table("form_draft_files")
     op.drop_index(op.f("ix_device_sessions_user_id"), table_name="device_sessions")
@@ -1189,6 +1279,7 @@ def downgrade() -> None:
         op.f("ix_device_sessions_previous_refresh_token_hash"), table_name="device_sessions"
     )
     op.drop_table("device_sessions")
+    op.drop_table("calendar_subscriptions")
     op.drop_index(
         "ix_applications_unrevealed_stage",
         table_name="applications",
