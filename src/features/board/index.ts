@@ -5,6 +5,8 @@ import {PassedScreen} from './screens/PassedScreen';
 import {PassNoteScreen} from './screens/PassNoteScreen';
 import {SearchScreen} from './screens/SearchScreen';
 
+export {MoveSheet} from './components/MoveSheet';
+
 export const boardFeature: FeatureDefinition = {
   tabs: [{name: 'Board', component: BoardScreen}],
   screens: [
