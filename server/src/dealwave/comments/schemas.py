@@ -33,7 +33,7 @@ class CommentItem(Schema):
 
 
 class CommentPage(Page[CommentItem]):
-    pass
+    total_count: int
 
 
 class LikeCreate(Schema):

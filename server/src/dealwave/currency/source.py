@@ -10,11 +10,13 @@ from pydantic import BaseModel, Field
 
 from dealwave.core.clock import get_current_time
 from dealwave.core.integrations import Integrations
-from dealwave.currency.service import RateTable
+from dealwave.currency.service import RateTable, store_rates
+from dealwave.core.runtime import Runtime
 
 DOWNLOAD_TIMEOUT_SEC = 20
 # A publisher east of UTC can be one calendar day ahead.
 MAX_DATE_OFFSET = timedelta(days=1)
+READ_ERRORS = (OSError, ValueError, httpx.HTTPError, httpx.InvalidURL, ElementTree.ParseError)
 
 
 class RateSourceError(Exception):
@@ -51,14 +53,15 @@ async def read_source(integrations: Integrations, source: str) -> bytes:
     return response.raise_for_status().content
 
 
-async def fetch_rates(integrations: Integrations, source: str) -> RateTable:
+async def import_rates(runtime: Runtime) -> RateTable:
+    """Read the configured source and store its latest day."""
+    source = runtime.settings.exchange_rates_source
+    if source is None:
+        raise RateSourceError("EXCHANGE_RATES_SOURCE must be set to a URL or a file path")
     try:
-        return parse_rates(await read_source(integrations, source))
-    except (
-        OSError,
-        ValueError,
-        httpx.HTTPError,
-        httpx.InvalidURL,
-        ElementTree.ParseError,
-    ) as error:
+        table = parse_rates(await read_source(runtime.integrations, source))
+    except READ_ERRORS as error:
         raise RateSourceError(f"EXCHANGE_RATES_SOURCE could not be read: {error}") from error
+    async with runtime.begin_transaction() as session:
+        await store_rates(session, table)
+    return table

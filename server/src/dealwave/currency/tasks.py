@@ -4,27 +4,23 @@ from celery.schedules import crontab
 from dealwave.core.clock import get_current_time
 from dealwave.core.jobs import Job
 from dealwave.core.runtime import Runtime
-from dealwave.currency.service import load_rates, store_rates
-from dealwave.currency.source import RateSourceError, fetch_rates
+from dealwave.currency.service import load_rates
+from dealwave.currency.source import RateSourceError, import_rates
 
 logger = structlog.get_logger()
 
 
 async def refresh_rates(runtime: Runtime) -> None:
     """Store the source's rates unless today's are stored. A failure keeps the previous table."""
-    source = runtime.settings.exchange_rates_source
-    if source is None:
+    if runtime.settings.exchange_rates_source is None:
         return
     async with runtime.begin_transaction() as session:
         if (await load_rates(session)).rate_date == get_current_time().date():
             return
     try:
-        table = await fetch_rates(runtime.integrations, source)
+        await import_rates(runtime)
     except RateSourceError as error:
         logger.warning("exchange rate refresh failed", reason=str(error))
-        return
-    async with runtime.begin_transaction() as session:
-        await store_rates(session, table)
 
 
 # Hourly, because the time of the daily publication is unknown and a failed run must be repeated.

@@ -1,0 +1,43 @@
+"""Deleting applications together with their stored files."""
+
+from collections.abc import Collection
+from uuid import UUID
+
+from sqlalchemy import delete, select, union_all
+
+from dealwave.accounts.models import User
+from dealwave.accounts.permissions import require_director_or_admin
+from dealwave.applications.events import ApplicationsInvalidatedEvent
+from dealwave.applications.models import Application, ApplicationDocument
+from dealwave.applications.publishing import publish_to_founders
+from dealwave.applications.scope import get_fund_application
+from dealwave.chats.models import Message
+from dealwave.core.database import DatabaseSession
+from dealwave.core.events import publish_event
+from dealwave.media.service import delete_files
+
+
+async def purge_applications(
+    session: DatabaseSession, *, application_ids: Collection[UUID]
+) -> None:
+    """Delete the rows and their files. Meetings, recordings and pitches are only unlinked."""
+    select_file_ids = union_all(
+        select(Application.logo_id).where(Application.id.in_(application_ids)),
+        select(ApplicationDocument.file_id).where(
+            ApplicationDocument.application_id.in_(application_ids)
+        ),
+        select(Message.file_id).where(Message.application_id.in_(application_ids)),
+    )
+    file_ids = [file_id for file_id in await session.scalars(select_file_ids) if file_id]
+    await session.execute(delete(Application).where(Application.id.in_(application_ids)))
+    await delete_files(session, file_ids=file_ids)
+
+
+async def delete_application(session: DatabaseSession, *, user: User, application_id: UUID) -> None:
+    application = await get_fund_application(
+        session, user=user, application_id=application_id, for_update=True
+    )
+    fund_id = require_director_or_admin(user)
+    publish_event(session, ApplicationsInvalidatedEvent(), audience="fund", audience_id=fund_id)
+    publish_to_founders(session, application)
+    await purge_applications(session, application_ids=[application_id])

@@ -1,0 +1,58 @@
+import type {ReactElement} from 'react';
+import {View} from 'react-native';
+
+import type {ApplicationCard} from '@core/api/generated';
+import {describeCompany} from '@core/applications/cardText';
+import {AppText, Logo, Touchable} from '@shared/components';
+import {useTheme} from '@shared/hooks/useTheme';
+
+import {formatWebAddress, useExternalLink} from '../hooks/useExternalLink';
+import {LeadPicker} from './LeadPicker';
+import {StagePicker} from './StagePicker';
+
+const MAX_LARGE_TITLE_LENGTH = 18;
+/** Extends the 18-point link to a 44-point target. */
+const LINK_HIT_SLOP = 13;
+
+interface ApplicationHeaderProps {
+  card: ApplicationCard;
+  website?: string | null;
+}
+
+export function ApplicationHeader({card, website}: ApplicationHeaderProps): ReactElement {
+  const {tw} = useTheme();
+  const openLink = useExternalLink();
+  const company = describeCompany(card);
+  return (
+    <>
+      <View style={tw`flex-row items-center gap-3.5`}>
+        <Logo name={card.name} url={card.logoUrl} size={60} />
+        <View style={tw`flex-1`}>
+          <AppText
+            role="heading"
+            variant={card.name.length > MAX_LARGE_TITLE_LENGTH ? 'heading' : 'title'}>
+            {card.name}
+          </AppText>
+          <View style={tw`flex-row flex-wrap gap-x-2`}>
+            {company ? (
+              <AppText variant="caption" color="secondary">
+                {company}
+              </AppText>
+            ) : null}
+            {website ? (
+              <Touchable role="link" hitSlop={LINK_HIT_SLOP} onPress={() => openLink(website)} style={tw`max-w-full`}>
+                <AppText variant="caption" color="primary" numberOfLines={1}>
+                  {formatWebAddress(website)}
+                </AppText>
+              </Touchable>
+            ) : null}
+          </View>
+        </View>
+      </View>
+      <View style={tw`flex-row gap-2.5`}>
+        <StagePicker card={card} />
+        <LeadPicker card={card} />
+      </View>
+    </>
+  );
+}

@@ -1,0 +1,81 @@
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {ScrollView, View} from 'react-native';
+
+import {useDraft} from '@core/drafts/useDraft';
+import {getCommentDraftKey} from '@core/offlineQueue/operations/commentOperations';
+import {enqueueOperation} from '@core/offlineQueue/queueThunks';
+import {useCurrentUser} from '@core/session/useCurrentUser';
+import {useFund} from '@core/session/useFund';
+import {useAppDispatch} from '@core/store/hooks';
+import {Chip, IconButton, TextField} from '@shared/components';
+import {useTheme} from '@shared/hooks/useTheme';
+import {createId} from '@shared/utils/ids';
+
+import {completeMention, suggestMembers} from '../services/mentions';
+import {getLengthError} from '../services/textLength';
+
+interface CommentComposerProps {
+  applicationId: string;
+  onSent?: () => void;
+}
+
+export function CommentComposer({applicationId, onSent}: CommentComposerProps): ReactElement {
+  const {t} = useTranslation('applications');
+  const {tw} = useTheme();
+  const dispatch = useAppDispatch();
+  const user = useCurrentUser();
+  const members = useFund()?.members ?? [];
+  const [text, setText] = useDraft(getCommentDraftKey(applicationId));
+  const colleagues = members.filter(({id, status}) => id !== user.id && status !== 'removed');
+  const suggestions = suggestMembers(text, colleagues);
+  const lengthError = getLengthError(text);
+
+  function sendComment(): void {
+    const payload = {id: createId(), applicationId, text: text.trim()};
+    dispatch(enqueueOperation({kind: 'createComment', payload}));
+    setText('');
+    onSent?.();
+  }
+
+  return (
+    <View style={tw`gap-1`}>
+      {suggestions.length > 0 && (
+        <ScrollView
+          horizontal
+          keyboardShouldPersistTaps="always"
+          showsHorizontalScrollIndicator={false}
+          contentContainerStyle={tw`gap-2 py-1`}>
+          {suggestions.map(({id, name}) => (
+            <Chip
+              key={id}
+              icon="at-sign"
+              label={name}
+              aria-label={t('comments.mention', {name})}
+              onPress={() => setText(completeMention(text, name))}
+            />
+          ))}
+        </ScrollView>
+      )}
+      <View style={tw`flex-row items-end gap-2`}>
+        <TextField
+          multiline
+          isLabelHidden
+          label={t('comments.label')}
+          placeholder={t('comments.placeholder')}
+          value={text}
+          error={lengthError}
+          onChangeText={setText}
+          style={tw`flex-1`}
+        />
+        <IconButton
+          variant="primary"
+          icon="arrow-up"
+          label={t('comments.send')}
+          disabled={text.trim() === '' || lengthError !== undefined}
+          onPress={sendComment}
+        />
+      </View>
+    </View>
+  );
+}

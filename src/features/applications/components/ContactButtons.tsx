@@ -1,0 +1,38 @@
+import {useNavigation} from '@react-navigation/native';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+
+import type {ApplicationCard} from '@core/api/generated';
+import {Button} from '@shared/components';
+import {useTheme} from '@shared/hooks/useTheme';
+
+import {useFounderRoute} from '../hooks/useFounderRoute';
+
+interface ContactButtonsProps {
+  card: ApplicationCard;
+}
+
+export function ContactButtons({card}: ContactButtonsProps): ReactElement {
+  const {t} = useTranslation('applications');
+  const {tw} = useTheme();
+  const navigation = useNavigation();
+  const openFounderRoute = useFounderRoute(card);
+  return (
+    <View style={tw`flex-row gap-2.5`}>
+      <Button
+        variant="secondary"
+        icon="message-circle"
+        label={t('message')}
+        onPress={() => openFounderRoute('Chat')}
+        style={tw`flex-1`}
+      />
+      <Button
+        icon="calendar-plus"
+        label={t('schedule')}
+        onPress={() => navigation.navigate('MeetingForm', {applicationId: card.id})}
+        style={tw`flex-1`}
+      />
+    </View>
+  );
+}
