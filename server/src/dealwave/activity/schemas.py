@@ -8,6 +8,7 @@ from dealwave.applications.models import ApplicationSource, PassReason, Stage
 from dealwave.comments.schemas import CommentItem
 from dealwave.core.pagination import Page
 from dealwave.core.schemas import Schema
+from dealwave.recordings.summaries import RecordingSummary
 
 
 class ActivityEntry(Schema):
@@ -42,7 +43,8 @@ class RecordingActivity(ActivityEntry):
     kind: Literal["recording"]
     actor_id: UUID
     title: str
-    summary: str
+    is_draft: bool
+    summary: RecordingSummary
 
 
 ActivityItem = Annotated[

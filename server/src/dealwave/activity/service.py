@@ -18,6 +18,7 @@ from dealwave.core.models import JsonObject
 from dealwave.core.pagination import Keyset, PageQuery
 from dealwave.documents.models import DocumentRequest, DocumentStatus
 from dealwave.media.models import StoredFile
+from dealwave.recordings.models import Recording
 
 ActivitySelect = Select[UUID, datetime, JsonObject]
 
@@ -106,6 +107,18 @@ def select_accepted_documents(application_id: UUID) -> ActivitySelect:
     )
 
 
+def select_recording_summaries(application_id: UUID) -> ActivitySelect:
+    return select_items(
+        "recording",
+        Recording.id,
+        Recording.started_at,
+        actor_id=Recording.author_id,
+        title=Recording.title,
+        is_draft=Recording.is_draft,
+        summary=Recording.summary,
+    ).where(Recording.application_id == application_id, Recording.summary.is_not(None))
+
+
 ACTIVITY_SOURCES = (
     select_creation,
     select_stage_changes,
@@ -113,6 +126,7 @@ ACTIVITY_SOURCES = (
     select_added_documents,
     select_requested_documents,
     select_accepted_documents,
+    select_recording_summaries,
 )
 
 

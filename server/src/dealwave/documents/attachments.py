@@ -5,9 +5,10 @@ from uuid import UUID
 from sqlalchemy import select
 
 from dealwave.accounts.models import User
-from dealwave.applications.assessment import rescore_application
+from dealwave.applications.assessment import list_documents, rescore_application
 from dealwave.applications.editing import attach_document
-from dealwave.applications.models import ApplicationDocument
+from dealwave.applications.models import Application, ApplicationDocument
+from dealwave.applications.publishing import publish_application
 from dealwave.applications.scope import get_fund_application
 from dealwave.core.database import DatabaseSession
 from dealwave.core.errors import ConflictError, ForbiddenError, NotFoundError
@@ -25,6 +26,15 @@ async def claim_document_upload(
     return await claim_upload(session, user=user, upload_id=upload_id, purpose=FilePurpose.DOCUMENT)
 
 
+async def publish_attachment_change(session: DatabaseSession, application: Application) -> None:
+    """The fund's files count towards the score only while the application is private."""
+    if application.startup_id is None:
+        await rescore_application(session, application)
+        return
+    application.document_count = len(await list_documents(session, application_id=application.id))
+    await publish_application(session, application)
+
+
 async def attach_fund_document(
     session: DatabaseSession, *, user: User, application_id: UUID, request: FundDocumentCreate
 ) -> ApplicationDocument:
@@ -40,7 +50,7 @@ async def attach_fund_document(
     document = attach_document(
         session, application, stored_file=stored_file, kind=request.kind, is_from_fund=True
     )
-    await rescore_application(session, application)
+    await publish_attachment_change(session, application)
     return document
 
 
@@ -56,4 +66,4 @@ async def delete_fund_document(
     if not document.is_from_fund:
         raise ForbiddenError(f"document {document_id} must have been attached by the fund")
     await delete_files(session, file_ids=[document.file_id])
-    await rescore_application(session, application)
+    await publish_attachment_change(session, application)

@@ -8,7 +8,7 @@ import {useToast} from '@core/toasts/useToast';
 import {ActionSheet, IconButton} from '@shared/components';
 import {useDisclosure} from '@shared/hooks/useDisclosure';
 
-import {useConfirmedRemoval} from '../hooks/useConfirmedRemoval';
+import {useConfirmedRemoval} from '@core/toasts/useConfirmedRemoval';
 import {useFounderRoute} from '../hooks/useFounderRoute';
 
 interface ApplicationMenuProps {

@@ -15,7 +15,7 @@ import {useTheme} from '@shared/hooks/useTheme';
 
 import {useActivity} from '../hooks/useActivity';
 import type {DetailQuery} from '../hooks/useApplicationDetail';
-import {useDocumentAttachment} from '../hooks/useDocumentAttachment';
+import {useDocumentUpload} from '@core/uploads/useDocumentUpload';
 import {ActivityFooter} from './ActivityFooter';
 import {ActivityRow} from './ActivityRow';
 import {ApplicationHeader} from './ApplicationHeader';
@@ -51,7 +51,7 @@ export function ApplicationView({
   const activity = useActivity({applicationId, isCommentsOnly: false});
   const requestsQuery = useListDocumentRequestsQuery({applicationId, limit: REQUEST_PAGE_SIZE});
   // Held here, so that an upload keeps its progress while another section is shown.
-  const attachment = useDocumentAttachment(applicationId);
+  const upload = useDocumentUpload();
   const refreshProps = usePullToRefresh(() =>
     Promise.all([detailQuery.refetch(), activity.refetch(), requestsQuery.refetch()]),
   );
@@ -74,7 +74,7 @@ export function ApplicationView({
           card={card}
           detailQuery={detailQuery}
           requestsQuery={requestsQuery}
-          attachment={attachment}
+          upload={upload}
         />
       )}
       {isActivity && <LikeSummary card={card} />}

@@ -7,7 +7,7 @@ import {enqueueOperation} from '@core/offlineQueue/queueThunks';
 import {useAppDispatch} from '@core/store/hooks';
 import {ListRow, Sheet} from '@shared/components';
 
-import {useConfirmedRemoval} from '../hooks/useConfirmedRemoval';
+import {useConfirmedRemoval} from '@core/toasts/useConfirmedRemoval';
 import {deleteComment} from '../services/pendingComments';
 import {DraftForm} from './DraftForm';
 

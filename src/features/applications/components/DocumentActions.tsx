@@ -2,26 +2,35 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
-import type {ApplicationCard} from '@core/api/generated';
+import {useAttachFundDocumentMutation, type ApplicationCard, type DocumentKind} from '@core/api/generated';
 import {AppText, Button, Card, IconButton, IconTile, OptionSheet, ProgressBar} from '@shared/components';
 import {useDisclosure} from '@shared/hooks/useDisclosure';
 import {useTheme} from '@shared/hooks/useTheme';
 
 import {DOCUMENT_KIND_STYLES, DOCUMENT_KINDS} from '../documents.config';
-import type {DocumentAttachment} from '../hooks/useDocumentAttachment';
+import type {DocumentUpload} from '@core/uploads/useDocumentUpload';
 import {useFounderRoute} from '../hooks/useFounderRoute';
 
 interface DocumentActionsProps {
   card: ApplicationCard;
-  attachment: DocumentAttachment;
+  upload: DocumentUpload;
 }
 
-export function DocumentActions({card, attachment}: DocumentActionsProps): ReactElement {
+export function DocumentActions({card, upload}: DocumentActionsProps): ReactElement {
   const {t} = useTranslation('applications');
   const {tw} = useTheme();
   const kindSheet = useDisclosure();
   const openFounderRoute = useFounderRoute(card);
-  const {fileName, progress, isSaving, attachDocument, cancelUpload} = attachment;
+  const [attachFundDocument] = useAttachFundDocumentMutation();
+  const {fileName, progress, pickAndUpload, cancelUpload} = upload;
+
+  function attachDocument(kind: DocumentKind): void {
+    pickAndUpload({
+      attachUpload: uploadId =>
+        attachFundDocument({applicationId: card.id, fundDocumentCreate: {uploadId, kind}}).unwrap(),
+    });
+  }
+
   return (
     <>
       <View style={tw`flex-row flex-wrap gap-2.5`}>
@@ -39,7 +48,6 @@ export function DocumentActions({card, attachment}: DocumentActionsProps): React
           icon="paperclip"
           label={t('documents.attach')}
           disabled={progress !== null}
-          isLoading={isSaving}
           onPress={kindSheet.onOpen}
           style={tw`grow`}
         />
@@ -53,7 +61,7 @@ export function DocumentActions({card, attachment}: DocumentActionsProps): React
             </AppText>
             <ProgressBar progress={progress} label={t('documents.uploading', {name: fileName})} />
           </View>
-          <IconButton icon="x" label={t('documents.cancelUpload')} onPress={cancelUpload} />
+          <IconButton icon="x" label={t('documents.cancelUpload')} disabled={progress === 1} onPress={cancelUpload} />
         </Card>
       )}
       <OptionSheet

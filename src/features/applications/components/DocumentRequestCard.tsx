@@ -12,7 +12,7 @@ import {useTheme} from '@shared/hooks/useTheme';
 import {formatShortDate, formatTimeAgo} from '@shared/utils/dates';
 import {joinDetails} from '@shared/utils/text';
 
-import {useConfirmedRemoval} from '../hooks/useConfirmedRemoval';
+import {useConfirmedRemoval} from '@core/toasts/useConfirmedRemoval';
 import {FileRow} from './FileRow';
 import {ReviewButtons} from './ReviewButtons';
 

@@ -7,7 +7,7 @@ import {Badge, IconButton} from '@shared/components';
 import {useTheme} from '@shared/hooks/useTheme';
 import {formatShortDate} from '@shared/utils/dates';
 
-import {useConfirmedRemoval} from '../hooks/useConfirmedRemoval';
+import {useConfirmedRemoval} from '@core/toasts/useConfirmedRemoval';
 import {FileRow} from './FileRow';
 
 interface DocumentRowProps {

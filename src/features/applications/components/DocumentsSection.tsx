@@ -6,7 +6,7 @@ import type {ApplicationCard, DocumentRequestPage} from '@core/api/generated';
 import {EmptyView, RowGroup, SectionHeader} from '@shared/components';
 
 import type {DetailQuery} from '../hooks/useApplicationDetail';
-import type {DocumentAttachment} from '../hooks/useDocumentAttachment';
+import type {DocumentUpload} from '@core/uploads/useDocumentUpload';
 import {DocumentActions} from './DocumentActions';
 import {DocumentRequestCard} from './DocumentRequestCard';
 import {DocumentRow} from './DocumentRow';
@@ -16,14 +16,14 @@ interface DocumentsSectionProps {
   card: ApplicationCard;
   detailQuery: DetailQuery;
   requestsQuery: Omit<DetailQuery, 'currentData'> & {currentData?: DocumentRequestPage};
-  attachment: DocumentAttachment;
+  upload: DocumentUpload;
 }
 
 export function DocumentsSection({
   card,
   detailQuery,
   requestsQuery,
-  attachment,
+  upload,
 }: DocumentsSectionProps): ReactElement {
   const {t} = useTranslation('applications');
   const detail = detailQuery.currentData;
@@ -39,7 +39,7 @@ export function DocumentsSection({
   );
   return (
     <>
-      <DocumentActions card={card} attachment={attachment} />
+      <DocumentActions card={card} upload={upload} />
       {openRequests.length > 0 && <SectionHeader title={t('requests.title')} />}
       {openRequests.map(request => (
         <DocumentRequestCard key={request.id} request={request} />
@@ -59,7 +59,7 @@ export function DocumentsSection({
           </RowGroup>
         </>
       )}
-      {documents.length + openRequests.length === 0 && attachment.progress === null && (
+      {documents.length + openRequests.length === 0 && upload.progress === null && (
         <EmptyView icon="file-text" title={t('documents.emptyTitle')} message={t('documents.emptyMessage')} />
       )}
     </>

@@ -15,15 +15,13 @@ interface LikeProps {
 
 export function LikeButton({card}: LikeProps): ReactElement {
   const {t} = useTranslation('applications');
-  const {tw} = useTheme();
   const {isLiked, toggleLike} = useLike(card);
   return (
     <IconButton
       icon="heart"
       label={t(isLiked ? 'likes.unlike' : 'likes.like')}
-      color={isLiked ? 'onFill' : 'text'}
+      variant={isLiked ? 'destructive' : 'secondary'}
       onPress={toggleLike}
-      style={isLiked && tw`border-danger-fill bg-danger-fill`}
     />
   );
 }

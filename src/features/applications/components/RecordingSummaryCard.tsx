@@ -5,10 +5,12 @@ import {View} from 'react-native';
 
 import type {RecordingActivity} from '@core/api/generated';
 import {useMember} from '@core/session/useFund';
-import {AppText, Card, Icon, IconTile} from '@shared/components';
+import {AppText, Badge, Card, Icon, IconTile} from '@shared/components';
 import {useTheme} from '@shared/hooks/useTheme';
 import {formatTimeAgo} from '@shared/utils/dates';
 import {joinDetails} from '@shared/utils/text';
+
+const MAX_KEY_POINT_COUNT = 3;
 
 interface RecordingSummaryCardProps {
   recording: RecordingActivity;
@@ -19,6 +21,7 @@ export function RecordingSummaryCard({recording}: RecordingSummaryCardProps): Re
   const {tw} = useTheme();
   const navigation = useNavigation();
   const actor = useMember(recording.actorId);
+  const {isModelWritten, keyPoints} = recording.summary;
   return (
     <Card onPress={() => navigation.navigate('Recording', {recordingId: recording.id})} style={tw`gap-2 py-3`}>
       <View style={tw`flex-row items-center gap-3`}>
@@ -33,7 +36,15 @@ export function RecordingSummaryCard({recording}: RecordingSummaryCardProps): Re
         </View>
         <Icon name="chevron-right" size={18} color="secondary" />
       </View>
-      {recording.summary ? <AppText numberOfLines={5}>{recording.summary}</AppText> : null}
+      <View style={tw`flex-row flex-wrap gap-1.5`}>
+        <Badge label={t(isModelWritten ? 'summaryTitles.model' : 'activity.keyPoints')} />
+        {recording.isDraft && <Badge tone="warning" label={t('activity.draftTranscript')} />}
+      </View>
+      {keyPoints.slice(0, MAX_KEY_POINT_COUNT).map(({text}, index) => (
+        <AppText key={index} numberOfLines={3}>
+          {text}
+        </AppText>
+      ))}
     </Card>
   );
 }

@@ -4,7 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
 import {Hint} from '@core/hints/Hint';
-import {Button, Callout, Chip, FormTextField, Screen, ScrollContent} from '@shared/components';
+import {Button, Callout, Chip, FormError, FormTextField, Screen, ScrollContent} from '@shared/components';
 import {useTheme} from '@shared/hooks/useTheme';
 import type {ScreenProps} from '@shared/types/routes';
 import {FORM_RULES} from '@shared/utils/formRules';
@@ -23,7 +23,7 @@ export function DocumentRequestFormScreen({
 
   const footer = (
     <>
-      {errors.root?.message ? <Callout tone="danger" message={errors.root.message} /> : null}
+      <FormError message={errors.root?.message} />
       <Button icon="send" label={t('requestForm.send')} isLoading={isSubmitting} onPress={submitForm} />
     </>
   );

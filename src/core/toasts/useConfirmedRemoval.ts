@@ -1,5 +1,6 @@
-import {useToast} from '@core/toasts/useToast';
 import {useConfirm} from '@shared/components';
+
+import {useToast} from './useToast';
 
 interface Removal {
   title: string;
