@@ -19,7 +19,9 @@ async def list_kinds(client, application):
     return [item["kind"] for item in (await get_activity(client, application)).json()["items"]]
 
 
-async def test_activity_merges_its_sources_newest_first(manager_client, founder_client, application):
+async def test_activity_merges_its_sources_newest_first(
+    manager_client, founder_client, application
+):
     await update_stage(manager_client, application.id, stage="in_review")
     request = (await request_document(manager_client, application)).json()
     await post_comment(manager_client, application)

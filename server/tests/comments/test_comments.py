@@ -41,7 +41,9 @@ async def test_replayed_comment_is_counted_once(manager_client, application):
     assert (await get_detail(manager_client, application))["commentCount"] == 1
 
 
-async def test_id_of_a_colleagues_comment_is_a_conflict(manager_client, colleague_client, application):
+async def test_id_of_a_colleagues_comment_is_a_conflict(
+    manager_client, colleague_client, application
+):
     comment_id = uuid4()
     await post_comment(manager_client, application, comment_id=comment_id)
 
@@ -88,7 +90,9 @@ async def test_founder_cannot_list_comments(founder_client, application):
     assert (await list_comments(founder_client, application)).status_code == 403
 
 
-async def test_comment_sends_no_event_to_the_founder(manager_client, founder_client, application, open_socket):
+async def test_comment_sends_no_event_to_the_founder(
+    manager_client, founder_client, application, open_socket
+):
     websocket = await open_socket(founder_client)
 
     await post_comment(manager_client, application, "Ask @Frida Holt")
@@ -114,7 +118,9 @@ async def test_mention_does_not_reach_another_fund(manager_client, other_fund_cl
     assert await list_notification_titles(other_fund_client) == []
 
 
-async def test_repeated_edits_notify_a_colleague_once(manager_client, colleague_client, comment_path):
+async def test_repeated_edits_notify_a_colleague_once(
+    manager_client, colleague_client, comment_path
+):
     await manager_client.patch(comment_path, json={"text": "@Colin"})
 
     await manager_client.patch(comment_path, json={"text": "@Colin please look"})

@@ -23,7 +23,9 @@ async def test_repeated_like_is_stored_once(manager_client, application):
 
 
 async def test_concurrent_likes_are_both_on_the_card(manager_client, colleague_client, application):
-    await asyncio.gather(add_like(manager_client, application), add_like(colleague_client, application))
+    await asyncio.gather(
+        add_like(manager_client, application), add_like(colleague_client, application)
+    )
 
     assert len((await get_detail(manager_client, application))["likerIds"]) == 2
 

@@ -78,7 +78,9 @@ async def test_table_is_empty_without_a_source(manager_client, refresh_from_sour
     assert await get_rates(manager_client) == {}
 
 
-async def test_table_is_empty_when_the_file_is_missing(manager_client, refresh_from_source, tmp_path):
+async def test_table_is_empty_when_the_file_is_missing(
+    manager_client, refresh_from_source, tmp_path
+):
     await refresh_from_source(str(tmp_path / "missing.xml"))
 
     assert await get_rates(manager_client) == {}

@@ -24,14 +24,18 @@ async def send_chat_file(client, application):
 @pytest.mark.parametrize(
     ("role", "expected_status"), [(Role.DIRECTOR, 204), (Role.ADMIN, 204), (Role.MANAGER, 403)]
 )
-async def test_deletion_depends_on_the_role(create_member_client, create_application, role, expected_status):
+async def test_deletion_depends_on_the_role(
+    create_member_client, create_application, role, expected_status
+):
     client = await create_member_client(role)
     application = await create_application()
 
     assert (await client.delete(f"/applications/{application.id}")).status_code == expected_status
 
 
-async def test_another_funds_director_gets_not_found(create_member_client, create_application, other_fund):
+async def test_another_funds_director_gets_not_found(
+    create_member_client, create_application, other_fund
+):
     client = await create_member_client(Role.DIRECTOR, fund_id=other_fund.id)
     application = await create_application()
 
@@ -47,7 +51,9 @@ async def test_deleted_application_is_not_found(director_client, create_applicat
     assert (await director_client.get(f"/applications/{application.id}")).status_code == 404
 
 
-async def test_deletion_removes_the_files_of_every_feature(director_client, founder_client, create_application, runtime):
+async def test_deletion_removes_the_files_of_every_feature(
+    director_client, founder_client, create_application, runtime
+):
     logo_id = await upload_file(founder_client, build_image(), purpose="image")
     application = await create_application(founder=founder_client, logo_id=UUID(logo_id))
     request = (await request_document(director_client, application)).json()

@@ -13,7 +13,9 @@ async def application(create_application, founder_client):
     return await create_application(founder=founder_client)
 
 
-async def test_request_is_emailed_with_its_note_and_due_date(manager_client, application, deliver_emails):
+async def test_request_is_emailed_with_its_note_and_due_date(
+    manager_client, application, deliver_emails
+):
     due_date = get_current_time().date() + timedelta(days=7)
 
     await request_document(manager_client, application, note="Fully diluted", dueDate=str(due_date))
@@ -27,10 +29,14 @@ async def test_request_is_emailed_with_its_note_and_due_date(manager_client, app
 async def test_request_notifies_the_founder_in_the_app(manager_client, founder_client, application):
     await request_document(manager_client, application)
 
-    assert await list_notification_titles(founder_client) == ["Alder Ventures requested “Cap table”"]
+    assert await list_notification_titles(founder_client) == [
+        "Alder Ventures requested “Cap table”"
+    ]
 
 
-async def test_request_reaches_the_founders_open_screen(manager_client, founder_client, application, open_socket):
+async def test_request_reaches_the_founders_open_screen(
+    manager_client, founder_client, application, open_socket
+):
     websocket = await open_socket(founder_client)
 
     await request_document(manager_client, application)
@@ -113,7 +119,9 @@ async def test_founder_lists_only_their_own_requests(
     manager_client, founder_client, other_founder_client, application, create_application
 ):
     await request_document(manager_client, application, "Cap table")
-    await request_document(manager_client, await create_application(founder=other_founder_client), "References")
+    await request_document(
+        manager_client, await create_application(founder=other_founder_client), "References"
+    )
 
     response = await founder_client.get("/founder/document-requests")
 

@@ -24,7 +24,9 @@ async def test_attached_file_is_counted_on_the_card(manager_client, application)
     assert (await get_detail(manager_client, application))["documentCount"] == 1
 
 
-async def test_attached_file_raises_a_private_applications_score(manager_client, create_application):
+async def test_attached_file_raises_a_private_applications_score(
+    manager_client, create_application
+):
     application = await create_application()
 
     await attach_fund_file(manager_client, application, kind="financial_model")
@@ -32,7 +34,9 @@ async def test_attached_file_raises_a_private_applications_score(manager_client,
     assert (await get_detail(manager_client, application))["scoreTotal"] > application.score_total
 
 
-async def test_attached_file_sends_no_event_to_the_founder(manager_client, founder_client, application, open_socket):
+async def test_attached_file_sends_no_event_to_the_founder(
+    manager_client, founder_client, application, open_socket
+):
     websocket = await open_socket(founder_client)
 
     await attach_fund_file(manager_client, application, kind="cap_table")
@@ -48,10 +52,14 @@ async def test_replayed_attachment_returns_the_stored_document(manager_client, a
     assert replay.json()["id"] == document["id"]
 
 
-async def test_upload_cannot_be_attached_to_two_applications(manager_client, application, create_application):
+async def test_upload_cannot_be_attached_to_two_applications(
+    manager_client, application, create_application
+):
     upload_id = (await attach_fund_file(manager_client, application)).json()["file"]["id"]
 
-    response = await attach_fund_file(manager_client, await create_application(), upload_id=upload_id)
+    response = await attach_fund_file(
+        manager_client, await create_application(), upload_id=upload_id
+    )
 
     assert response.status_code == 409
 
@@ -72,7 +80,9 @@ async def test_fund_cannot_delete_a_founders_document(manager_client, founder_cl
     assert (await delete_document(manager_client, application, document)).status_code == 403
 
 
-async def test_document_of_another_application_is_not_found(manager_client, application, create_application):
+async def test_document_of_another_application_is_not_found(
+    manager_client, application, create_application
+):
     document = (await attach_fund_file(manager_client, application)).json()
 
     response = await delete_document(manager_client, await create_application(), document)

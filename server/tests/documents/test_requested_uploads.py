@@ -13,7 +13,9 @@ from tests.support.requests import update_stage
 
 @pytest.fixture
 async def application(create_application, founder_client, colleague_client):
-    return await create_application(founder=founder_client, lead_manager_id=colleague_client.user.id)
+    return await create_application(
+        founder=founder_client, lead_manager_id=colleague_client.user.id
+    )
 
 
 @pytest.fixture
@@ -27,7 +29,9 @@ async def uploaded_file(founder_client, request_id):
 
 
 async def reopen_request(client, request_id):
-    return await client.post(f"/document-requests/{request_id}/reopen", json={"note": "Add options"})
+    return await client.post(
+        f"/document-requests/{request_id}/reopen", json={"note": "Add options"}
+    )
 
 
 async def test_upload_sets_the_status_to_uploaded(founder_client, request_id):
@@ -55,7 +59,9 @@ async def test_upload_notifies_the_lead(colleague_client):
     assert await list_notification_titles(colleague_client) == ["Acme uploaded “Cap table”"]
 
 
-async def test_replayed_upload_keeps_one_document(manager_client, founder_client, application, request_id, uploaded_file):
+async def test_replayed_upload_keeps_one_document(
+    manager_client, founder_client, application, request_id, uploaded_file
+):
     replay = await submit_requested_file(founder_client, request_id, upload_id=uploaded_file["id"])
 
     assert replay.status_code == 200
@@ -63,7 +69,9 @@ async def test_replayed_upload_keeps_one_document(manager_client, founder_client
 
 
 @pytest.mark.parametrize("name", ["Таблица долей.pdf", "股权结构表.pdf", "جدول.pdf"])
-async def test_file_name_survives_upload_and_download(manager_client, founder_client, request_id, name):
+async def test_file_name_survives_upload_and_download(
+    manager_client, founder_client, request_id, name
+):
     await submit_requested_file(founder_client, request_id, name)
     [request] = (await manager_client.get("/document-requests")).json()["items"]
 
@@ -113,7 +121,9 @@ async def test_ask_again_emails_the_note(manager_client, request_id, deliver_ema
 
 
 @pytest.mark.usefixtures("uploaded_file")
-async def test_second_upload_replaces_the_first(manager_client, founder_client, application, request_id):
+async def test_second_upload_replaces_the_first(
+    manager_client, founder_client, application, request_id
+):
     await reopen_request(manager_client, request_id)
 
     await submit_requested_file(founder_client, request_id, "corrected.pdf")

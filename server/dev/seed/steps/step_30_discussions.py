@@ -70,7 +70,9 @@ async def upload_as_founder(session: DatabaseSession, seed: SeedRequest, request
 async def replay_request(runtime: Runtime, seed: SeedRequest) -> None:
     async with begin_past_transaction(runtime, days_ago=seed.days_ago) as session:
         user, application_id = await resolve_action(session, seed)
-        request = DocumentRequestCreate(application_id=application_id, name=seed.name, note=seed.note)
+        request = DocumentRequestCreate(
+            application_id=application_id, name=seed.name, note=seed.note
+        )
         if seed.due_in_days is not None:
             request.due_date = get_current_time().date() + timedelta(days=seed.due_in_days)
         await documents.create_document_request(session, user=user, request=request)

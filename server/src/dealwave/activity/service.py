@@ -5,7 +5,17 @@ from itertools import chain
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Select, SQLColumnExpression, Uuid, case, cast, func, literal, select, union_all
+from sqlalchemy import (
+    Select,
+    SQLColumnExpression,
+    Uuid,
+    case,
+    cast,
+    func,
+    literal,
+    select,
+    union_all,
+)
 from sqlalchemy.dialects.postgresql import JSONB
 
 from dealwave.accounts.models import User

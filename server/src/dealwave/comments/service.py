@@ -27,11 +27,15 @@ MAX_EXCERPT_LENGTH = 200
 async def list_comments(
     session: DatabaseSession, *, user: User, query: ApplicationPageQuery
 ) -> CommentPage:
-    application = await get_fund_application(session, user=user, application_id=query.application_id)
+    application = await get_fund_application(
+        session, user=user, application_id=query.application_id
+    )
     statement = select(Comment).filter_by(application_id=query.application_id)
     rows = await session.scalars(COMMENT_KEYSET.select_page(statement, query))
     comments, next_cursor = COMMENT_KEYSET.split_page(rows.all(), query)
-    return CommentPage(items=comments, next_cursor=next_cursor, total_count=application.comment_count)
+    return CommentPage(
+        items=comments, next_cursor=next_cursor, total_count=application.comment_count
+    )
 
 
 async def record_mentions(

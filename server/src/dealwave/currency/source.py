@@ -10,8 +10,8 @@ from pydantic import BaseModel, Field
 
 from dealwave.core.clock import get_current_time
 from dealwave.core.integrations import Integrations
-from dealwave.currency.service import RateTable, store_rates
 from dealwave.core.runtime import Runtime
+from dealwave.currency.service import RateTable, store_rates
 
 DOWNLOAD_TIMEOUT_SEC = 20
 # A publisher east of UTC can be one calendar day ahead.

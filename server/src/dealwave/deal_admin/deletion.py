@@ -3,7 +3,7 @@
 from collections.abc import Collection
 from uuid import UUID
 
-from sqlalchemy import delete, select, union_all
+from sqlalchemy import CompoundSelect, delete, select, union_all
 
 from dealwave.accounts.models import User
 from dealwave.accounts.permissions import require_director_or_admin
@@ -21,7 +21,7 @@ async def purge_applications(
     session: DatabaseSession, *, application_ids: Collection[UUID]
 ) -> None:
     """Delete the rows and their files. Meetings, recordings and pitches are only unlinked."""
-    select_file_ids = union_all(
+    select_file_ids: CompoundSelect[UUID | None] = union_all(
         select(Application.logo_id).where(Application.id.in_(application_ids)),
         select(ApplicationDocument.file_id).where(
             ApplicationDocument.application_id.in_(application_ids)

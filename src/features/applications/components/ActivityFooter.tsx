@@ -19,8 +19,12 @@ export function ActivityFooter({activity}: ActivityFooterProps): ReactElement {
   const {totalCount, hasNextPage, error, isFetching, fetchNextPage} = activity;
   return (
     <View style={tw`gap-3 pt-3`}>
-      {totalCount === undefined && <SectionStatus query={activity} errorTitle={t('activity.failed')} />}
-      {hasNextPage && error !== undefined && <Callout tone="warning" message={getErrorMessage(error)} />}
+      {totalCount === undefined && (
+        <SectionStatus query={activity} errorTitle={t('activity.failed')} />
+      )}
+      {hasNextPage && error !== undefined && (
+        <Callout tone="warning" message={getErrorMessage(error)} />
+      )}
       {hasNextPage && (
         <Button
           isCompact

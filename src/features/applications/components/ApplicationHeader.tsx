@@ -40,7 +40,11 @@ export function ApplicationHeader({card, website}: ApplicationHeaderProps): Reac
               </AppText>
             ) : null}
             {website ? (
-              <Touchable role="link" hitSlop={LINK_HIT_SLOP} onPress={() => openLink(website)} style={tw`max-w-full`}>
+              <Touchable
+                role="link"
+                hitSlop={LINK_HIT_SLOP}
+                onPress={() => openLink(website)}
+                style={tw`max-w-full`}>
                 <AppText variant="caption" color="primary" numberOfLines={1}>
                   {formatWebAddress(website)}
                 </AppText>

@@ -4,11 +4,11 @@ import {useTranslation} from 'react-i18next';
 
 import {useDeleteApplicationMutation, type ApplicationCard} from '@core/api/generated';
 import {isInAudience, useCurrentUser} from '@core/session/useCurrentUser';
+import {useConfirmedRemoval} from '@core/toasts/useConfirmedRemoval';
 import {useToast} from '@core/toasts/useToast';
 import {ActionSheet, IconButton} from '@shared/components';
 import {useDisclosure} from '@shared/hooks/useDisclosure';
 
-import {useConfirmedRemoval} from '@core/toasts/useConfirmedRemoval';
 import {useFounderRoute} from '../hooks/useFounderRoute';
 
 interface ApplicationMenuProps {

@@ -9,13 +9,13 @@ import {
   type CommentItem,
 } from '@core/api/generated';
 import {useCurrentCard} from '@core/applications/useCurrentCard';
+import {useDocumentUpload} from '@core/uploads/useDocumentUpload';
 import {Screen} from '@shared/components';
 import {usePullToRefresh} from '@shared/hooks/usePullToRefresh';
 import {useTheme} from '@shared/hooks/useTheme';
 
 import {useActivity} from '../hooks/useActivity';
 import type {DetailQuery} from '../hooks/useApplicationDetail';
-import {useDocumentUpload} from '@core/uploads/useDocumentUpload';
 import {ActivityFooter} from './ActivityFooter';
 import {ActivityRow} from './ActivityRow';
 import {ApplicationHeader} from './ApplicationHeader';

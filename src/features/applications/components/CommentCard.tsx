@@ -42,7 +42,7 @@ export function CommentCard({comment, onOpenMenu}: CommentCardProps): ReactEleme
   const dispatch = useAppDispatch();
   const isOwn = useCurrentUser().id === comment.authorId;
   const author = useMember(comment.authorId) ?? {name: t('common:unknownColleague')};
-  const operation = useAppSelector(state => selectCommentOperations(state, comment.id)[0]  );
+  const operation = useAppSelector(state => selectCommentOperations(state, comment.id)[0]);
   const status = operation
     ? t(operation.hasFailed ? 'comments.failed' : 'comments.pending')
     : joinDetails(formatTimeAgo(comment.createdAt), comment.editedAt && t('comments.edited'));

@@ -5,9 +5,9 @@ import {View} from 'react-native';
 import type {CommentItem} from '@core/api/generated';
 import {enqueueOperation} from '@core/offlineQueue/queueThunks';
 import {useAppDispatch} from '@core/store/hooks';
+import {useConfirmedRemoval} from '@core/toasts/useConfirmedRemoval';
 import {ListRow, Sheet} from '@shared/components';
 
-import {useConfirmedRemoval} from '@core/toasts/useConfirmedRemoval';
 import {deleteComment} from '../services/pendingComments';
 import {DraftForm} from './DraftForm';
 
@@ -50,8 +50,19 @@ export function CommentMenu({comment, onClose}: CommentMenuProps): ReactElement 
         />
       ) : (
         <View>
-          <ListRow icon="pencil" title={t('comments.edit')} trailing={null} onPress={() => setIsEditing(true)} />
-          <ListRow isDestructive icon="trash-2" title={t('comments.delete')} trailing={null} onPress={confirmDeletion} />
+          <ListRow
+            icon="pencil"
+            title={t('comments.edit')}
+            trailing={null}
+            onPress={() => setIsEditing(true)}
+          />
+          <ListRow
+            isDestructive
+            icon="trash-2"
+            title={t('comments.delete')}
+            trailing={null}
+            onPress={confirmDeletion}
+          />
         </View>
       )}
     </Sheet>

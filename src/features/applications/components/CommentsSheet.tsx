@@ -22,7 +22,11 @@ function CommentList({applicationId}: CommentListProps): ReactElement {
 
   if (comments.totalCount === 0) {
     return (
-      <EmptyView icon="message-square-text" title={t('comments.emptyTitle')} message={t('comments.emptyMessage')} />
+      <EmptyView
+        icon="message-square-text"
+        title={t('comments.emptyTitle')}
+        message={t('comments.emptyMessage')}
+      />
     );
   }
   return (
@@ -31,7 +35,9 @@ function CommentList({applicationId}: CommentListProps): ReactElement {
         <ActivityRow key={item.id} item={item} onSelectComment={setSelectedComment} />
       ))}
       <ActivityFooter activity={comments} />
-      {selectedComment && <CommentMenu comment={selectedComment} onClose={() => setSelectedComment(null)} />}
+      {selectedComment && (
+        <CommentMenu comment={selectedComment} onClose={() => setSelectedComment(null)} />
+      )}
     </View>
   );
 }

@@ -10,7 +10,9 @@ interface CriterionListProps {
   explanation: CategoryExplanation;
 }
 
-export function CriterionList({explanation: {criteria, isProvided}}: CriterionListProps): ReactElement {
+export function CriterionList({
+  explanation: {criteria, isProvided},
+}: CriterionListProps): ReactElement {
   const {t} = useTranslation('applications');
   const {tw} = useTheme();
   return (

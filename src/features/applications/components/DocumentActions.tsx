@@ -2,13 +2,25 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
-import {useAttachFundDocumentMutation, type ApplicationCard, type DocumentKind} from '@core/api/generated';
-import {AppText, Button, Card, IconButton, IconTile, OptionSheet, ProgressBar} from '@shared/components';
+import {
+  useAttachFundDocumentMutation,
+  type ApplicationCard,
+  type DocumentKind,
+} from '@core/api/generated';
+import type {DocumentUpload} from '@core/uploads/useDocumentUpload';
+import {
+  AppText,
+  Button,
+  Card,
+  IconButton,
+  IconTile,
+  OptionSheet,
+  ProgressBar,
+} from '@shared/components';
 import {useDisclosure} from '@shared/hooks/useDisclosure';
 import {useTheme} from '@shared/hooks/useTheme';
 
 import {DOCUMENT_KIND_STYLES, DOCUMENT_KINDS} from '../documents.config';
-import type {DocumentUpload} from '@core/uploads/useDocumentUpload';
 import {useFounderRoute} from '../hooks/useFounderRoute';
 
 interface DocumentActionsProps {
@@ -61,7 +73,12 @@ export function DocumentActions({card, upload}: DocumentActionsProps): ReactElem
             </AppText>
             <ProgressBar progress={progress} label={t('documents.uploading', {name: fileName})} />
           </View>
-          <IconButton icon="x" label={t('documents.cancelUpload')} disabled={progress === 1} onPress={cancelUpload} />
+          <IconButton
+            icon="x"
+            label={t('documents.cancelUpload')}
+            disabled={progress === 1}
+            onPress={cancelUpload}
+          />
         </Card>
       )}
       <OptionSheet

@@ -7,12 +7,12 @@ import {View} from 'react-native';
 
 import {useWithdrawDocumentRequestMutation, type DocumentRequestItem} from '@core/api/generated';
 import {useMember} from '@core/session/useFund';
+import {useConfirmedRemoval} from '@core/toasts/useConfirmedRemoval';
 import {AppText, Badge, Card, Touchable} from '@shared/components';
 import {useTheme} from '@shared/hooks/useTheme';
 import {formatShortDate, formatTimeAgo} from '@shared/utils/dates';
 import {joinDetails} from '@shared/utils/text';
 
-import {useConfirmedRemoval} from '@core/toasts/useConfirmedRemoval';
 import {FileRow} from './FileRow';
 import {ReviewButtons} from './ReviewButtons';
 
@@ -24,7 +24,11 @@ const STATUS_TONES = {
   accepted: 'success',
 } as const;
 
-function getDisplayStatus({status, dueDate, reviewNote}: DocumentRequestItem): keyof typeof STATUS_TONES {
+function getDisplayStatus({
+  status,
+  dueDate,
+  reviewNote,
+}: DocumentRequestItem): keyof typeof STATUS_TONES {
   if (status === 'requested' && dueDate !== null && isPast(endOfDay(parseISO(dueDate)))) {
     return 'overdue';
   }
@@ -43,7 +47,9 @@ function OpenRequestFooter({request: {id, name, dueDate}}: DocumentRequestCardPr
   return (
     <View style={tw`-mb-3 mt-1 flex-row items-center gap-3 border-t border-border`}>
       <AppText variant="caption" color="secondary" style={tw`flex-1`}>
-        {dueDate ? t('requests.due', {date: formatShortDate(parseISO(dueDate))}) : t('requests.waiting')}
+        {dueDate
+          ? t('requests.due', {date: formatShortDate(parseISO(dueDate))})
+          : t('requests.waiting')}
       </AppText>
       <Touchable
         disabled={isLoading}
@@ -87,7 +93,11 @@ export function DocumentRequestCard({request}: DocumentRequestCardProps): ReactE
           <FileRow file={request.file} kind={request.kind} />
         </View>
       )}
-      {request.status === 'uploaded' ? <ReviewButtons request={request} /> : <OpenRequestFooter request={request} />}
+      {request.status === 'uploaded' ? (
+        <ReviewButtons request={request} />
+      ) : (
+        <OpenRequestFooter request={request} />
+      )}
     </Card>
   );
 }

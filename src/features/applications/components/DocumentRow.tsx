@@ -3,11 +3,11 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
 import {useDeleteFundDocumentMutation, type DocumentItem} from '@core/api/generated';
+import {useConfirmedRemoval} from '@core/toasts/useConfirmedRemoval';
 import {Badge, IconButton} from '@shared/components';
 import {useTheme} from '@shared/hooks/useTheme';
 import {formatShortDate} from '@shared/utils/dates';
 
-import {useConfirmedRemoval} from '@core/toasts/useConfirmedRemoval';
 import {FileRow} from './FileRow';
 
 interface DocumentRowProps {
@@ -24,8 +24,12 @@ export function DocumentRow({applicationId, document, isAccepted}: DocumentRowPr
   const {id: documentId, file, kind, isFromFund, createdAt} = document;
 
   if (!isFromFund) {
-    const badge = isAccepted ? <Badge tone="success" label={t('requests.statuses.accepted')} /> : undefined;
-    return <FileRow file={file} kind={kind} details={formatShortDate(createdAt)} trailing={badge} />;
+    const badge = isAccepted ? (
+      <Badge tone="success" label={t('requests.statuses.accepted')} />
+    ) : undefined;
+    return (
+      <FileRow file={file} kind={kind} details={formatShortDate(createdAt)} trailing={badge} />
+    );
   }
   return (
     <View style={tw`flex-row items-center`}>

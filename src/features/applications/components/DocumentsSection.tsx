@@ -3,10 +3,10 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import type {ApplicationCard, DocumentRequestPage} from '@core/api/generated';
+import type {DocumentUpload} from '@core/uploads/useDocumentUpload';
 import {EmptyView, RowGroup, SectionHeader} from '@shared/components';
 
 import type {DetailQuery} from '../hooks/useApplicationDetail';
-import type {DocumentUpload} from '@core/uploads/useDocumentUpload';
 import {DocumentActions} from './DocumentActions';
 import {DocumentRequestCard} from './DocumentRequestCard';
 import {DocumentRow} from './DocumentRow';
@@ -29,7 +29,12 @@ export function DocumentsSection({
   const detail = detailQuery.currentData;
   const requests = requestsQuery.currentData?.items;
   if (!detail || !requests) {
-    return <SectionStatus query={detail ? requestsQuery : detailQuery} errorTitle={t('documents.failed')} />;
+    return (
+      <SectionStatus
+        query={detail ? requestsQuery : detailQuery}
+        errorTitle={t('documents.failed')}
+      />
+    );
   }
 
   const [acceptedRequests, openRequests] = partition(requests, ({status}) => status === 'accepted');
@@ -60,7 +65,11 @@ export function DocumentsSection({
         </>
       )}
       {documents.length + openRequests.length === 0 && upload.progress === null && (
-        <EmptyView icon="file-text" title={t('documents.emptyTitle')} message={t('documents.emptyMessage')} />
+        <EmptyView
+          icon="file-text"
+          title={t('documents.emptyTitle')}
+          message={t('documents.emptyMessage')}
+        />
       )}
     </>
   );

@@ -39,8 +39,16 @@ export function DueDateField({value, error, onChange}: DueDateFieldProps): React
         {t('requestForm.dueDate')}
       </AppText>
       <View style={tw`flex-row flex-wrap gap-2`}>
-        <Chip label={t('requestForm.noDueDate')} isSelected={value === null} onPress={() => onChange(null)} />
-        <Chip label={t('requestForm.nextWeek')} isSelected={value === nextWeek} onPress={() => onChange(nextWeek)} />
+        <Chip
+          label={t('requestForm.noDueDate')}
+          isSelected={value === null}
+          onPress={() => onChange(null)}
+        />
+        <Chip
+          label={t('requestForm.nextWeek')}
+          isSelected={value === nextWeek}
+          onPress={() => onChange(nextWeek)}
+        />
         <Chip
           icon="calendar"
           label={isCustom ? format(parseISO(value), 'EEE d MMM') : t('requestForm.chooseDate')}

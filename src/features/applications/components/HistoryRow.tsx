@@ -31,15 +31,27 @@ function describeStageChange({fromStage, toStage, passReason}: StageActivity): H
     return {icon: 'x', tone: 'danger', title};
   }
   if (fromStage === 'passed') {
-    return {icon: 'undo-2', tone: 'primary', title: i18n.t('applications:activity.restored', {stage})};
+    return {
+      icon: 'undo-2',
+      tone: 'primary',
+      title: i18n.t('applications:activity.restored', {stage}),
+    };
   }
-  return {icon: 'arrow-right', tone: 'primary', title: i18n.t('applications:activity.moved', {stage})};
+  return {
+    icon: 'arrow-right',
+    tone: 'primary',
+    title: i18n.t('applications:activity.moved', {stage}),
+  };
 }
 
 function describeItem(item: HistoryItem): HistoryDescription {
   switch (item.kind) {
     case 'creation':
-      return {icon: 'inbox', tone: 'accent', title: i18n.t(`applications:activity.sources.${item.source}`)};
+      return {
+        icon: 'inbox',
+        tone: 'accent',
+        title: i18n.t(`applications:activity.sources.${item.source}`),
+      };
     case 'stage_change':
       return describeStageChange(item);
     default:

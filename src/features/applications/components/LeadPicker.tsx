@@ -59,7 +59,13 @@ export function LeadPicker({card}: LeadPickerProps): ReactElement {
       <PickerButton
         label={t('lead.title')}
         value={lead?.name ?? t('lead.none')}
-        leading={lead ? <Avatar person={lead} size={26} /> : <Icon name="user-round-plus" size={18} color="secondary" />}
+        leading={
+          lead ? (
+            <Avatar person={lead} size={26} />
+          ) : (
+            <Icon name="user-round-plus" size={18} color="secondary" />
+          )
+        }
         isLoading={isLoading}
         onPress={sheet.onOpen}
       />

@@ -47,7 +47,9 @@ export function LinkRows({detail}: LinkRowsProps): ReactElement | null {
           tone="success"
           title={contactName ?? t('links.contact')}
           subtitle={contactEmail}
-          onPress={() => openLink(`mailto:${contactEmail.split('@').map(encodeURIComponent).join('@')}`)}
+          onPress={() =>
+            openLink(`mailto:${contactEmail.split('@').map(encodeURIComponent).join('@')}`)
+          }
         />
       )}
     </RowGroup>

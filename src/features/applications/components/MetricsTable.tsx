@@ -29,7 +29,10 @@ export function MetricsTable({card, facts}: MetricsTableProps): ReactElement {
       label: t('metrics.growth'),
       value: `${round(monthlyGrowthPercent, 1)}%`,
     },
-    customerCount !== null && {label: t('metrics.customers'), value: customerCount.toLocaleString('en')},
+    customerCount !== null && {
+      label: t('metrics.customers'),
+      value: customerCount.toLocaleString('en'),
+    },
     runwayMonths !== null && {
       label: t('metrics.runway'),
       value: t('metrics.months', {count: runwayMonths}),

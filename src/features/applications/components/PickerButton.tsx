@@ -31,7 +31,11 @@ export function PickerButton({
       <AppText weight="semibold" numberOfLines={1} style={tw`flex-1`}>
         {value}
       </AppText>
-      {isLoading ? <ActivityIndicator color={colors.secondary} /> : <Icon name="chevron-down" size={16} />}
+      {isLoading ? (
+        <ActivityIndicator color={colors.secondary} />
+      ) : (
+        <Icon name="chevron-down" size={16} />
+      )}
     </Touchable>
   );
 }

@@ -23,7 +23,9 @@ export function RecordingSummaryCard({recording}: RecordingSummaryCardProps): Re
   const actor = useMember(recording.actorId);
   const {isModelWritten, keyPoints} = recording.summary;
   return (
-    <Card onPress={() => navigation.navigate('Recording', {recordingId: recording.id})} style={tw`gap-2 py-3`}>
+    <Card
+      onPress={() => navigation.navigate('Recording', {recordingId: recording.id})}
+      style={tw`gap-2 py-3`}>
       <View style={tw`flex-row items-center gap-3`}>
         <IconTile icon="mic" tone="danger" size={32} />
         <View style={tw`flex-1`}>
@@ -31,7 +33,10 @@ export function RecordingSummaryCard({recording}: RecordingSummaryCardProps): Re
             {recording.title}
           </AppText>
           <AppText variant="label" color="secondary">
-            {joinDetails(actor && t('activity.recordedBy', {name: actor.name}), formatTimeAgo(recording.createdAt))}
+            {joinDetails(
+              actor && t('activity.recordedBy', {name: actor.name}),
+              formatTimeAgo(recording.createdAt),
+            )}
           </AppText>
         </View>
         <Icon name="chevron-right" size={18} color="secondary" />

@@ -34,7 +34,13 @@ export function ReviewButtons({request: {id: requestId, name}}: ReviewButtonsPro
 
   return (
     <View style={tw`mt-1 flex-row gap-2.5`}>
-      <Button isCompact variant="secondary" label={t('requests.askAgain')} onPress={noteSheet.onOpen} style={tw`flex-1`} />
+      <Button
+        isCompact
+        variant="secondary"
+        label={t('requests.askAgain')}
+        onPress={noteSheet.onOpen}
+        style={tw`flex-1`}
+      />
       <Button
         isCompact
         icon="check"

@@ -47,7 +47,8 @@ interface RoundCardProps {
 export function RoundCard({card: {askAmount, roundSize, currency}}: RoundCardProps): ReactElement {
   const {t} = useTranslation('applications');
   const {tw} = useTheme();
-  const askFraction = askAmount && roundSize && askAmount <= roundSize ? askAmount / roundSize : null;
+  const askFraction =
+    askAmount && roundSize && askAmount <= roundSize ? askAmount / roundSize : null;
   return (
     <Card style={tw`gap-2.5`}>
       <View style={tw`flex-row gap-3`}>

@@ -31,12 +31,18 @@ function ScoreFooter({detail}: ScoreFooterProps): ReactElement {
           {percentile === null ? describeScoreSource(detail) : describePercentile(percentile)}
         </AppText>
         {change && (
-          <AppText variant="caption" weight="medium" color={change.direction === 'up' ? 'success' : 'warning'}>
+          <AppText
+            variant="caption"
+            weight="medium"
+            color={change.direction === 'up' ? 'success' : 'warning'}>
             {change.text}
           </AppText>
         )}
       </View>
-      <Hint id="application" title={t('hints.application.title')} body={t('hints.application.body')}>
+      <Hint
+        id="application"
+        title={t('hints.application.title')}
+        body={t('hints.application.body')}>
         <Touchable onPress={sheet.onOpen} style={tw`min-h-11 justify-center`}>
           <AppText variant="caption" weight="semibold" color="primary">
             {t('score.why', {score: scoreTotal})}
@@ -62,7 +68,11 @@ export function ScoreCard({card, detail}: ScoreCardProps): ReactElement {
       <View style={tw`flex-row items-center gap-4`}>
         <ScoreRing isAnimated score={card.scoreTotal} size={ringSize} />
         <View style={tw`flex-1`}>
-          <ScoreBars scores={card.scores} missingCategories={card.missingCategories} columnCount={2} />
+          <ScoreBars
+            scores={card.scores}
+            missingCategories={card.missingCategories}
+            columnCount={2}
+          />
         </View>
       </View>
       {detail && <ScoreFooter detail={detail} />}

@@ -31,7 +31,11 @@ function CategoryRow({explanation, isExpanded, onPress}: CategoryRowProps): Reac
       </AppText>
       {isProvided ? (
         <>
-          <ProgressBar progress={score / 100} color={`${getScoreTone(score)}Fill`} style={tw`flex-1`} />
+          <ProgressBar
+            progress={score / 100}
+            color={`${getScoreTone(score)}Fill`}
+            style={tw`flex-1`}
+          />
           <AppText isTabular weight="semibold" style={tw`min-w-7.5 text-right`}>
             {score}
           </AppText>

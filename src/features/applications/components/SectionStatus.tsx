@@ -39,7 +39,12 @@ export function SectionStatus({query, errorTitle}: SectionStatusProps): ReactEle
           </AppText>
         </View>
       </View>
-      <Button isCompact variant="tinted" label={t('actions.retry')} onPress={() => query.refetch()} />
+      <Button
+        isCompact
+        variant="tinted"
+        label={t('actions.retry')}
+        onPress={() => query.refetch()}
+      />
     </Card>
   );
 }

@@ -4,7 +4,15 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
 import {Hint} from '@core/hints/Hint';
-import {Button, Callout, Chip, FormError, FormTextField, Screen, ScrollContent} from '@shared/components';
+import {
+  Button,
+  Callout,
+  Chip,
+  FormError,
+  FormTextField,
+  Screen,
+  ScrollContent,
+} from '@shared/components';
 import {useTheme} from '@shared/hooks/useTheme';
 import type {ScreenProps} from '@shared/types/routes';
 import {FORM_RULES} from '@shared/utils/formRules';
@@ -24,7 +32,12 @@ export function DocumentRequestFormScreen({
   const footer = (
     <>
       <FormError message={errors.root?.message} />
-      <Button icon="send" label={t('requestForm.send')} isLoading={isSubmitting} onPress={submitForm} />
+      <Button
+        icon="send"
+        label={t('requestForm.send')}
+        isLoading={isSubmitting}
+        onPress={submitForm}
+      />
     </>
   );
 
@@ -65,7 +78,11 @@ export function DocumentRequestFormScreen({
           control={form.control}
           name="dueDate"
           render={({field, fieldState}) => (
-            <DueDateField value={field.value} error={fieldState.error?.message} onChange={field.onChange} />
+            <DueDateField
+              value={field.value}
+              error={fieldState.error?.message}
+              onChange={field.onChange}
+            />
           )}
         />
         <View style={tw`mt-2`}>

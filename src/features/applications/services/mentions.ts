@@ -17,7 +17,9 @@ export function suggestMembers(text: string, members: Member[]): Member[] {
   if (typedName === undefined) {
     return [];
   }
-  return members.filter(({name}) => ` ${normalizeName(name)}`.includes(` ${normalizeName(typedName)}`));
+  return members.filter(({name}) =>
+    ` ${normalizeName(name)}`.includes(` ${normalizeName(typedName)}`),
+  );
 }
 
 export function completeMention(text: string, name: string): string {

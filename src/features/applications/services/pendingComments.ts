@@ -26,7 +26,10 @@ function applyOperation(items: ActivityItem[], operation: CommentOperation): Act
   if (items.some(({id}) => id === payload.id)) {
     return items;
   }
-  return [{...payload, kind: 'comment', authorId, createdAt, mentions: [], editedAt: null}, ...items];
+  return [
+    {...payload, kind: 'comment', authorId, createdAt, mentions: [], editedAt: null},
+    ...items,
+  ];
 }
 
 /** Returns `items` as they will be once the queued comment changes are sent. */
