@@ -16,7 +16,7 @@ from tests.support.requests import upload_file
 
 async def send_chat_file(client, application):
     upload_id = await upload_file(client, b"notes")
-    body = {"id": str(uuid4()), "kind": "file", "uploadId": upload_id}
+    body = {"id": str(uuid4()), "content": {"kind": "file", "uploadId": upload_id}}
     (await client.post(f"/chats/{application.id}/messages", json=body)).raise_for_status()
     return upload_id
 

@@ -2,11 +2,11 @@ import {baseApi as api} from './baseApi';
 export const addTagTypes = [
   'profile',
   'devices',
+  'activity',
   'applicationLists',
   'applicationDetails',
   'boardSummary',
   'meetings',
-  'activity',
   'calendarFeed',
   'chats',
   'documentRequests',
@@ -70,6 +70,16 @@ const injectedRtkApi = api
         query: queryArg => ({url: `/me`, method: 'PATCH', body: queryArg.profileUpdate}),
         invalidatesTags: [],
       }),
+      listActivity: build.query<ListActivityApiResponse, ListActivityApiArg>({
+        query: queryArg => ({
+          url: `/applications/${encodeURIComponent(String(queryArg.applicationId))}/activity`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ['activity'],
+      }),
       getAnalytics: build.query<GetAnalyticsApiResponse, GetAnalyticsApiArg>({
         query: queryArg => ({
           url: `/analytics`,
@@ -110,6 +120,13 @@ const injectedRtkApi = api
           body: queryArg.stageUpdate,
         }),
         invalidatesTags: [],
+      }),
+      deleteApplication: build.mutation<DeleteApplicationApiResponse, DeleteApplicationApiArg>({
+        query: queryArg => ({
+          url: `/applications/${encodeURIComponent(String(queryArg.applicationId))}`,
+          method: 'DELETE',
+        }),
+        invalidatesTags: ['applicationLists'],
       }),
       undoStageChange: build.mutation<UndoStageChangeApiResponse, UndoStageChangeApiArg>({
         query: queryArg => ({
@@ -708,6 +725,12 @@ export type UpdateProfileApiResponse = /** status 200 Successful Response */ Use
 export type UpdateProfileApiArg = {
   profileUpdate: ProfileUpdate;
 };
+export type ListActivityApiResponse = /** status 200 Successful Response */ ActivityPage;
+export type ListActivityApiArg = {
+  applicationId: string;
+  cursor?: string | null;
+  limit?: number;
+};
 export type GetAnalyticsApiResponse = /** status 200 Successful Response */ Analytics;
 export type GetAnalyticsApiArg = {
   days?: PeriodDays;
@@ -733,6 +756,10 @@ export type UpdateStageApiResponse = /** status 200 Successful Response */ Appli
 export type UpdateStageApiArg = {
   applicationId: string;
   stageUpdate: StageUpdate;
+};
+export type DeleteApplicationApiResponse = unknown;
+export type DeleteApplicationApiArg = {
+  applicationId: string;
 };
 export type UndoStageChangeApiResponse = /** status 200 Successful Response */ ApplicationCard;
 export type UndoStageChangeApiArg = {
@@ -1116,7 +1143,92 @@ export type ProfileUpdate = {
   aiConsent?: boolean | null;
   seenHints?: string[] | null;
 };
+export type CommentItem = {
+  kind: 'comment';
+  id: string;
+  applicationId: string;
+  authorId: string;
+  text: string;
+  mentions: string[];
+  createdAt: string;
+  editedAt: string | null;
+};
+export type ApplicationSource = 'form' | 'manual' | 'import' | 'platform';
+export type CreationActivity = {
+  id: string;
+  createdAt: string;
+  kind: 'creation';
+  source: ApplicationSource;
+};
+export type DocumentActivity = {
+  id: string;
+  createdAt: string;
+  kind: 'document_added' | 'document_requested' | 'document_accepted';
+  actorId: string | null;
+  name: string;
+};
+export type TimedText = {
+  startSec: number;
+  text: string;
+};
+export type NextStepShortcut = 'request_document' | 'schedule';
+export type RecordingNextStep = {
+  text: string;
+  shortcut: NextStepShortcut | null;
+  documentName: string | null;
+};
+export type RecordingSummary = {
+  isModelWritten: boolean;
+  keyPoints: TimedText[];
+  nextSteps: RecordingNextStep[];
+};
+export type RecordingActivity = {
+  id: string;
+  createdAt: string;
+  kind: 'recording';
+  actorId: string;
+  title: string;
+  isDraft: boolean;
+  summary: RecordingSummary;
+};
 export type Stage = 'new' | 'in_review' | 'pipeline' | 'portfolio' | 'passed';
+export type PassReason = 'thesis' | 'too_early' | 'traction' | 'team' | 'market' | 'terms';
+export type StageActivity = {
+  id: string;
+  createdAt: string;
+  kind: 'stage_change';
+  actorId: string;
+  fromStage: Stage;
+  toStage: Stage;
+  passReason: PassReason | null;
+};
+export type ActivityPage = {
+  items: (
+    | ({
+        kind: 'comment';
+      } & CommentItem)
+    | ({
+        kind: 'creation';
+      } & CreationActivity)
+    | ({
+        kind: 'document_accepted';
+      } & DocumentActivity)
+    | ({
+        kind: 'document_added';
+      } & DocumentActivity)
+    | ({
+        kind: 'document_requested';
+      } & DocumentActivity)
+    | ({
+        kind: 'recording';
+      } & RecordingActivity)
+    | ({
+        kind: 'stage_change';
+      } & StageActivity)
+  )[];
+  nextCursor: string | null;
+  totalCount: number;
+};
 export type FunnelStep = {
   stage: Stage;
   count: number;
@@ -1137,7 +1249,6 @@ export type ManagerCount = {
   name: string;
   count: number;
 };
-export type PassReason = 'thesis' | 'too_early' | 'traction' | 'team' | 'market' | 'terms';
 export type PassReasonCount = {
   reason: PassReason | null;
   count: number;
@@ -1281,7 +1392,6 @@ export type ExtraField = {
   label: string;
   value: string;
 };
-export type ApplicationSource = 'form' | 'manual' | 'import' | 'platform';
 export type ApplicationDetail = {
   id: string;
   version: number;
@@ -1422,21 +1532,6 @@ export type PreviousMeeting = {
   startAt: string;
   notes: string;
 };
-export type TimedText = {
-  startSec: number;
-  text: string;
-};
-export type NextStepShortcut = 'request_document' | 'schedule';
-export type RecordingNextStep = {
-  text: string;
-  shortcut: NextStepShortcut | null;
-  documentName: string | null;
-};
-export type RecordingSummary = {
-  isModelWritten: boolean;
-  keyPoints: TimedText[];
-  nextSteps: RecordingNextStep[];
-};
 export type PreviousRecording = {
   id: string;
   title: string;
@@ -1546,19 +1641,10 @@ export type MessageCreate = {
 export type MessageReadMarks = {
   messageIds: string[];
 };
-export type CommentItem = {
-  kind: 'comment';
-  id: string;
-  applicationId: string;
-  authorId: string;
-  text: string;
-  mentions: string[];
-  createdAt: string;
-  editedAt: string | null;
-};
 export type CommentPage = {
   items: CommentItem[];
   nextCursor: string | null;
+  totalCount: number;
 };
 export type CommentCreate = {
   text: string;
@@ -2004,6 +2090,8 @@ export const {
   useGetProfileQuery,
   useLazyGetProfileQuery,
   useUpdateProfileMutation,
+  useListActivityQuery,
+  useLazyListActivityQuery,
   useGetAnalyticsQuery,
   useLazyGetAnalyticsQuery,
   useListApplicationsQuery,
@@ -2011,6 +2099,7 @@ export const {
   useGetApplicationQuery,
   useLazyGetApplicationQuery,
   useUpdateStageMutation,
+  useDeleteApplicationMutation,
   useUndoStageChangeMutation,
   useSetPassReasonMutation,
   useGetFactOptionsQuery,

@@ -2,6 +2,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import type {ApplicationCard} from '@core/api/generated';
+import {ApplicationMeetings} from '@features/calendar';
 
 import type {DetailQuery} from '../hooks/useApplicationDetail';
 import {AnswersCard} from './AnswersCard';
@@ -38,6 +39,7 @@ export function OverviewSection({card, detailQuery}: OverviewSectionProps): Reac
             <FactTable title={t('extraFields')} rows={detail.extraFields} />
           )}
           <LinkRows detail={detail} />
+          <ApplicationMeetings applicationId={card.id} />
         </>
       ) : (
         <SectionStatus query={detailQuery} errorTitle={t('detailFailed')} />
