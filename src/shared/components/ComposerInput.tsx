@@ -1,0 +1,40 @@
+import type {ReactElement} from 'react';
+import {TextInput, View, type TextInputProps} from 'react-native';
+
+import {MAX_FONT_SCALE, TEXT_VARIANTS} from '../constants/theme.config';
+import {useTheme} from '../hooks/useTheme';
+import {AppText} from './AppText';
+
+const INPUT_STYLE = {...TEXT_VARIANTS.body, outlineWidth: 0, outlineStyle: 'solid'} as const;
+
+interface ComposerInputProps extends Omit<TextInputProps, 'style'> {
+  /** The placeholder and the name for screen readers. */
+  label: string;
+  value: string;
+}
+
+/** The pill-shaped input of a message bar. It grows with its text up to five lines. */
+export function ComposerInput({label, ...inputProps}: ComposerInputProps): ReactElement {
+  const {colors, scheme, tw} = useTheme();
+  const textStyle = tw`px-4 py-2.5 text-[16px] leading-[22px]`;
+  return (
+    <View
+      style={tw`max-h-33 flex-1 overflow-hidden rounded-[22px] border border-border bg-background`}>
+      {/* This invisible copy sets the height, which also follows a restored or cleared draft. */}
+      <AppText aria-hidden numberOfLines={5} style={[textStyle, tw`opacity-0`]}>
+        {`${inputProps.value}\u200B`}
+      </AppText>
+      <TextInput
+        multiline
+        aria-label={label}
+        placeholder={label}
+        placeholderTextColor={colors.secondary}
+        keyboardAppearance={scheme}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        textAlignVertical="top"
+        style={[INPUT_STYLE, textStyle, tw`absolute inset-0 text-text`]}
+        {...inputProps}
+      />
+    </View>
+  );
+}
