@@ -1557,6 +1557,11 @@ export type MessageImage = {
   url: string;
   aspectRatio: number;
 };
+export type MessageVoice = {
+  url: string;
+  durationSec: number;
+  levels: number[];
+};
 export type MessageItem = {
   id: string;
   applicationId: string;
@@ -1568,8 +1573,7 @@ export type MessageItem = {
   body: string;
   file: FileLink | null;
   image: MessageImage | null;
-  durationSec: number | null;
-  levels: number[];
+  voice: MessageVoice | null;
   readBy: string[];
   isRead: boolean;
   createdAt: string;
@@ -1611,32 +1615,26 @@ export type MessagePage = {
   items: MessageItem[];
   nextCursor: string | null;
 };
-export type FileMessageContent = {
-  kind: 'file';
+export type UploadMessageContent = {
+  kind: 'file' | 'voice';
   uploadId: string;
 };
 export type TextMessageContent = {
   kind: 'text';
   body: string;
 };
-export type VoiceMessageContent = {
-  kind: 'voice';
-  uploadId: string;
-  durationSec: number;
-  levels: number[];
-};
 export type MessageCreate = {
   id: string;
   content:
     | ({
         kind: 'file';
-      } & FileMessageContent)
+      } & UploadMessageContent)
     | ({
         kind: 'text';
       } & TextMessageContent)
     | ({
         kind: 'voice';
-      } & VoiceMessageContent);
+      } & UploadMessageContent);
 };
 export type MessageReadMarks = {
   messageIds: string[];

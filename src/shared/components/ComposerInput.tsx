@@ -1,9 +1,11 @@
-import type {ReactElement} from 'react';
+import {BottomSheetTextInput} from '@gorhom/bottom-sheet';
+import {useContext, type ReactElement} from 'react';
 import {TextInput, View, type TextInputProps} from 'react-native';
 
 import {MAX_FONT_SCALE, TEXT_VARIANTS} from '../constants/theme.config';
 import {useTheme} from '../hooks/useTheme';
 import {AppText} from './AppText';
+import {InsideSheetContext} from './Sheet';
 
 const INPUT_STYLE = {...TEXT_VARIANTS.body, outlineWidth: 0, outlineStyle: 'solid'} as const;
 
@@ -16,6 +18,7 @@ interface ComposerInputProps extends Omit<TextInputProps, 'style'> {
 /** The pill-shaped input of a message bar. It grows with its text up to five lines. */
 export function ComposerInput({label, ...inputProps}: ComposerInputProps): ReactElement {
   const {colors, scheme, tw} = useTheme();
+  const Input = useContext(InsideSheetContext) ? BottomSheetTextInput : TextInput;
   const textStyle = tw`px-4 py-2.5 text-[16px] leading-[22px]`;
   return (
     <View
@@ -24,7 +27,7 @@ export function ComposerInput({label, ...inputProps}: ComposerInputProps): React
       <AppText aria-hidden numberOfLines={5} style={[textStyle, tw`opacity-0`]}>
         {`${inputProps.value}\u200B`}
       </AppText>
-      <TextInput
+      <Input
         multiline
         aria-label={label}
         placeholder={label}

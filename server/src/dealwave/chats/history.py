@@ -6,9 +6,16 @@ from sqlalchemy import select
 
 from dealwave.accounts.models import User
 from dealwave.applications.scope import get_application
+from dealwave.audio.playback import build_playback_url
 from dealwave.chats.image_previews import PREVIEW_FILE_NAME
 from dealwave.chats.models import Message
-from dealwave.chats.schemas import MessageImage, MessageItem, MessagePage, MessagePageQuery
+from dealwave.chats.schemas import (
+    MessageImage,
+    MessageItem,
+    MessagePage,
+    MessagePageQuery,
+    MessageVoice,
+)
 from dealwave.core.database import DatabaseSession
 from dealwave.core.settings import Settings
 from dealwave.media.urls import build_file_link, build_media_url
@@ -19,6 +26,13 @@ def build_message_image(settings: Settings, message: Message) -> MessageImage | 
         return None
     url = build_media_url(settings, message.file_id, PREVIEW_FILE_NAME)
     return MessageImage(url=url, aspect_ratio=message.image_aspect_ratio)
+
+
+def build_message_voice(settings: Settings, message: Message) -> MessageVoice | None:
+    if message.file_id is None or message.duration_sec is None:
+        return None
+    url = build_playback_url(settings, message.file_id)
+    return MessageVoice(url=url, duration_sec=message.duration_sec, levels=message.levels)
 
 
 def build_message_item(settings: Settings, message: Message) -> MessageItem:
@@ -33,8 +47,7 @@ def build_message_item(settings: Settings, message: Message) -> MessageItem:
         body=message.body,
         file=build_file_link(settings, message.file) if message.file else None,
         image=build_message_image(settings, message),
-        duration_sec=message.duration_sec,
-        levels=message.levels,
+        voice=build_message_voice(settings, message),
         read_by=message.read_by,
         is_read=message.is_read,
         created_at=message.created_at,

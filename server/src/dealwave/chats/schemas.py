@@ -10,8 +10,6 @@ from dealwave.core.pagination import DEFAULT_PAGE_SIZE, MAX_PAGE_SIZE, Page
 from dealwave.core.schemas import MAX_NAME_LENGTH, LongText, Schema
 from dealwave.media.schemas import FileLink
 
-MAX_VOICE_NOTE_SEC = 5 * 60
-MAX_LEVEL_COUNT = 200
 MAX_SEQUENCE = 2**31 - 1
 
 
@@ -20,23 +18,22 @@ class TextMessageContent(Schema):
     body: LongText
 
 
-class FileMessageContent(Schema):
-    kind: Literal["file"]
+class UploadMessageContent(Schema):
+    kind: Literal["file", "voice"]
     upload_id: UUID
-
-
-class VoiceMessageContent(Schema):
-    kind: Literal["voice"]
-    upload_id: UUID
-    duration_sec: float = Field(gt=0, le=MAX_VOICE_NOTE_SEC)
-    levels: list[Annotated[float, Field(ge=0, le=1)]] = Field(max_length=MAX_LEVEL_COUNT)
 
 
 class MessageCreate(Schema):
     id: UUID
-    content: TextMessageContent | FileMessageContent | VoiceMessageContent = Field(
-        discriminator="kind"
-    )
+    content: TextMessageContent | UploadMessageContent = Field(discriminator="kind")
+
+
+class MessageVoice(Schema):
+    """`levels` is the waveform, with values from 0 to 1."""
+
+    url: str
+    duration_sec: float
+    levels: list[float]
 
 
 class MessageImage(Schema):
@@ -57,8 +54,7 @@ class MessageItem(Schema):
     body: str
     file: FileLink | None
     image: MessageImage | None
-    duration_sec: float | None
-    levels: list[float]
+    voice: MessageVoice | None
     read_by: list[UUID]
     is_read: bool
     created_at: datetime

@@ -7,6 +7,7 @@ from anyio import to_thread
 from dealwave.accounts.models import Role, User
 from dealwave.applications.publishing import publish_application
 from dealwave.applications.scope import get_application
+from dealwave.audio.voice_notes import prepare_voice_note
 from dealwave.chats.delivery import deliver_to_founders, deliver_to_members
 from dealwave.chats.events import MessageCreatedEvent, publish_to_thread
 from dealwave.chats.history import build_message_item
@@ -14,12 +15,9 @@ from dealwave.chats.image_previews import write_image_preview
 from dealwave.chats.models import ChatThread, Message, MessageKind
 from dealwave.chats.participants import get_thread_status
 from dealwave.chats.schemas import (
-    FileMessageContent,
     MessageCreate,
     MessageItem,
-    TextMessageContent,
     ThreadStatus,
-    VoiceMessageContent,
 )
 from dealwave.core.clock import get_current_time
 from dealwave.core.database import DatabaseSession
@@ -36,6 +34,22 @@ async def claim_attachment(
     return await claim_upload(session, user=user, upload_id=upload_id, purpose=purpose)
 
 
+async def attach_file(session: DatabaseSession, message: Message, upload_id: UUID) -> None:
+    message.file = await claim_attachment(session, message.sender, upload_id, FilePurpose.DOCUMENT)
+    message.body = message.file.name
+    directory = session.storage.get_directory(upload_id)
+    message.image_aspect_ratio = await to_thread.run_sync(write_image_preview, directory)
+
+
+async def attach_voice_note(session: DatabaseSession, message: Message, upload_id: UUID) -> None:
+    message.file = await claim_attachment(
+        session, message.sender, upload_id, FilePurpose.VOICE_NOTE
+    )
+    voice_note = await prepare_voice_note(session.storage, upload_id)
+    message.duration_sec = voice_note.duration_sec
+    message.levels = voice_note.levels
+
+
 async def build_message(session: DatabaseSession, user: User, request: MessageCreate) -> Message:
     """Return a message with its content, which is not yet in a thread."""
     content = request.content
@@ -47,18 +61,12 @@ async def build_message(session: DatabaseSession, user: User, request: MessageCr
         body="",
         file=None,
     )
-    match content:
-        case TextMessageContent():
-            message.body = content.body
-        case FileMessageContent(upload_id=upload_id):
-            message.file = await claim_attachment(session, user, upload_id, FilePurpose.DOCUMENT)
-            message.body = message.file.name
-            directory = session.storage.get_directory(upload_id)
-            message.image_aspect_ratio = await to_thread.run_sync(write_image_preview, directory)
-        case VoiceMessageContent(upload_id=upload_id):
-            message.file = await claim_attachment(session, user, upload_id, FilePurpose.VOICE_NOTE)
-            message.duration_sec = content.duration_sec
-            message.levels = content.levels
+    if content.kind == "text":
+        message.body = content.body
+    elif content.kind == "file":
+        await attach_file(session, message, content.upload_id)
+    else:
+        await attach_voice_note(session, message, content.upload_id)
     return message
 
 

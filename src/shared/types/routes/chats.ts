@@ -1,3 +1,5 @@
 export type ChatsRoutes = {
-  Chat: {applicationId: string};
+  /** `matchSequence` opens the thread at a message that a search found. */
+  Chat: {applicationId: string; matchSequence?: number};
+  NewChat: undefined;
 };
