@@ -11,8 +11,11 @@ export const addTagTypes = [
   'chats',
   'documentRequests',
   'founderDocumentRequests',
+  'feed',
   'fund',
   'notifications',
+  'pitchOptions',
+  'pitches',
   'apiKeys',
   'workingHours',
   'founderSchedule',
@@ -431,6 +434,27 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ['founderDocumentRequests'],
       }),
+      listFeed: build.query<ListFeedApiResponse, ListFeedApiArg>({
+        query: queryArg => ({
+          url: `/feed`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ['feed'],
+      }),
+      createNewsPost: build.mutation<CreateNewsPostApiResponse, CreateNewsPostApiArg>({
+        query: queryArg => ({url: `/news-posts`, method: 'POST', body: queryArg.newsPostCreate}),
+        invalidatesTags: ['feed'],
+      }),
+      deleteNewsPost: build.mutation<DeleteNewsPostApiResponse, DeleteNewsPostApiArg>({
+        query: queryArg => ({
+          url: `/news-posts/${encodeURIComponent(String(queryArg.postId))}`,
+          method: 'DELETE',
+        }),
+        invalidatesTags: ['feed'],
+      }),
       getFund: build.query<GetFundApiResponse, GetFundApiArg>({
         query: () => ({url: `/fund`}),
         providesTags: ['fund'],
@@ -541,6 +565,45 @@ const injectedRtkApi = api
           body: queryArg.passNoteCreate,
         }),
         invalidatesTags: ['applicationDetails'],
+      }),
+      getPitchOptions: build.query<GetPitchOptionsApiResponse, GetPitchOptionsApiArg>({
+        query: () => ({url: `/pitch-options`}),
+        providesTags: ['pitchOptions'],
+      }),
+      listPitches: build.query<ListPitchesApiResponse, ListPitchesApiArg>({
+        query: queryArg => ({
+          url: `/pitches`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ['pitches'],
+      }),
+      createPitch: build.mutation<CreatePitchApiResponse, CreatePitchApiArg>({
+        query: queryArg => ({url: `/pitches`, method: 'POST', body: queryArg.pitchCreate}),
+        invalidatesTags: ['pitches', 'pitchOptions'],
+      }),
+      publishPitch: build.mutation<PublishPitchApiResponse, PublishPitchApiArg>({
+        query: queryArg => ({
+          url: `/pitches/${encodeURIComponent(String(queryArg.pitchId))}/publications`,
+          method: 'PUT',
+          body: queryArg.pitchPublicationUpdate,
+        }),
+        invalidatesTags: ['pitches'],
+      }),
+      unpublishPitch: build.mutation<UnpublishPitchApiResponse, UnpublishPitchApiArg>({
+        query: queryArg => ({
+          url: `/pitches/${encodeURIComponent(String(queryArg.pitchId))}/publications`,
+          method: 'DELETE',
+        }),
+        invalidatesTags: ['pitches'],
+      }),
+      getPublishedPitch: build.query<GetPublishedPitchApiResponse, GetPublishedPitchApiArg>({
+        query: queryArg => ({
+          url: `/applications/${encodeURIComponent(String(queryArg.applicationId))}/pitch`,
+        }),
+        providesTags: ['feed'],
       }),
       listApiKeys: build.query<ListApiKeysApiResponse, ListApiKeysApiArg>({
         query: queryArg => ({
@@ -935,6 +998,19 @@ export type UploadRequestedDocumentApiArg = {
   requestId: string;
   requestedFileUpload: RequestedFileUpload;
 };
+export type ListFeedApiResponse = /** status 200 Successful Response */ FeedPage;
+export type ListFeedApiArg = {
+  cursor?: string | null;
+  limit?: number;
+};
+export type CreateNewsPostApiResponse = /** status 200 Successful Response */ NewsFeedItem;
+export type CreateNewsPostApiArg = {
+  newsPostCreate: NewsPostCreate;
+};
+export type DeleteNewsPostApiResponse = unknown;
+export type DeleteNewsPostApiArg = {
+  postId: string;
+};
 export type GetFundApiResponse = /** status 200 Successful Response */ FundProfile;
 export type GetFundApiArg = void;
 export type GetHealthApiResponse = /** status 200 Successful Response */ Health;
@@ -998,6 +1074,30 @@ export type SendPassNoteApiResponse = /** status 200 Successful Response */ Appl
 export type SendPassNoteApiArg = {
   applicationId: string;
   passNoteCreate: PassNoteCreate;
+};
+export type GetPitchOptionsApiResponse = /** status 200 Successful Response */ PitchOptions;
+export type GetPitchOptionsApiArg = void;
+export type ListPitchesApiResponse = /** status 200 Successful Response */ FounderPitchPage;
+export type ListPitchesApiArg = {
+  cursor?: string | null;
+  limit?: number;
+};
+export type CreatePitchApiResponse = /** status 200 Successful Response */ FounderPitch;
+export type CreatePitchApiArg = {
+  pitchCreate: PitchCreate;
+};
+export type PublishPitchApiResponse = /** status 200 Successful Response */ FounderPitch;
+export type PublishPitchApiArg = {
+  pitchId: string;
+  pitchPublicationUpdate: PitchPublicationUpdate;
+};
+export type UnpublishPitchApiResponse = /** status 200 Successful Response */ FounderPitch;
+export type UnpublishPitchApiArg = {
+  pitchId: string;
+};
+export type GetPublishedPitchApiResponse = /** status 200 Successful Response */ PublishedPitch;
+export type GetPublishedPitchApiArg = {
+  applicationId: string;
 };
 export type ListApiKeysApiResponse = /** status 200 Successful Response */ ApiKeyPage;
 export type ListApiKeysApiArg = {
@@ -1724,6 +1824,50 @@ export type FounderDocumentRequestPage = {
 export type RequestedFileUpload = {
   uploadId: string;
 };
+export type PitchPlayback = {
+  playlistUrl: string;
+  posterUrl: string;
+  durationSec: number;
+};
+export type PitchFeedItem = {
+  application: ApplicationCard;
+  playback: PitchPlayback;
+  type: 'pitch';
+  id: string;
+  createdAt: string;
+};
+export type FeedComment = {
+  id: string;
+  authorId: string;
+  text: string;
+  createdAt: string;
+};
+export type ActivityFeedItem = {
+  type: 'activity';
+  id: string;
+  createdAt: string;
+  application: ApplicationCard;
+  latestComments: FeedComment[];
+};
+export type NewsFeedItem = {
+  type: 'news';
+  id: string;
+  createdAt: string;
+  authorId: string;
+  title: string;
+  text: string;
+  linkUrl: string | null;
+};
+export type FeedPage = {
+  items: (PitchFeedItem | ActivityFeedItem | NewsFeedItem)[];
+  nextCursor: string | null;
+};
+export type NewsPostCreate = {
+  id: string;
+  title: string;
+  text: string;
+  linkUrl?: string | null;
+};
 export type Thesis = {
   sectors: string[];
   rounds: Round[];
@@ -1873,6 +2017,65 @@ export type NotificationReadMarks = {
 export type PassNoteCreate = {
   text: string;
 };
+export type PitchTopic = 'description' | 'traction' | 'team' | 'ask';
+export type PitchAttemptKind = 'free' | 'credit' | 'payment_required';
+export type PitchApplication = {
+  id: string;
+  startupId: string;
+  name: string;
+  fundName: string;
+  fundLogoUrl: string | null;
+  isPassed: boolean;
+  askAmount: number | null;
+  currency: string;
+  website: string | null;
+  logoUrl: string | null;
+  missingTopics: PitchTopic[];
+  nextAttempt: PitchAttemptKind;
+};
+export type PitchOptions = {
+  applications: PitchApplication[];
+  paidPitchUrl: string | null;
+  supportEmail: string | null;
+};
+export type PitchState = 'queued' | 'generating' | 'ready' | 'failed' | 'published';
+export type PitchStep = 'website' | 'storyboard' | 'render' | 'verify';
+export type PitchFailure =
+  'consent_withdrawn' | 'invalid_duration' | 'interrupted' | 'render_failed';
+export type FounderPitch = {
+  id: string;
+  startupId: string;
+  applicationId: string | null;
+  name: string;
+  attemptNo: number;
+  state: PitchState;
+  step: PitchStep | null;
+  renderProgress: number;
+  error: PitchFailure | null;
+  isWebsiteUsed: boolean;
+  askAmount: number | null;
+  currency: string;
+  durationSec: number | null;
+  playback: PitchPlayback | null;
+  publishedApplicationIds: string[];
+  createdAt: string;
+};
+export type FounderPitchPage = {
+  items: FounderPitch[];
+  nextCursor: string | null;
+};
+export type PitchCreate = {
+  applicationId: string;
+  website: string;
+  logoUploadId?: string | null;
+};
+export type PitchPublicationUpdate = {
+  applicationIds: string[];
+};
+export type PublishedPitch = {
+  application: ApplicationCard;
+  playback: PitchPlayback;
+};
 export type ApiKeyItem = {
   id: string;
   name: string;
@@ -1981,12 +2184,26 @@ export type MessageReadEvent = {
   readerId: string;
   isReaderFounder: boolean;
 };
+export type NewsChangedEvent = {
+  type: 'news.changed';
+};
 export type NotificationCreatedEvent = {
   type: 'notification.created';
   notification: NotificationItem;
 };
 export type NotificationsReadEvent = {
   type: 'notifications.read';
+};
+export type PitchCreditGrantedEvent = {
+  type: 'pitch.credit.granted';
+};
+export type PitchPublicationChangedEvent = {
+  type: 'pitch.publication.changed';
+};
+export type PitchStateEvent = {
+  type: 'pitch.state';
+  pitchId: string;
+  state: PitchState;
 };
 export type ProfileUpdatedEvent = {
   type: 'profile.updated';
@@ -2004,8 +2221,12 @@ export type RealtimeEvent =
   | MeetingsChangedEvent
   | MessageCreatedEvent
   | MessageReadEvent
+  | NewsChangedEvent
   | NotificationCreatedEvent
   | NotificationsReadEvent
+  | PitchCreditGrantedEvent
+  | PitchPublicationChangedEvent
+  | PitchStateEvent
   | ProfileUpdatedEvent;
 export type WorkingHours = {
   weekdays: number[];
@@ -2152,6 +2373,10 @@ export const {
   useListFounderDocumentRequestsQuery,
   useLazyListFounderDocumentRequestsQuery,
   useUploadRequestedDocumentMutation,
+  useListFeedQuery,
+  useLazyListFeedQuery,
+  useCreateNewsPostMutation,
+  useDeleteNewsPostMutation,
   useGetFundQuery,
   useLazyGetFundQuery,
   useGetHealthQuery,
@@ -2175,6 +2400,15 @@ export const {
   useMarkNotificationsReadMutation,
   useMarkAllNotificationsReadMutation,
   useSendPassNoteMutation,
+  useGetPitchOptionsQuery,
+  useLazyGetPitchOptionsQuery,
+  useListPitchesQuery,
+  useLazyListPitchesQuery,
+  useCreatePitchMutation,
+  usePublishPitchMutation,
+  useUnpublishPitchMutation,
+  useGetPublishedPitchQuery,
+  useLazyGetPublishedPitchQuery,
   useListApiKeysQuery,
   useLazyListApiKeysQuery,
   useCreateApiKeyMutation,

@@ -1,3 +1,4 @@
 export type FeedRoutes = {
   PitchPlayer: {applicationId: string};
+  NewsPostForm: undefined;
 };

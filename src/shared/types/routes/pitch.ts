@@ -1,3 +1,4 @@
 export type PitchRoutes = {
+  NewPitch: undefined;
   PaidPitch: undefined;
 };

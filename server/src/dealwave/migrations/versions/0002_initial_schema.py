@@ -125,6 +125,22 @@ def upgrade() -> None:
         sa.UniqueConstraint("token_hash", name=op.f("uq_form_drafts_token_hash")),
     )
     op.create_table(
+        "pitch_credits",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("startup_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["startup_id"],
+            ["startups.id"],
+            name=op.f("fk_pitch_credits_startup_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_pitch_credits")),
+    )
+    op.create_index(
+        op.f("ix_pitch_credits_startup_id"), "pitch_credits", ["startup_id"], unique=False
+    )
+    op.create_table(
         "startup_founders",
         sa.Column("startup_id", sa.Uuid(), nullable=False),
         sa.Column("email", sa.Text(), nullable=False),
@@ -543,6 +559,25 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("user_id", name=op.f("pk_member_working_hours")),
     )
     op.create_table(
+        "news_posts",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("fund_id", sa.Uuid(), nullable=False),
+        sa.Column("author_id", sa.Uuid(), nullable=False),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("text", sa.Text(), nullable=False),
+        sa.Column("link_url", sa.Text(), nullable=True),
+        sa.ForeignKeyConstraint(["author_id"], ["users.id"], name=op.f("fk_news_posts_author_id")),
+        sa.ForeignKeyConstraint(["fund_id"], ["funds.id"], name=op.f("fk_news_posts_fund_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_news_posts")),
+    )
+    op.create_index(
+        op.f("ix_news_posts_fund_id_created_at"),
+        "news_posts",
+        ["fund_id", "created_at"],
+        unique=False,
+    )
+    op.create_table(
         "application_documents",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
@@ -918,6 +953,95 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "pitch_videos",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("startup_id", sa.Uuid(), nullable=False),
+        sa.Column("application_id", sa.Uuid(), nullable=True),
+        sa.Column("requested_by_id", sa.Uuid(), nullable=False),
+        sa.Column("attempt_no", sa.Integer(), nullable=False),
+        sa.Column(
+            "facts", postgresql.JSONB(none_as_null=True, astext_type=sa.Text()), nullable=False
+        ),
+        sa.Column("website", sa.Text(), nullable=False),
+        sa.Column("logo_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "state",
+            sa.Enum(
+                "queued",
+                "generating",
+                "ready",
+                "failed",
+                "published",
+                name="pitchstate",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "step",
+            sa.Enum(
+                "website",
+                "storyboard",
+                "render",
+                "verify",
+                name="pitchstep",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=True,
+        ),
+        sa.Column("render_progress", sa.Double(), nullable=False),
+        sa.Column("run_count", sa.Integer(), nullable=False),
+        sa.Column("heartbeat_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("playback_id", sa.Uuid(), nullable=True),
+        sa.Column("duration_sec", sa.Double(), nullable=True),
+        sa.Column("is_website_used", sa.Boolean(), nullable=False),
+        sa.Column(
+            "error",
+            sa.Enum(
+                "consent_withdrawn",
+                "invalid_duration",
+                "interrupted",
+                "render_failed",
+                name="pitchfailure",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=True,
+        ),
+        sa.ForeignKeyConstraint(
+            ["application_id"],
+            ["applications.id"],
+            name=op.f("fk_pitch_videos_application_id"),
+            ondelete="SET NULL",
+        ),
+        sa.ForeignKeyConstraint(
+            ["logo_id"],
+            ["stored_files.id"],
+            name=op.f("fk_pitch_videos_logo_id"),
+            ondelete="SET NULL",
+        ),
+        sa.ForeignKeyConstraint(
+            ["requested_by_id"], ["users.id"], name=op.f("fk_pitch_videos_requested_by_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["startup_id"],
+            ["startups.id"],
+            name=op.f("fk_pitch_videos_startup_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_pitch_videos")),
+    )
+    op.create_index(
+        op.f("ix_pitch_videos_application_id"), "pitch_videos", ["application_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_pitch_videos_startup_id"), "pitch_videos", ["startup_id"], unique=False
+    )
+    op.create_index(op.f("ix_pitch_videos_state"), "pitch_videos", ["state"], unique=False)
+    op.create_table(
         "stage_changes",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
@@ -1086,6 +1210,37 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "pitch_publications",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("pitch_id", sa.Uuid(), nullable=False),
+        sa.Column("application_id", sa.Uuid(), nullable=False),
+        sa.Column("fund_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["application_id"],
+            ["applications.id"],
+            name=op.f("fk_pitch_publications_application_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["pitch_id"],
+            ["pitch_videos.id"],
+            name=op.f("fk_pitch_publications_pitch_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_pitch_publications")),
+        sa.UniqueConstraint("application_id", name=op.f("uq_pitch_publications_application_id")),
+    )
+    op.create_index(
+        op.f("ix_pitch_publications_fund_id_created_at"),
+        "pitch_publications",
+        ["fund_id", "created_at"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_pitch_publications_pitch_id"), "pitch_publications", ["pitch_id"], unique=False
+    )
+    op.create_table(
         "recordings",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
@@ -1221,6 +1376,9 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_recordings_fund_id_started_at_id"), table_name="recordings")
     op.drop_index(op.f("ix_recordings_application_id_started_at"), table_name="recordings")
     op.drop_table("recordings")
+    op.drop_index(op.f("ix_pitch_publications_pitch_id"), table_name="pitch_publications")
+    op.drop_index(op.f("ix_pitch_publications_fund_id_created_at"), table_name="pitch_publications")
+    op.drop_table("pitch_publications")
     op.drop_index(op.f("ix_meeting_proposals_application_id"), table_name="meeting_proposals")
     op.drop_table("meeting_proposals")
     op.drop_table("meeting_changes")
@@ -1233,6 +1391,10 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_stage_changes_fund_id_created_at"), table_name="stage_changes")
     op.drop_index(op.f("ix_stage_changes_application_id"), table_name="stage_changes")
     op.drop_table("stage_changes")
+    op.drop_index(op.f("ix_pitch_videos_state"), table_name="pitch_videos")
+    op.drop_index(op.f("ix_pitch_videos_startup_id"), table_name="pitch_videos")
+    op.drop_index(op.f("ix_pitch_videos_application_id"), table_name="pitch_videos")
+    op.drop_table("pitch_videos")
     op.drop_index(op.f("ix_notifications_user_id_created_at_id"), table_name="notifications")
     op.drop_index(
         op.f("ix_notifications_email_policy"),
@@ -1271,6 +1433,8 @@ def downgrade() -> None:
         op.f("ix_application_documents_application_id"), table_name="application_documents"
     )
     op.drop_table("application_documents")
+    op.drop_index(op.f("ix_news_posts_fund_id_created_at"), table_name="news_posts")
+    op.drop_table("news_posts")
     op.drop_table("member_working_hours")
     op.drop_index(op.f("ix_form_draft_files_draft_id"), table_name="form_draft_files")
     op.drop_table("form_draft_files")
@@ -1329,6 +1493,8 @@ def downgrade() -> None:
     op.drop_table("users")
     op.drop_index(op.f("ix_startup_founders_email"), table_name="startup_founders")
     op.drop_table("startup_founders")
+    op.drop_index(op.f("ix_pitch_credits_startup_id"), table_name="pitch_credits")
+    op.drop_table("pitch_credits")
     op.drop_table("form_drafts")
     op.drop_index(op.f("ix_api_keys_fund_id"), table_name="api_keys")
     op.drop_table("api_keys")

@@ -1,0 +1,96 @@
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Linking, View} from 'react-native';
+
+import {useDeleteNewsPostMutation, type NewsFeedItem} from '@core/api/generated';
+import {isInAudience, useCurrentUser} from '@core/session/useCurrentUser';
+import {useToast} from '@core/toasts/useToast';
+import {AppText, Button, IconButton, Sheet, useConfirm} from '@shared/components';
+import {useDisclosure} from '@shared/hooks/useDisclosure';
+import {useTheme} from '@shared/hooks/useTheme';
+
+import type {SlideLayout} from '../types';
+import {AuthorLine} from './AuthorLine';
+import {TextSlide, useIsCompact} from './TextSlide';
+
+interface NewsSlideProps {
+  post: NewsFeedItem;
+  layout: SlideLayout;
+  onNext?: () => void;
+}
+
+export function NewsSlide({post, layout, onNext}: NewsSlideProps): ReactElement {
+  const {t} = useTranslation(['feed', 'common']);
+  const {tw} = useTheme();
+  const {showToast, showError} = useToast();
+  const requestConfirmation = useConfirm();
+  const isCompact = useIsCompact(layout);
+  const canDelete = isInAudience(useCurrentUser(), 'leadership');
+  const {isOpen, onOpen, onClose} = useDisclosure();
+  const [deletePost, {isLoading: isDeleting}] = useDeleteNewsPostMutation();
+  const {linkUrl} = post;
+
+  async function confirmDeletion(): Promise<void> {
+    const isConfirmed = await requestConfirmation({
+      title: t('news.deleteTitle'),
+      message: t('news.deleteMessage'),
+      confirmLabel: t('common:actions.delete'),
+      isDestructive: true,
+    });
+    if (isConfirmed) {
+      await deletePost({postId: post.id})
+        .unwrap()
+        .then(() => showToast(t('news.deleted')), showError);
+    }
+  }
+
+  return (
+    <TextSlide
+      layout={layout}
+      color="primaryDeep"
+      icon="newspaper"
+      label={t('news.badge')}
+      createdAt={post.createdAt}
+      onNext={onNext}>
+      <AppText
+        role="heading"
+        variant="title"
+        numberOfLines={isCompact ? 3 : 4}
+        style={!isCompact && tw`text-[36px] leading-[41px]`}>
+        {post.title}
+      </AppText>
+      <AppText
+        color="overlaySecondary"
+        numberOfLines={isCompact ? 4 : 8}
+        style={tw`text-[17px] leading-[25px]`}>
+        {post.text}
+      </AppText>
+      <AuthorLine authorId={post.authorId} />
+      <View style={tw`mt-2 flex-row items-center gap-2`}>
+        <Button isCompact variant="secondary" label={t('news.readAll')} onPress={onOpen} />
+        {linkUrl ? (
+          <Button
+            isCompact
+            icon="external-link"
+            label={t('news.openLink')}
+            onPress={() => Linking.openURL(linkUrl).catch(showError)}
+            style={tw`shrink`}
+          />
+        ) : null}
+        {canDelete && (
+          <IconButton
+            variant="danger"
+            icon="trash-2"
+            label={t('news.delete')}
+            disabled={isDeleting}
+            onPress={confirmDeletion}
+            style={tw`ml-auto`}
+          />
+        )}
+      </View>
+      <Sheet isOpen={isOpen} onClose={onClose} title={post.title}>
+        <AppText selectable>{post.text}</AppText>
+      </Sheet>
+    </TextSlide>
+  );
+}

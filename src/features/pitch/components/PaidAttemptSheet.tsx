@@ -1,0 +1,78 @@
+import {useNavigation} from '@react-navigation/native';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Linking, View} from 'react-native';
+
+import type {PitchOptions} from '@core/api/generated';
+import {useToast} from '@core/toasts/useToast';
+import {AppText, Button, IconTile, Sheet} from '@shared/components';
+import {useOpenTab} from '@shared/hooks/useOpenTab';
+import {useTheme} from '@shared/hooks/useTheme';
+
+interface PurchaseAction {
+  message: string;
+  label: string;
+  onPress: () => void;
+}
+
+function usePurchaseAction({paidPitchUrl, supportEmail}: PitchOptions): PurchaseAction {
+  const {t} = useTranslation('pitch');
+  const navigation = useNavigation();
+  const openTab = useOpenTab();
+  const {showToast} = useToast();
+
+  if (paidPitchUrl) {
+    return {
+      message: t('paid.onWeb'),
+      label: t('paid.continue'),
+      onPress: () => navigation.navigate('PaidPitch'),
+    };
+  }
+  if (supportEmail) {
+    return {
+      message: t('paid.contactSupport', {email: supportEmail}),
+      label: t('paid.writeEmail'),
+      onPress: () =>
+        Linking.openURL(`mailto:${supportEmail}`).catch(() =>
+          showToast(t('paid.noMailApp'), 'error'),
+        ),
+    };
+  }
+  return {
+    message: t('paid.contactFund'),
+    label: t('paid.openChats'),
+    onPress: () => openTab('Chats'),
+  };
+}
+
+interface PaidAttemptSheetProps {
+  options: PitchOptions;
+  isOpen: boolean;
+  onClose: () => void;
+}
+
+export function PaidAttemptSheet({options, isOpen, onClose}: PaidAttemptSheetProps): ReactElement {
+  const {t} = useTranslation('pitch');
+  const {tw} = useTheme();
+  const action = usePurchaseAction(options);
+  return (
+    <Sheet isOpen={isOpen} onClose={onClose} title={t('paid.title')}>
+      <View style={tw`mb-2 flex-row gap-3`}>
+        <IconTile icon="credit-card" tone="warning" size={44} />
+        <View style={tw`flex-1 gap-1`}>
+          <AppText variant="subheading">{t('paid.used')}</AppText>
+          <AppText selectable color="secondary">
+            {action.message}
+          </AppText>
+        </View>
+      </View>
+      <Button
+        label={action.label}
+        onPress={() => {
+          onClose();
+          action.onPress();
+        }}
+      />
+    </Sheet>
+  );
+}

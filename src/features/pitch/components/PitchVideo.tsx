@@ -1,0 +1,98 @@
+import {useIsFocused} from '@react-navigation/native';
+import {useState, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {ActivityIndicator, Image, View} from 'react-native';
+import Video from 'react-native-video';
+
+import type {PitchPlayback} from '@core/api/generated';
+import {selectIsRecordingMeeting} from '@core/audio/selectors';
+import {selectIsForeground} from '@core/connection/connectionSlice';
+import {useAppSelector} from '@core/store/hooks';
+import {AppText, Button} from '@shared/components';
+import {useMediaUrl} from '@shared/hooks/useMediaUrl';
+import {useTheme} from '@shared/hooks/useTheme';
+
+export const VIDEO_ASPECT_RATIO = 9 / 16;
+
+interface PitchVideoProps {
+  playback: PitchPlayback;
+  /** The video covers an area of this size and is cropped to it. */
+  size: {width: number; height: number};
+  /** When false, only the poster is drawn. */
+  hasPlayer?: boolean;
+  isPaused: boolean;
+  isMuted: boolean;
+  onPositionChange: (positionSec: number) => void;
+  /** Drawn over the video and under its error message. */
+  children?: ReactElement;
+}
+
+/** Loops a pitch, and pauses it while its screen or the app is not in front. */
+export function PitchVideo({
+  playback,
+  size,
+  hasPlayer = true,
+  isPaused,
+  isMuted,
+  onPositionChange,
+  children,
+}: PitchVideoProps): ReactElement {
+  const {t} = useTranslation(['pitch', 'common']);
+  const {colors, tw} = useTheme();
+  const resolveMediaUrl = useMediaUrl();
+  const isFocused = useIsFocused();
+  const isForeground = useAppSelector(selectIsForeground);
+  // On iOS, a player that takes over the audio session ends a recording.
+  const isRecordingMeeting = useAppSelector(selectIsRecordingMeeting);
+  const isSilent = isMuted || isRecordingMeeting;
+  const [status, setStatus] = useState<'loading' | 'loaded' | 'failed'>('loading');
+  const posterSource = {uri: resolveMediaUrl(playback.posterUrl)};
+  const width = Math.max(size.width, size.height * VIDEO_ASPECT_RATIO);
+  const shouldPlay = !isPaused && isFocused && isForeground;
+
+  if (!hasPlayer && status !== 'loading') {
+    setStatus('loading');
+  }
+
+  return (
+    <View style={[tw`items-center justify-center overflow-hidden bg-overlay`, size]}>
+      <View style={{width, height: width / VIDEO_ASPECT_RATIO}}>
+        <Image source={posterSource} style={tw`absolute inset-0`} />
+        {hasPlayer && status !== 'failed' && (
+          <Video
+            source={{uri: resolveMediaUrl(playback.playlistUrl)}}
+            poster={{source: posterSource}}
+            repeat
+            muted={isSilent}
+            paused={!shouldPlay || status === 'loading'}
+            resizeMode="cover"
+            ignoreSilentSwitch="ignore"
+            mixWithOthers={isSilent ? 'mix' : 'duck'}
+            disableFocus={isSilent}
+            disableAudioSessionManagement={isRecordingMeeting}
+            onLoad={() => setStatus('loaded')}
+            onError={() => setStatus('failed')}
+            onProgress={({currentTime}) => onPositionChange(currentTime)}
+            style={tw`absolute inset-0`}
+          />
+        )}
+      </View>
+      {children}
+      {shouldPlay && status === 'loading' && (
+        <ActivityIndicator color={colors.onFill} style={tw`absolute`} />
+      )}
+      {status === 'failed' && (
+        <View role="alert" style={tw`absolute max-w-[86%] gap-3 rounded-[18px] bg-overlay p-4`}>
+          <AppText weight="medium" color="onFill" style={tw`text-center`}>
+            {t('video.failed')}
+          </AppText>
+          <Button
+            isCompact
+            label={t('common:actions.retry')}
+            onPress={() => setStatus('loading')}
+          />
+        </View>
+      )}
+    </View>
+  );
+}
