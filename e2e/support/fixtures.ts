@@ -4,15 +4,19 @@ import {ALL_HINT_IDS} from '../../testing/hintIds';
 import {createApiClient, createFund, requestTokens} from './api';
 import {PREVIEW_URL} from './environment';
 
-// Chromium logs each failed request, and react-native-web deprecates props that libraries pass.
-const EXPECTED_CONSOLE_MESSAGE =
-  /Failed to load resource|WebSocket connection|Reduced motion setting|(pointerEvents|style props?) (is|are) deprecated/;
+// These come from the browser, its emulated settings or libraries' web builds, not from the app.
+const PREVIEW_ONLY_MESSAGES = [
+  /Failed to load resource|WebSocket connection/,
+  /(pointerEvents|style props?) (is|are) deprecated/,
+  /Reduced motion setting/,
+  /could not find scrollable ref/,
+];
 
 function collectConsoleProblems(context, problems) {
   context.on('weberror', webError => problems.push(webError.error().stack));
   context.on('console', message => {
     const isProblem = ['error', 'warning'].includes(message.type());
-    if (isProblem && !EXPECTED_CONSOLE_MESSAGE.test(message.text())) {
+    if (isProblem && !PREVIEW_ONLY_MESSAGES.some(pattern => pattern.test(message.text()))) {
       problems.push(message.text());
     }
   });

@@ -1,6 +1,13 @@
 import {BottomSheetTextInput} from '@gorhom/bottom-sheet';
 import {useContext, useState, type ReactElement, type ReactNode} from 'react';
-import {TextInput, View, type StyleProp, type TextInputProps, type ViewStyle} from 'react-native';
+import {
+  TextInput,
+  View,
+  type StyleProp,
+  type TextInputProps,
+  type TextStyle,
+  type ViewStyle,
+} from 'react-native';
 
 import {FONT_FAMILIES, MAX_FONT_SCALE} from '../constants/theme.config';
 import {useTheme} from '../hooks/useTheme';
@@ -24,6 +31,7 @@ export interface TextFieldProps extends Omit<TextInputProps, 'style'> {
   trailing?: ReactNode;
   inputRef?: (input: Pick<TextInput, 'focus'> | null | undefined) => void;
   style?: StyleProp<ViewStyle>;
+  inputStyle?: StyleProp<TextStyle>;
 }
 
 export function TextField({
@@ -35,6 +43,7 @@ export function TextField({
   trailing,
   inputRef,
   style,
+  inputStyle,
   onFocus,
   onBlur,
   ...inputProps
@@ -78,6 +87,7 @@ export function TextField({
             tw`min-h-12 min-w-0 flex-1 px-0 py-3 text-[16px] text-text`,
             inputProps.multiline && tw`max-h-48 min-h-24`,
             INPUT_STYLE,
+            inputStyle,
           ]}
           {...inputProps}
         />

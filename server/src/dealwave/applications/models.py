@@ -13,7 +13,7 @@ from dealwave.scoring.facts import DocumentKind, ProductStage, Round
 
 SEARCH_TEXT_EXPRESSION = (
     "normalize_search_text(name || ' ' || coalesce(sector, '') || ' ' "
-    "|| jsonb_path_query_array(team, '$[*].name')::text || ' ' "
+    """|| translate(jsonb_path_query_array(team, '$[*].name')::text, '[]",', '') || ' ' """
     "|| coalesce(contact_name, '') || ' ' || coalesce(description, ''))"
 )
 

@@ -2,6 +2,7 @@
 
 from limits import RateLimitItemPerMinute
 
+from dealwave.accounts.events import FundUpdatedEvent
 from dealwave.accounts.models import StartupFounder, User
 from dealwave.accounts.service import (
     create_founder_user,
@@ -20,6 +21,7 @@ from dealwave.auth.sessions import create_device_session
 from dealwave.core.clock import get_current_time
 from dealwave.core.database import DatabaseSession
 from dealwave.core.errors import ForbiddenError, UnauthorizedError
+from dealwave.core.events import publish_event
 from dealwave.core.rate_limits import RateLimiter
 from dealwave.core.schemas import get_time_zone_names
 
@@ -41,6 +43,8 @@ def complete_sign_in(session: DatabaseSession, *, user: User, request: SignInReq
         user.first_signed_in_at = get_current_time()
         if request.time_zone in get_time_zone_names():
             user.time_zone = request.time_zone
+        if user.fund_id is not None:
+            publish_event(session, FundUpdatedEvent(), audience="fund", audience_id=user.fund_id)
     return create_device_session(session, user=user, device_name=request.device_name)
 
 

@@ -40,7 +40,7 @@ export function BarRow({
       aria-label={description}
       onPress={() => onSelect(description)}
       style={tw`min-h-11 flex-row items-center gap-2.5`}>
-      <View style={tw`w-26 flex-row items-center gap-2`}>
+      <View style={tw.style('flex-row items-center gap-2', leading ? 'w-32' : 'w-23')}>
         {leading}
         <AppText variant="caption" numberOfLines={2} style={tw`flex-1`}>
           {label}

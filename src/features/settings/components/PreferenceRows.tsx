@@ -5,6 +5,7 @@ import {useTranslation} from 'react-i18next';
 import {useUpdateProfileMutation} from '@core/api/generated';
 import {isInAudience, useCurrentUser} from '@core/session/useCurrentUser';
 import {useToast} from '@core/toasts/useToast';
+import {CurrencyRow} from '@features/applications';
 import {ListRow, RowGroup, SwitchRow} from '@shared/components';
 
 import {ThemeRow} from './ThemeRow';
@@ -26,6 +27,7 @@ export function PreferenceRows(): ReactElement {
   return (
     <RowGroup>
       <ThemeRow />
+      {isMember && <CurrencyRow />}
       {isMember && (
         <ListRow
           icon="calendar-clock"

@@ -17,7 +17,7 @@ export const settings = {
   calendar: 'Working hours and calendar',
   coFounders: 'Co-founders',
   emailNotifications: 'Email notifications',
-  emailNotificationsDescription: 'For what you have not read in the app',
+  emailNotificationsDescription: 'For what you miss in the app',
   showHints: 'Show hints again',
   hintsRestored: 'Hints will show again on each screen',
   version: 'Dealwave {{version}}',

@@ -221,7 +221,7 @@ def upgrade() -> None:
             "search_text",
             sa.Text(),
             sa.Computed(
-                "normalize_search_text(name || ' ' || coalesce(sector, '') || ' ' || jsonb_path_query_array(team, '$[*].name')::text || ' ' || coalesce(contact_name, '') || ' ' || coalesce(description, ''))",
+                "normalize_search_text(name || ' ' || coalesce(sector, '') || ' ' || translate(jsonb_path_query_array(team, '$[*].name')::text, '[]\",', '') || ' ' || coalesce(contact_name, '') || ' ' || coalesce(description, ''))",
                 persisted=True,
             ),
             nullable=False,
