@@ -1,0 +1,58 @@
+import xor from 'lodash-es/xor';
+import type {ReactElement} from 'react';
+import {useController} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+
+import {Card, FormTextField} from '@shared/components';
+import {useTheme} from '@shared/hooks/useTheme';
+
+import {useFactChoices} from '../hooks/useFactChoices';
+import type {FundProfileValues} from '../hooks/useFundProfileForm';
+import {ChipGroup} from './ChipGroup';
+import {INPUT_PROPS_BY_KIND} from './FactField';
+import {FieldFrame} from './FieldFrame';
+import {SelectField} from './SelectField';
+import {CountriesField} from './CountriesField';
+import {SectorsField} from './SectorsField';
+
+const CHEQUE_BOUNDS = ['minCheque', 'maxCheque'] as const;
+
+export function ThesisFields(): ReactElement {
+  const {t} = useTranslation('deals');
+  const {tw} = useTheme();
+  const choices = useFactChoices();
+  const {field: rounds} = useController<FundProfileValues, 'rounds'>({name: 'rounds'});
+  return (
+    <>
+      <Card>
+        <SectorsField />
+      </Card>
+      <Card style={tw`gap-4`}>
+        <FieldFrame label={t('profile.rounds')}>
+          <ChipGroup
+            choices={choices.round}
+            selectedValues={rounds.value}
+            onToggle={round => rounds.onChange(xor(rounds.value, [round]))}
+          />
+        </FieldFrame>
+        <CountriesField />
+      </Card>
+      <Card style={tw`gap-3`}>
+        <View style={tw`flex-row gap-3`}>
+          {CHEQUE_BOUNDS.map(name => (
+            <FormTextField<FundProfileValues>
+              key={name}
+              {...INPUT_PROPS_BY_KIND.amount}
+              name={name}
+              label={t(`profile.${name}`)}
+              placeholder={t('profile.anyAmount')}
+              style={tw`flex-1`}
+            />
+          ))}
+        </View>
+        <SelectField name="currency" isRequired />
+      </Card>
+    </>
+  );
+}
