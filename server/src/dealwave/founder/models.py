@@ -18,14 +18,13 @@ Index(
 )
 
 
-class StepProgress(Base):
-    """An improvement step that founders ticked, or whose evidence they supplied."""
+class ImprovementStep(Base):
+    """A step that founders have been shown. The rubric supplies its text and points."""
 
-    __tablename__ = "step_progress"
+    __tablename__ = "improvement_steps"
 
     application_id: Mapped[UUID] = mapped_column(
         ForeignKey("applications.id", ondelete="CASCADE"), primary_key=True
     )
     criterion_key: Mapped[str] = mapped_column(primary_key=True)
-    # False for supplied evidence: that step is done only while its criterion stays satisfied.
-    is_ticked: Mapped[bool]
+    is_ticked: Mapped[bool] = mapped_column(default=False)

@@ -1,4 +1,8 @@
-import type {RealtimeEvent} from '../../api/generated';
+import {api, type RealtimeEvent} from '../../api/generated';
 import type {AppStore} from '../../store/types';
 
-export function handleFounderEvent(_event: RealtimeEvent, _store: AppStore): void {}
+export function handleFounderEvent(event: RealtimeEvent, {dispatch}: AppStore): void {
+  if (event.type === 'founder.application.updated') {
+    dispatch(api.util.invalidateTags(['founderApplications']));
+  }
+}

@@ -2,16 +2,15 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
-import type {FactsFormOutput} from '@core/api/generated';
 import {AppText, RowGroup} from '@shared/components';
 import {useTheme} from '@shared/hooks/useTheme';
 import {joinDetails} from '@shared/utils/text';
 
 import {getChoiceLabel, useFactChoices} from '../hooks/useFactChoices';
-import {FACT_NAMES, TEAM_TRAITS, type FactName} from '../services/factsForm';
+import {FACT_NAMES, TEAM_TRAITS, type FactName, type TypedFacts} from '../services/factsForm';
 
 interface FactsSummaryProps {
-  facts: FactsFormOutput;
+  facts: TypedFacts;
 }
 
 /** Every provided fact, read-only and in full. */
@@ -20,7 +19,7 @@ export function FactsSummary({facts}: FactsSummaryProps): ReactElement {
   const {tw} = useTheme();
   const choices = useFactChoices();
 
-  function describeMember(member: FactsFormOutput['team'][number]): string {
+  function describeMember(member: TypedFacts['team'][number]): string {
     return joinDetails(
       member.name,
       member.role,

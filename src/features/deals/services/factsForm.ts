@@ -1,7 +1,7 @@
 import isEqual from 'lodash-es/isEqual';
 import pick from 'lodash-es/pick';
 
-import type {FactsFormInput, FactsFormOutput} from '@core/api/generated';
+import type {FactsEdit, PrivateDeal} from '@core/api/generated';
 
 import type {LogoValue} from '../hooks/useLogoUpload';
 
@@ -11,9 +11,11 @@ export const TEAM_TRAITS = ['isFullTime', 'isTechnical', 'hasFoundedBefore'] as 
 export const SECTIONS = ['company', 'story', 'numbers', 'team'] as const;
 
 export type Section = (typeof SECTIONS)[number];
-export type FactName = keyof FactsFormOutput;
+/** The facts as text, which is how the API fills the form and receives it. */
+export type TypedFacts = PrivateDeal['facts'];
+export type FactName = keyof TypedFacts;
 
-export interface FactsFormValues extends FactsFormOutput {
+export interface FactsFormValues extends TypedFacts {
   logo: LogoValue;
 }
 
@@ -37,7 +39,7 @@ const FACTS_BY_SECTION: Record<Section, FactName[]> = {
 
 export const FACT_NAMES = Object.values(FACTS_BY_SECTION).flat();
 
-export const EMPTY_FACTS: FactsFormOutput = {
+export const EMPTY_FACTS: TypedFacts = {
   name: '',
   website: '',
   description: '',
@@ -72,7 +74,7 @@ export function findSection(fieldName: string | undefined): Section {
 }
 
 export function buildFormValues(source: {
-  facts: FactsFormOutput;
+  facts: TypedFacts;
   logoUrl: string | null;
 }): FactsFormValues {
   return {...source.facts, logo: {url: source.logoUrl}};
@@ -80,9 +82,9 @@ export function buildFormValues(source: {
 
 /** Unchanged facts are left out, so that they cannot overwrite another person's edit. */
 export function pickChangedFacts(
-  values: FactsFormOutput,
-  savedValues: FactsFormOutput,
-): FactsFormInput {
+  values: TypedFacts,
+  savedValues: TypedFacts,
+): FactsEdit['facts'] {
   return pick(
     values,
     FACT_NAMES.filter(name => !isEqual(values[name], savedValues[name])),

@@ -1,0 +1,53 @@
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+
+import {useGetFounderApplicationQuery, type Stage} from '@core/api/generated';
+import {QueryView} from '@core/api/QueryView';
+import {Badge, IconButton, Screen, ScrollContent} from '@shared/components';
+import type {Tone} from '@shared/constants/theme.config';
+import type {ScreenProps} from '@shared/types/routes';
+
+import {DecidedSections, OpenSections} from '../components/ApplicationSections';
+import {CardsSkeleton} from '../components/CardsSkeleton';
+
+const SKELETON_HEIGHTS = [172, 132, 132];
+const STATUS_TONES: Record<Stage, Tone> = {
+  new: 'primary',
+  in_review: 'warning',
+  pipeline: 'accent',
+  portfolio: 'success',
+  passed: 'neutral',
+};
+
+export function FounderApplicationScreen({navigation, route}: ScreenProps<'FounderApplication'>): ReactElement {
+  const {t} = useTranslation('founder');
+  const {applicationId} = route.params;
+  const query = useGetFounderApplicationQuery({applicationId});
+  const {fund, stage} = query.currentData ?? {};
+  const actions = stage && (
+    <>
+      <Badge label={t(`statuses.${stage}`)} tone={STATUS_TONES[stage]} />
+      <IconButton
+        icon="message-circle"
+        label={t('detail.openChat')}
+        onPress={() => navigation.navigate('Chat', {applicationId})}
+      />
+    </>
+  );
+
+  return (
+    <Screen title={fund?.name} actions={actions}>
+      <QueryView query={query} skeleton={<CardsSkeleton cardHeights={SKELETON_HEIGHTS} />}>
+        {application => (
+          <ScrollContent onRefresh={query.refetch}>
+            {application.isDecided ? (
+              <DecidedSections application={application} />
+            ) : (
+              <OpenSections application={application} />
+            )}
+          </ScrollContent>
+        )}
+      </QueryView>
+    </Screen>
+  );
+}
