@@ -2,7 +2,7 @@
 
 from urllib.parse import urlsplit
 
-from sqlalchemy import ColumnElement, ColumnExpressionArgument, and_, func, literal, union
+from sqlalchemy import ColumnElement, ColumnExpressionArgument, and_, func, literal, select, union
 
 from dealwave.accounts.models import Fund, User
 from dealwave.accounts.permissions import require_member
@@ -16,6 +16,7 @@ from dealwave.deals.schemas import DuplicateQuery
 
 MAX_DUPLICATE_COUNT = 3
 MIN_NAME_SIMILARITY = 0.55
+THRESHOLD_SETTING = "pg_trgm.word_similarity_threshold"
 LEGAL_FORM_PATTERN = r"[ ,]+(inc|llc|ltd|limited|corp|gmbh|ug|ag|ab|oy|aps|b\.?v|sas|s\.?l)\.?$"
 
 
@@ -41,6 +42,8 @@ async def find_duplicates(
     session: DatabaseSession, *, user: User, query: DuplicateQuery
 ) -> ApplicationPage:
     require_member(user)
+    threshold = str(MIN_NAME_SIMILARITY)
+    await session.execute(select(func.set_config(THRESHOLD_SETTING, threshold, True)))
     typed_name = normalize_company_name(literal(query.name))
     similarity = func.similarity(typed_name, normalize_company_name(Application.name))
     # The first condition narrows the rows with the trigram index on `search_text`.

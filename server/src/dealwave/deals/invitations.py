@@ -5,7 +5,7 @@ from uuid import UUID
 from dealwave.accounts.models import Fund, User
 from dealwave.applications.cards import load_card
 from dealwave.applications.creation import create_startup
-from dealwave.applications.publishing import publish_application
+from dealwave.applications.assessment import rescore_application
 from dealwave.applications.schemas import ApplicationCard
 from dealwave.applications.scope import get_fund_application
 from dealwave.core.database import DatabaseSession
@@ -50,4 +50,5 @@ async def invite_founder(
         reply_to=user.email,
     )
     enqueue_email(session, content, recipient=invitation.contact_email)
-    return await publish_application(session, application)
+    # The fund's own files stop counting towards the score.
+    return await rescore_application(session, application)

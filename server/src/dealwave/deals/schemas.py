@@ -22,7 +22,6 @@ class PrivateDeal(EditableFacts):
     contact_name: str | None
     contact_email: str | None
     stage: Stage
-    score_total: int
 
 
 class DuplicateQuery(Schema):

@@ -36,7 +36,6 @@ async def get_private_deal(
         contact_name=application.contact_name,
         contact_email=application.contact_email,
         stage=application.stage,
-        score_total=application.score_total,
     )
 
 

@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 
 import type {PrivateDeal} from '@core/api/generated';
 import {Hint} from '@core/hints/Hint';
-import {Callout, ListRow, Logo, RowGroup, ScoreRing, SectionHeader} from '@shared/components';
+import {Badge, Callout, ListRow, Logo, RowGroup, SectionHeader} from '@shared/components';
 
 import {FactsSummary} from './FactsSummary';
 
@@ -22,9 +22,9 @@ export function FounderPreview({deal}: FounderPreviewProps): ReactElement {
         <RowGroup>
           <ListRow
             title={name}
-            subtitle={t(`founder:statuses.${deal.stage}`)}
+            subtitle={t('invite.score')}
             leading={<Logo name={name} url={deal.logoUrl} size={44} />}
-            trailing={<ScoreRing score={deal.scoreTotal} />}
+            trailing={<Badge tone="primary" label={t(`founder:statuses.${deal.stage}`)} />}
           />
         </RowGroup>
       </Hint>

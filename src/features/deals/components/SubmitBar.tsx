@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
 import {useFormState} from 'react-hook-form';
 
-import {Button, Callout} from '@shared/components';
+import {Button, FormError} from '@shared/components';
 
 interface SubmitBarProps {
   label: string;
@@ -13,7 +13,7 @@ export function SubmitBar({label, onSubmit}: SubmitBarProps): ReactElement {
   const {errors, isSubmitting} = useFormState();
   return (
     <>
-      {errors.root?.message ? <Callout tone="danger" message={errors.root.message} /> : null}
+      <FormError message={errors.root?.message} />
       <Button label={label} isLoading={isSubmitting} onPress={() => onSubmit()} />
     </>
   );

@@ -108,9 +108,10 @@ export const deals = {
     intro:
       'The founder gets an email and can then follow this application, chat and send documents. From then on they edit its facts, and your fund no longer can.',
     previewTitle: 'What the founder will see',
+    score: 'With its score and the reasons for it',
     hiddenTitle: 'Stays private to your fund',
     hidden:
-      'Comments, likes, the summary, strengths and risks, thesis fit, pass reasons, imported extra fields, your files and meeting notes.',
+      'Comments, likes, the summary, strengths and risks, thesis fit, pass reasons, imported extra fields and meeting notes. Files that you attached also stay private, and stop counting towards the score.',
     send: 'Send invitation',
     sendAndContinue: 'Invite and continue',
     sent: 'Invitation sent to {{email}}',
