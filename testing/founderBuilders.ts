@@ -21,7 +21,13 @@ export function buildPlanStep(overrides = {}) {
 }
 
 export function buildFounderDocument(name, kind) {
-  const file = {id: `file-${kind}`, name, contentType: 'application/pdf', sizeBytes: 2048, url: '/media/1'};
+  const file = {
+    id: `file-${kind}`,
+    name,
+    contentType: 'application/pdf',
+    sizeBytes: 2048,
+    url: '/media/1',
+  };
   return {id: `document-${kind}`, kind, file, isBeingRead: false};
 }
 

@@ -24,7 +24,10 @@ test('form link and fund profile', async ({openApp}) => {
   await captureScreen(page.getByRole('img', {name: /QR code/}), 'deals-form-link');
 
   await page.goto('/fund-profile');
-  await captureScreen(page.getByRole('button', {name: 'Biotech', exact: true}), 'deals-fund-profile');
+  await captureScreen(
+    page.getByRole('button', {name: 'Biotech', exact: true}),
+    'deals-fund-profile',
+  );
 
   const currencyButton = page.getByRole('button', {name: /^Currency/});
   await currencyButton.scrollIntoViewIfNeeded();

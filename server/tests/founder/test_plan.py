@@ -89,7 +89,9 @@ async def test_adding_logo_gains_promised_points(founder_client, application):
 
 
 async def test_adding_slide_gains_promised_points(founder_client, application, run_jobs):
-    await add_document(founder_client, application.id, kind="deck", content=build_pdf(PROBLEM_SLIDE))
+    await add_document(
+        founder_client, application.id, kind="deck", content=build_pdf(PROBLEM_SLIDE)
+    )
     await run_jobs()
     detail = await get_detail(founder_client, application.id)
 

@@ -96,7 +96,13 @@ async def test_revealed_stage_notifies_founder_once(
 
 @pytest.mark.parametrize(("stage", "expected_email_count"), [("in_review", 1), ("passed", 0)])
 async def test_unread_status_is_emailed_unless_it_is_a_pass(
-    manager_client, application, reveal_stages, run_jobs, deliver_emails, stage, expected_email_count
+    manager_client,
+    application,
+    reveal_stages,
+    run_jobs,
+    deliver_emails,
+    stage,
+    expected_email_count,
 ):
     await update_stage(manager_client, application.id, stage=stage)
     await reveal_stages(hours=2)

@@ -12,6 +12,8 @@ export const addTagTypes = [
   'documentRequests',
   'founderDocumentRequests',
   'feed',
+  'founderApplications',
+  'founderStartups',
   'fund',
   'notifications',
   'pitchOptions',
@@ -338,6 +340,44 @@ const injectedRtkApi = api
         }),
         invalidatesTags: [],
       }),
+      createDeal: build.mutation<CreateDealApiResponse, CreateDealApiArg>({
+        query: queryArg => ({url: `/deals`, method: 'POST', body: queryArg.dealCreate}),
+        invalidatesTags: ['applicationLists'],
+      }),
+      searchDuplicateDeals: build.query<
+        SearchDuplicateDealsApiResponse,
+        SearchDuplicateDealsApiArg
+      >({
+        query: queryArg => ({
+          url: `/deals/duplicates`,
+          params: {
+            name: queryArg.name,
+            website: queryArg.website,
+            excludedId: queryArg.excludedId,
+          },
+        }),
+        providesTags: [],
+      }),
+      getPrivateDeal: build.query<GetPrivateDealApiResponse, GetPrivateDealApiArg>({
+        query: queryArg => ({url: `/deals/${encodeURIComponent(String(queryArg.applicationId))}`}),
+        providesTags: [],
+      }),
+      updateDeal: build.mutation<UpdateDealApiResponse, UpdateDealApiArg>({
+        query: queryArg => ({
+          url: `/deals/${encodeURIComponent(String(queryArg.applicationId))}`,
+          method: 'PATCH',
+          body: queryArg.dealUpdate,
+        }),
+        invalidatesTags: ['applicationLists', 'applicationDetails'],
+      }),
+      inviteFounder: build.mutation<InviteFounderApiResponse, InviteFounderApiArg>({
+        query: queryArg => ({
+          url: `/deals/${encodeURIComponent(String(queryArg.applicationId))}/invitation`,
+          method: 'POST',
+          body: queryArg.dealInvitation,
+        }),
+        invalidatesTags: ['applicationLists', 'applicationDetails'],
+      }),
       attachFundDocument: build.mutation<AttachFundDocumentApiResponse, AttachFundDocumentApiArg>({
         query: queryArg => ({
           url: `/applications/${encodeURIComponent(String(queryArg.applicationId))}/documents`,
@@ -455,9 +495,112 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ['feed'],
       }),
+      searchFundByLink: build.query<SearchFundByLinkApiResponse, SearchFundByLinkApiArg>({
+        query: queryArg => ({
+          url: `/founder/fund-by-link`,
+          params: {
+            fundLink: queryArg.fundLink,
+            sourceApplicationId: queryArg.sourceApplicationId,
+          },
+        }),
+        providesTags: [],
+      }),
+      listFounderApplications: build.query<
+        ListFounderApplicationsApiResponse,
+        ListFounderApplicationsApiArg
+      >({
+        query: queryArg => ({
+          url: `/founder/applications`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ['founderApplications'],
+      }),
+      applyToFund: build.mutation<ApplyToFundApiResponse, ApplyToFundApiArg>({
+        query: queryArg => ({
+          url: `/founder/applications`,
+          method: 'POST',
+          body: queryArg.founderApplicationCreate,
+        }),
+        invalidatesTags: ['founderApplications'],
+      }),
+      getFounderApplication: build.query<
+        GetFounderApplicationApiResponse,
+        GetFounderApplicationApiArg
+      >({
+        query: queryArg => ({
+          url: `/founder/applications/${encodeURIComponent(String(queryArg.applicationId))}`,
+        }),
+        providesTags: ['founderApplications'],
+      }),
+      updateFounderApplication: build.mutation<
+        UpdateFounderApplicationApiResponse,
+        UpdateFounderApplicationApiArg
+      >({
+        query: queryArg => ({
+          url: `/founder/applications/${encodeURIComponent(String(queryArg.applicationId))}`,
+          method: 'PATCH',
+          body: queryArg.factsEdit,
+        }),
+        invalidatesTags: ['founderApplications'],
+      }),
+      updatePlanStep: build.mutation<UpdatePlanStepApiResponse, UpdatePlanStepApiArg>({
+        query: queryArg => ({
+          url: `/founder/applications/${encodeURIComponent(String(queryArg.applicationId))}/steps/${encodeURIComponent(String(queryArg.stepId))}`,
+          method: 'PUT',
+          body: queryArg.stepUpdate,
+        }),
+        invalidatesTags: ['founderApplications'],
+      }),
+      addFounderDocument: build.mutation<AddFounderDocumentApiResponse, AddFounderDocumentApiArg>({
+        query: queryArg => ({
+          url: `/founder/applications/${encodeURIComponent(String(queryArg.applicationId))}/documents`,
+          method: 'POST',
+          body: queryArg.founderDocumentCreate,
+        }),
+        invalidatesTags: ['founderApplications'],
+      }),
+      deleteFounderDocument: build.mutation<
+        DeleteFounderDocumentApiResponse,
+        DeleteFounderDocumentApiArg
+      >({
+        query: queryArg => ({
+          url: `/founder/applications/${encodeURIComponent(String(queryArg.applicationId))}/documents/${encodeURIComponent(String(queryArg.documentId))}`,
+          method: 'DELETE',
+        }),
+        invalidatesTags: ['founderApplications'],
+      }),
+      listFounderStartups: build.query<ListFounderStartupsApiResponse, ListFounderStartupsApiArg>({
+        query: () => ({url: `/founder/startups`}),
+        providesTags: ['founderStartups'],
+      }),
+      inviteCoFounder: build.mutation<InviteCoFounderApiResponse, InviteCoFounderApiArg>({
+        query: queryArg => ({
+          url: `/founder/startups/${encodeURIComponent(String(queryArg.startupId))}/founders`,
+          method: 'POST',
+          body: queryArg.coFounderInvitation,
+        }),
+        invalidatesTags: ['founderStartups'],
+      }),
+      removeCoFounder: build.mutation<RemoveCoFounderApiResponse, RemoveCoFounderApiArg>({
+        query: queryArg => ({
+          url: `/founder/startups/${encodeURIComponent(String(queryArg.startupId))}/founders`,
+          method: 'DELETE',
+          params: {
+            email: queryArg.email,
+          },
+        }),
+        invalidatesTags: ['founderStartups'],
+      }),
       getFund: build.query<GetFundApiResponse, GetFundApiArg>({
         query: () => ({url: `/fund`}),
         providesTags: ['fund'],
+      }),
+      updateFund: build.mutation<UpdateFundApiResponse, UpdateFundApiArg>({
+        query: queryArg => ({url: `/fund`, method: 'PUT', body: queryArg.fundProfileUpdate}),
+        invalidatesTags: ['fund', 'profile'],
       }),
       getHealth: build.query<GetHealthApiResponse, GetHealthApiArg>({
         query: () => ({url: `/health`}),
@@ -948,6 +1091,30 @@ export type SetLeadApiArg = {
   applicationId: string;
   leadUpdate: LeadUpdate;
 };
+export type CreateDealApiResponse = /** status 200 Successful Response */ ApplicationCard;
+export type CreateDealApiArg = {
+  dealCreate: DealCreate;
+};
+export type SearchDuplicateDealsApiResponse = /** status 200 Successful Response */ ApplicationPage;
+export type SearchDuplicateDealsApiArg = {
+  name: string;
+  website?: string;
+  excludedId?: string | null;
+};
+export type GetPrivateDealApiResponse = /** status 200 Successful Response */ PrivateDeal;
+export type GetPrivateDealApiArg = {
+  applicationId: string;
+};
+export type UpdateDealApiResponse = /** status 200 Successful Response */ ApplicationCard;
+export type UpdateDealApiArg = {
+  applicationId: string;
+  dealUpdate: DealUpdate;
+};
+export type InviteFounderApiResponse = /** status 200 Successful Response */ ApplicationCard;
+export type InviteFounderApiArg = {
+  applicationId: string;
+  dealInvitation: DealInvitation;
+};
 export type AttachFundDocumentApiResponse = /** status 200 Successful Response */ DocumentItem;
 export type AttachFundDocumentApiArg = {
   applicationId: string;
@@ -1011,8 +1178,66 @@ export type DeleteNewsPostApiResponse = unknown;
 export type DeleteNewsPostApiArg = {
   postId: string;
 };
+export type SearchFundByLinkApiResponse = /** status 200 Successful Response */ PublicFund;
+export type SearchFundByLinkApiArg = {
+  fundLink: string;
+  sourceApplicationId: string;
+};
+export type ListFounderApplicationsApiResponse =
+  /** status 200 Successful Response */ FounderApplicationPage;
+export type ListFounderApplicationsApiArg = {
+  cursor?: string | null;
+  limit?: number;
+};
+export type ApplyToFundApiResponse = /** status 200 Successful Response */ FounderApplicationDetail;
+export type ApplyToFundApiArg = {
+  founderApplicationCreate: FounderApplicationCreate;
+};
+export type GetFounderApplicationApiResponse =
+  /** status 200 Successful Response */ FounderApplicationDetail;
+export type GetFounderApplicationApiArg = {
+  applicationId: string;
+};
+export type UpdateFounderApplicationApiResponse =
+  /** status 200 Successful Response */ FounderApplicationDetail;
+export type UpdateFounderApplicationApiArg = {
+  applicationId: string;
+  factsEdit: FactsEdit;
+};
+export type UpdatePlanStepApiResponse = unknown;
+export type UpdatePlanStepApiArg = {
+  applicationId: string;
+  stepId: string;
+  stepUpdate: StepUpdate;
+};
+export type AddFounderDocumentApiResponse = unknown;
+export type AddFounderDocumentApiArg = {
+  applicationId: string;
+  founderDocumentCreate: FounderDocumentCreate;
+};
+export type DeleteFounderDocumentApiResponse = unknown;
+export type DeleteFounderDocumentApiArg = {
+  applicationId: string;
+  documentId: string;
+};
+export type ListFounderStartupsApiResponse = /** status 200 Successful Response */ StartupTeamPage;
+export type ListFounderStartupsApiArg = void;
+export type InviteCoFounderApiResponse = unknown;
+export type InviteCoFounderApiArg = {
+  startupId: string;
+  coFounderInvitation: CoFounderInvitation;
+};
+export type RemoveCoFounderApiResponse = unknown;
+export type RemoveCoFounderApiArg = {
+  startupId: string;
+  email: string;
+};
 export type GetFundApiResponse = /** status 200 Successful Response */ FundProfile;
 export type GetFundApiArg = void;
+export type UpdateFundApiResponse = /** status 200 Successful Response */ FundProfile;
+export type UpdateFundApiArg = {
+  fundProfileUpdate: FundProfileUpdate;
+};
 export type GetHealthApiResponse = /** status 200 Successful Response */ Health;
 export type GetHealthApiArg = void;
 export type CreateUploadApiResponse = /** status 200 Successful Response */ UploadStatus;
@@ -1774,6 +1999,104 @@ export type ExchangeRateTable = {
 export type LeadUpdate = {
   leadManagerId: string | null;
 };
+export type MetricForm = {
+  label?: string;
+  value?: string;
+};
+export type TeamMemberForm = {
+  name?: string;
+  role?: string;
+  isFullTime?: boolean;
+  isTechnical?: boolean;
+  hasFoundedBefore?: boolean;
+  experienceYears?: string;
+};
+export type FactsForm = {
+  name?: string;
+  website?: string;
+  description?: string;
+  problem?: string;
+  market?: string;
+  businessModel?: string;
+  advantage?: string;
+  useOfFunds?: string;
+  sector?: string;
+  round?: string;
+  country?: string;
+  city?: string;
+  currency?: string;
+  askAmount?: string;
+  roundSize?: string;
+  monthlyRevenue?: string;
+  monthlyGrowthPercent?: string;
+  customerCount?: string;
+  runwayMonths?: string;
+  productStage?: string;
+  demoUrl?: string;
+  metrics?: MetricForm[];
+  team?: TeamMemberForm[];
+};
+export type DealCreate = {
+  logoUploadId?: string | null;
+  facts: FactsForm;
+  contactName?: string | null;
+  contactEmail?: string | null;
+  id: string;
+};
+export type MetricForm2 = {
+  label: string;
+  value: string;
+};
+export type TeamMemberForm2 = {
+  name: string;
+  role: string;
+  isFullTime: boolean;
+  isTechnical: boolean;
+  hasFoundedBefore: boolean;
+  experienceYears: string;
+};
+export type FactsForm2 = {
+  name: string;
+  website: string;
+  description: string;
+  problem: string;
+  market: string;
+  businessModel: string;
+  advantage: string;
+  useOfFunds: string;
+  sector: string;
+  round: string;
+  country: string;
+  city: string;
+  currency: string;
+  askAmount: string;
+  roundSize: string;
+  monthlyRevenue: string;
+  monthlyGrowthPercent: string;
+  customerCount: string;
+  runwayMonths: string;
+  productStage: string;
+  demoUrl: string;
+  metrics: MetricForm2[];
+  team: TeamMemberForm2[];
+};
+export type PrivateDeal = {
+  facts: FactsForm2;
+  logoUrl: string | null;
+  contactName: string | null;
+  contactEmail: string | null;
+  stage: Stage;
+};
+export type DealUpdate = {
+  logoUploadId?: string | null;
+  facts: FactsForm;
+  contactName?: string | null;
+  contactEmail?: string | null;
+};
+export type DealInvitation = {
+  contactEmail: string;
+  contactName?: string | null;
+};
 export type FundDocumentCreate = {
   uploadId: string;
   kind: DocumentKind;
@@ -1868,6 +2191,116 @@ export type NewsPostCreate = {
   text: string;
   linkUrl?: string | null;
 };
+export type PublicFund = {
+  id: string;
+  name: string;
+  logoUrl: string | null;
+};
+export type ScoreGoal = {
+  stepCount: number;
+  scoreTotal: number;
+};
+export type FounderApplicationSummary = {
+  id: string;
+  name: string;
+  startupId: string;
+  fund: PublicFund;
+  stage: Stage;
+  isDecided: boolean;
+  scoreTotal: number;
+  scores: CategoryScores;
+  goal: ScoreGoal | null;
+  passNote: string | null;
+  documentRequests: FounderDocumentRequest[];
+  createdAt: string;
+};
+export type FounderApplicationPage = {
+  items: FounderApplicationSummary[];
+  nextCursor: string | null;
+};
+export type PlanStep = {
+  id: string;
+  text: string;
+  category: Category;
+  order: number;
+  done: boolean;
+  isSatisfied: boolean;
+  points: number | null;
+  isMinimum: boolean;
+  field: string | null;
+  documentKind: DocumentKind | null;
+};
+export type FounderDocument = {
+  id: string;
+  kind: DocumentKind;
+  file: FileLink;
+  isBeingRead: boolean;
+};
+export type InvestmentManager = {
+  name: string;
+  photoUrl: string | null;
+};
+export type FounderApplicationDetail = {
+  facts: FactsForm2;
+  logoUrl: string | null;
+  id: string;
+  name: string;
+  startupId: string;
+  fund: PublicFund;
+  stage: Stage;
+  isDecided: boolean;
+  scoreTotal: number;
+  scores: CategoryScores;
+  goal: ScoreGoal | null;
+  passNote: string | null;
+  documentRequests: FounderDocumentRequest[];
+  createdAt: string;
+  hasPlatformScore: boolean;
+  missingCategories: Category[];
+  explanation: CategoryExplanation[];
+  steps: PlanStep[];
+  documents: FounderDocument[];
+  investmentManager: InvestmentManager | null;
+};
+export type FounderApplicationCreate = {
+  logoUploadId?: string | null;
+  facts: FactsForm;
+  fundLink: string;
+  sourceApplicationId: string;
+  id: string;
+  documentIds: string[];
+};
+export type FactsEdit = {
+  logoUploadId?: string | null;
+  facts: FactsForm;
+};
+export type StepUpdate = {
+  done: boolean;
+};
+export type FounderDocumentCreate = {
+  uploadId: string;
+  kind: DocumentKind;
+};
+export type CoFounder = {
+  email: string;
+  name: string;
+  photoUrl: string | null;
+  hasSignedIn: boolean;
+};
+export type StartupTeam = {
+  id: string;
+  name: string;
+  fundNames: string[];
+  founders: CoFounder[];
+};
+export type StartupTeamPage = {
+  items: StartupTeam[];
+  nextCursor: string | null;
+};
+export type CoFounderInvitation = {
+  email: string;
+  name?: string | null;
+};
 export type Thesis = {
   sectors: string[];
   rounds: Round[];
@@ -1894,6 +2327,16 @@ export type FundProfile = {
   thesis: Thesis;
   adminIds: string[];
   members: Member[];
+};
+export type FundProfileUpdate = {
+  logoUploadId?: string | null;
+  name: string;
+  currency: string;
+  sectors: string[];
+  rounds: Round[];
+  countries: string[];
+  minCheque: string;
+  maxCheque: string;
 };
 export type Health = {
   status: 'ok';
@@ -2362,6 +2805,13 @@ export const {
   useGetExchangeRatesQuery,
   useLazyGetExchangeRatesQuery,
   useSetLeadMutation,
+  useCreateDealMutation,
+  useSearchDuplicateDealsQuery,
+  useLazySearchDuplicateDealsQuery,
+  useGetPrivateDealQuery,
+  useLazyGetPrivateDealQuery,
+  useUpdateDealMutation,
+  useInviteFounderMutation,
   useAttachFundDocumentMutation,
   useDeleteFundDocumentMutation,
   useListDocumentRequestsQuery,
@@ -2377,8 +2827,24 @@ export const {
   useLazyListFeedQuery,
   useCreateNewsPostMutation,
   useDeleteNewsPostMutation,
+  useSearchFundByLinkQuery,
+  useLazySearchFundByLinkQuery,
+  useListFounderApplicationsQuery,
+  useLazyListFounderApplicationsQuery,
+  useApplyToFundMutation,
+  useGetFounderApplicationQuery,
+  useLazyGetFounderApplicationQuery,
+  useUpdateFounderApplicationMutation,
+  useUpdatePlanStepMutation,
+  useAddFounderDocumentMutation,
+  useDeleteFounderDocumentMutation,
+  useListFounderStartupsQuery,
+  useLazyListFounderStartupsQuery,
+  useInviteCoFounderMutation,
+  useRemoveCoFounderMutation,
   useGetFundQuery,
   useLazyGetFundQuery,
+  useUpdateFundMutation,
   useGetHealthQuery,
   useLazyGetHealthQuery,
   useCreateUploadMutation,

@@ -28,6 +28,11 @@ export const dealsFeature: FeatureDefinition = {
       isModal: true,
     },
     {name: 'ShareFormLink', component: ShareFormLinkScreen, audience: 'member', path: 'form-link'},
-    {name: 'FundProfile', component: FundProfileScreen, audience: 'leadership', path: 'fund-profile'},
+    {
+      name: 'FundProfile',
+      component: FundProfileScreen,
+      audience: 'leadership',
+      path: 'fund-profile',
+    },
   ],
 };

@@ -26,7 +26,12 @@ export const founderFeature: FeatureDefinition = {
       isModal: true,
     },
     {name: 'ApplyToFund', component: ApplyToFundScreen, audience: 'founder', path: 'apply'},
-    {name: 'NewApplicationForm', component: NewApplicationFormScreen, audience: 'founder', isModal: true},
+    {
+      name: 'NewApplicationForm',
+      component: NewApplicationFormScreen,
+      audience: 'founder',
+      isModal: true,
+    },
     {name: 'CoFounders', component: CoFoundersScreen, audience: 'founder', path: 'co-founders'},
     {name: 'InviteCoFounder', component: InviteCoFounderScreen, audience: 'founder', isModal: true},
   ],

@@ -3,9 +3,9 @@
 from uuid import UUID
 
 from dealwave.accounts.models import Fund, User
+from dealwave.applications.assessment import rescore_application
 from dealwave.applications.cards import load_card
 from dealwave.applications.creation import create_startup
-from dealwave.applications.assessment import rescore_application
 from dealwave.applications.schemas import ApplicationCard
 from dealwave.applications.scope import get_fund_application
 from dealwave.core.database import DatabaseSession

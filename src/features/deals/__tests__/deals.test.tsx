@@ -90,7 +90,9 @@ describe('deal form', () => {
 
     await pressButton(user, 'Add deal');
 
-    expect(await screen.findByText('Acme GmbH is already in your deal flow, under Passed.')).toBeOnTheScreen();
+    expect(
+      await screen.findByText('Acme GmbH is already in your deal flow, under Passed.'),
+    ).toBeOnTheScreen();
   });
 
   it('asks before discarding typed text', async () => {
@@ -103,7 +105,11 @@ describe('deal form', () => {
 
   it('refuses a logo that is not a PNG or JPG', async () => {
     const {user, platform} = await enterDealName();
-    platform.pickers.pickImage.mockResolvedValue({uri: 'file:///logo.gif', contentType: 'image/gif', sizeBytes: 9});
+    platform.pickers.pickImage.mockResolvedValue({
+      uri: 'file:///logo.gif',
+      contentType: 'image/gif',
+      sizeBytes: 9,
+    });
 
     await user.press(screen.getByText('Add logo'));
 
@@ -128,7 +134,9 @@ describe('invitation', () => {
 
   it('continues with the action that needed the founder', async () => {
     stubApi('POST /deals/deal-1/invitation', buildCard());
-    const {user} = await renderApp({path: 'applications/deal-1/invite?nextRoute=DocumentRequestForm'});
+    const {user} = await renderApp({
+      path: 'applications/deal-1/invite?nextRoute=DocumentRequestForm',
+    });
 
     await user.press(await screen.findByRole('button', {name: 'Invite and continue'}));
 
@@ -152,5 +160,7 @@ it('saves the thesis with the cheque range as typed', async () => {
 
   await pressButton(user, 'Save');
 
-  await waitFor(() => expect(requests[0].body).toMatchObject({sectors: ['Climate'], maxCheque: '1.5M'}));
+  await waitFor(() =>
+    expect(requests[0].body).toMatchObject({sectors: ['Climate'], maxCheque: '1.5M'}),
+  );
 });

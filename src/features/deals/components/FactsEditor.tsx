@@ -9,11 +9,11 @@ import {useTheme} from '@shared/hooks/useTheme';
 import {useFactsEditor, type FactsEditorOptions} from '../hooks/useFactsEditor';
 import {SECTIONS, type FactsFormValues} from '../services/factsForm';
 import {ChoicesNotice} from './ChoicesNotice';
-import {FocusedFieldContext} from './FactField';
-import {SubmitBar} from './SubmitBar';
 import {CompanyFields, type CompanyFieldsProps} from './CompanyFields';
+import {FocusedFieldContext} from './FactField';
 import {NumberFields} from './NumberFields';
 import {StoryFields} from './StoryFields';
+import {SubmitBar} from './SubmitBar';
 import {TeamFields} from './TeamFields';
 
 interface FactsEditorProps<Values, Result>
@@ -55,7 +55,9 @@ export function FactsEditor<Values extends FactsFormValues, Result>({
         <FocusedFieldContext value={focusedField}>
           <ScrollContent key={section}>
             <ChoicesNotice />
-            {section === 'company' && <CompanyFields nameNotice={nameNotice}>{children}</CompanyFields>}
+            {section === 'company' && (
+              <CompanyFields nameNotice={nameNotice}>{children}</CompanyFields>
+            )}
             {section === 'story' && <StoryFields />}
             {section === 'numbers' && <NumberFields />}
             {section === 'team' && <TeamFields />}

@@ -18,7 +18,10 @@ export function FounderPreview({deal}: FounderPreviewProps): ReactElement {
   return (
     <>
       <SectionHeader title={t('invite.previewTitle')} />
-      <Hint id="inviteFounder" title={t('hints.inviteFounder.title')} body={t('hints.inviteFounder.body')}>
+      <Hint
+        id="inviteFounder"
+        title={t('hints.inviteFounder.title')}
+        body={t('hints.inviteFounder.body')}>
         <RowGroup>
           <ListRow
             title={name}
@@ -29,7 +32,12 @@ export function FounderPreview({deal}: FounderPreviewProps): ReactElement {
         </RowGroup>
       </Hint>
       <FactsSummary facts={deal.facts} />
-      <Callout tone="neutral" icon="lock" title={t('invite.hiddenTitle')} message={t('invite.hidden')} />
+      <Callout
+        tone="neutral"
+        icon="lock"
+        title={t('invite.hiddenTitle')}
+        message={t('invite.hidden')}
+      />
     </>
   );
 }

@@ -8,8 +8,8 @@ import {useTheme} from '@shared/hooks/useTheme';
 import type {FactsFormValues} from '../services/factsForm';
 import {ChoiceField} from './ChoiceField';
 import {FactField} from './FactField';
-import {SelectField} from './SelectField';
 import {MetricFields} from './MetricFields';
+import {SelectField} from './SelectField';
 
 export function NumberFields(): ReactElement {
   const {t} = useTranslation('deals');

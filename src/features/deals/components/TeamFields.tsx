@@ -70,7 +70,9 @@ function TeamMemberCard({index, onRemove}: TeamMemberCardProps): ReactElement {
       <ChipGroup
         choices={TEAM_TRAITS.map(trait => ({value: trait, label: t(`team.${trait}`)}))}
         selectedValues={TEAM_TRAITS.filter(trait => member?.[trait])}
-        onToggle={trait => setValue(`team.${index}.${trait}`, !member?.[trait], {shouldDirty: true})}
+        onToggle={trait =>
+          setValue(`team.${index}.${trait}`, !member?.[trait], {shouldDirty: true})
+        }
       />
     </Card>
   );

@@ -10,11 +10,11 @@ import {useTheme} from '@shared/hooks/useTheme';
 import {useFactChoices} from '../hooks/useFactChoices';
 import type {FundProfileValues} from '../hooks/useFundProfileForm';
 import {ChipGroup} from './ChipGroup';
+import {CountriesField} from './CountriesField';
 import {INPUT_PROPS_BY_KIND} from './FactField';
 import {FieldFrame} from './FieldFrame';
-import {SelectField} from './SelectField';
-import {CountriesField} from './CountriesField';
 import {SectorsField} from './SectorsField';
+import {SelectField} from './SelectField';
 
 const CHEQUE_BOUNDS = ['minCheque', 'maxCheque'] as const;
 

@@ -6,7 +6,9 @@ import {useConfirm} from '@shared/components';
 import type {TypedFacts} from '../services/factsForm';
 
 /** Returns a function that resolves to false when the user declines to add a likely duplicate. */
-export function useDuplicateConfirmation(excludedId: string): (facts: TypedFacts) => Promise<boolean> {
+export function useDuplicateConfirmation(
+  excludedId: string,
+): (facts: TypedFacts) => Promise<boolean> {
   const {t} = useTranslation(['deals', 'common']);
   const requestConfirmation = useConfirm();
   const [searchDuplicates] = useLazySearchDuplicateDealsQuery();

@@ -30,7 +30,12 @@ function NewDeal({navigation}: NewDealProps): ReactElement {
       {({currency}) => (
         <DealEditor
           applicationId={id}
-          deal={{facts: {...EMPTY_FACTS, currency}, logoUrl: null, contactName: null, contactEmail: null}}
+          deal={{
+            facts: {...EMPTY_FACTS, currency},
+            logoUrl: null,
+            contactName: null,
+            contactEmail: null,
+          }}
           title={t('form.addTitle')}
           submitLabel={t('form.add')}
           initialField="name"

@@ -8,8 +8,8 @@ import {AppText, FormTextField, Screen, ScrollContent, SectionHeader} from '@sha
 import {useTheme} from '@shared/hooks/useTheme';
 
 import {ChoicesNotice} from '../components/ChoicesNotice';
-import {LogoField} from '../components/LogoField';
 import {FormLoader} from '../components/FormLoader';
+import {LogoField} from '../components/LogoField';
 import {SubmitBar} from '../components/SubmitBar';
 import {ThesisFields} from '../components/ThesisFields';
 import {useFundProfileForm} from '../hooks/useFundProfileForm';
@@ -29,8 +29,17 @@ function FundProfileForm({fund}: FundProfileFormProps): ReactElement {
         footer={<SubmitBar label={t('common:actions.save')} onSubmit={submitForm} />}>
         <ScrollContent>
           <LogoField />
-          <FormTextField control={form.control} name="name" label={t('profile.name')} autoCapitalize="words" />
-          <Hint id="fundProfile" title={t('hints.fundProfile.title')} body={t('hints.fundProfile.body')} style={tw`gap-1`}>
+          <FormTextField
+            control={form.control}
+            name="name"
+            label={t('profile.name')}
+            autoCapitalize="words"
+          />
+          <Hint
+            id="fundProfile"
+            title={t('hints.fundProfile.title')}
+            body={t('hints.fundProfile.body')}
+            style={tw`gap-1`}>
             <SectionHeader title={t('profile.thesis')} />
             <AppText variant="caption" color="secondary" style={tw`px-1`}>
               {t('profile.thesisHelp')}

@@ -3,7 +3,11 @@ import {FormProvider, useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 
 import {applyFormError} from '@core/api/formErrors';
-import {useGetPrivateDealQuery, useInviteFounderMutation, type PrivateDeal} from '@core/api/generated';
+import {
+  useGetPrivateDealQuery,
+  useInviteFounderMutation,
+  type PrivateDeal,
+} from '@core/api/generated';
 import {useToast} from '@core/toasts/useToast';
 import {AppText, Screen, ScrollContent} from '@shared/components';
 import {useDiscardGuard} from '@shared/hooks/useDiscardGuard';
@@ -22,7 +26,12 @@ interface InvitationFormProps {
   onInvited: () => void;
 }
 
-function InvitationForm({applicationId, deal, submitLabel, onInvited}: InvitationFormProps): ReactElement {
+function InvitationForm({
+  applicationId,
+  deal,
+  submitLabel,
+  onInvited,
+}: InvitationFormProps): ReactElement {
   const {t} = useTranslation('deals');
   const {showToast} = useToast();
   const [inviteFounder] = useInviteFounderMutation();
@@ -58,7 +67,10 @@ function InvitationForm({applicationId, deal, submitLabel, onInvited}: Invitatio
   );
 }
 
-export function InviteFounderScreen({navigation, route}: ScreenProps<'InviteFounder'>): ReactElement {
+export function InviteFounderScreen({
+  navigation,
+  route,
+}: ScreenProps<'InviteFounder'>): ReactElement {
   const {t} = useTranslation('deals');
   const {applicationId, nextRoute} = route.params;
   const dealQuery = useGetPrivateDealQuery({applicationId});

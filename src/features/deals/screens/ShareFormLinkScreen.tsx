@@ -55,7 +55,10 @@ function FormLinkActions({fund}: FormLinkProps): ReactElement {
   const {showError} = useToast();
   return (
     <>
-      <Hint id="shareFormLink" title={t('hints.shareFormLink.title')} body={t('hints.shareFormLink.body')}>
+      <Hint
+        id="shareFormLink"
+        title={t('hints.shareFormLink.title')}
+        body={t('hints.shareFormLink.body')}>
         <Button
           icon="share"
           label={t('shareLink.share')}

@@ -81,10 +81,7 @@ export function buildFormValues(source: {
 }
 
 /** Unchanged facts are left out, so that they cannot overwrite another person's edit. */
-export function pickChangedFacts(
-  values: TypedFacts,
-  savedValues: TypedFacts,
-): FactsEdit['facts'] {
+export function pickChangedFacts(values: TypedFacts, savedValues: TypedFacts): FactsEdit['facts'] {
   return pick(
     values,
     FACT_NAMES.filter(name => !isEqual(values[name], savedValues[name])),

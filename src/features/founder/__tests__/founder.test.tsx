@@ -12,7 +12,12 @@ import {
 import {renderApp} from '@testing/renderApp';
 
 const DETAIL_PATH = 'applications/application-1';
-const PICKED_FILE = {uri: 'file:///new.pdf', name: 'new.pdf', contentType: 'application/pdf', sizeBytes: 9};
+const PICKED_FILE = {
+  uri: 'file:///new.pdf',
+  name: 'new.pdf',
+  contentType: 'application/pdf',
+  sizeBytes: 9,
+};
 
 function renderFounderApp(path, overrides) {
   const application = buildFounderApplication(overrides);
@@ -23,7 +28,11 @@ function renderFounderApp(path, overrides) {
 
 function stubPickedFile(platform) {
   platform.pickers.pickDocument.mockResolvedValue(PICKED_FILE);
-  stubApi('POST /uploads', ({body}) => ({...body, uploadUrl: '/uploads/1', offset: body.sizeBytes}));
+  stubApi('POST /uploads', ({body}) => ({
+    ...body,
+    uploadUrl: '/uploads/1',
+    offset: body.sizeBytes,
+  }));
 }
 
 describe('list', () => {
@@ -34,7 +43,9 @@ describe('list', () => {
   });
 
   it('opens a requested document from its notice', async () => {
-    const {user} = await renderFounderApp('applications', {documentRequests: [buildFounderRequest()]});
+    const {user} = await renderFounderApp('applications', {
+      documentRequests: [buildFounderRequest()],
+    });
 
     await user.press(await screen.findByText('Cap table requested'));
 
@@ -96,7 +107,11 @@ describe('improvement plan', () => {
 
   it('uploads the kind of document that a step asks for', async () => {
     const requests = stubApi('POST /founder/applications/:id/documents');
-    const step = buildPlanStep({text: 'Upload your cap table', field: null, documentKind: 'cap_table'});
+    const step = buildPlanStep({
+      text: 'Upload your cap table',
+      field: null,
+      documentKind: 'cap_table',
+    });
     const {user, platform} = await renderFounderApp(DETAIL_PATH, {steps: [step]});
     stubPickedFile(platform);
 
@@ -135,7 +150,10 @@ describe('applying to another fund', () => {
       documents: [deck, capTable],
       documentRequests: [buildFounderRequest({status: 'uploaded', file: capTable.file})],
     });
-    await user.paste(await screen.findByLabelText('The fund’s application link'), 'api.test/apply/birch');
+    await user.paste(
+      await screen.findByLabelText('The fund’s application link'),
+      'api.test/apply/birch',
+    );
     await screen.findByText('Birch Capital');
     await user.press(screen.getByRole('button', {name: 'Review your answers'}));
 
@@ -161,7 +179,10 @@ describe('co-founders', () => {
       {email: 'frida@acme.example', name: 'Frida Holt', photoUrl: null, hasSignedIn: true},
       {email: 'tom@acme.example', name: 'Tom Berg', photoUrl: null, hasSignedIn: false},
     ];
-    stubApi('GET /founder/startups', buildPage([{id: 'startup-acme', name: 'Acme', fundNames: [], founders}]));
+    stubApi(
+      'GET /founder/startups',
+      buildPage([{id: 'startup-acme', name: 'Acme', fundNames: [], founders}]),
+    );
   });
 
   it('invites by email', async () => {

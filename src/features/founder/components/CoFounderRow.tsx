@@ -30,7 +30,9 @@ export function CoFounderRow({startup, founder}: CoFounderRowProps): ReactElemen
       isDestructive: true,
     });
     if (isConfirmed) {
-      await removeCoFounder({startupId: startup.id, email: founder.email}).unwrap().catch(showError);
+      await removeCoFounder({startupId: startup.id, email: founder.email})
+        .unwrap()
+        .catch(showError);
     }
   }
 

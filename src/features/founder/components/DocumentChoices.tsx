@@ -11,7 +11,11 @@ interface DocumentChoicesProps {
   onToggle: (documentId: string) => void;
 }
 
-export function DocumentChoices({documents, chosenIds, onToggle}: DocumentChoicesProps): ReactElement | null {
+export function DocumentChoices({
+  documents,
+  chosenIds,
+  onToggle,
+}: DocumentChoicesProps): ReactElement | null {
   const {t} = useTranslation('founder');
   if (documents.length === 0) {
     return null;

@@ -58,7 +58,11 @@ export function FundCard({application, nextMeeting, showsCompany}: FundCardProps
         <AppText variant="caption" weight="semibold">
           {t(`statuses.${stage}`)}
         </AppText>
-        <AppText variant="caption" color="secondary" numberOfLines={1} style={tw`flex-1 text-right`}>
+        <AppText
+          variant="caption"
+          color="secondary"
+          numberOfLines={1}
+          style={tw`flex-1 text-right`}>
           {describeNextStep()}
         </AppText>
       </View>

@@ -57,8 +57,17 @@ export function OwnDocumentRow({application, document}: OwnDocumentRowProps): Re
         onClose={onClose}
         actions={[
           {title: t('documents.open'), icon: 'eye', onPress: () => openFile(file)},
-          kind === 'deck' && {title: t('documents.replace'), icon: 'refresh-cw', onPress: () => addDocument(kind)},
-          {title: t('common:actions.delete'), icon: 'trash-2', isDestructive: true, onPress: confirmAndDelete},
+          kind === 'deck' && {
+            title: t('documents.replace'),
+            icon: 'refresh-cw',
+            onPress: () => addDocument(kind),
+          },
+          {
+            title: t('common:actions.delete'),
+            icon: 'trash-2',
+            isDestructive: true,
+            onPress: confirmAndDelete,
+          },
         ]}
       />
     </>

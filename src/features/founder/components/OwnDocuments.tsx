@@ -42,7 +42,10 @@ export function OwnDocuments({application}: ApplicationProps): ReactElement {
       </RowGroup>
       <OptionSheet
         title={t('documents.add')}
-        options={KIND_OPTIONS.map(option => ({...option, label: t(`documents.kinds.${option.value}`)}))}
+        options={KIND_OPTIONS.map(option => ({
+          ...option,
+          label: t(`documents.kinds.${option.value}`),
+        }))}
         isOpen={isOpen}
         onClose={onClose}
         onSelect={addDocument}

@@ -28,7 +28,9 @@ function StepReward({step: {isSatisfied, points, isMinimum}}: StepProps): ReactE
   if (points === 0) {
     return <Badge tone="success" label={t('plan.fraction')} />;
   }
-  return <Badge tone="success" label={t(isMinimum ? 'plan.minimumPoints' : 'plan.points', {points})} />;
+  return (
+    <Badge tone="success" label={t(isMinimum ? 'plan.minimumPoints' : 'plan.points', {points})} />
+  );
 }
 
 export function PlanStepRow({application, step}: ApplicationProps & StepProps): ReactElement {
@@ -61,7 +63,11 @@ export function PlanStepRow({application, step}: ApplicationProps & StepProps): 
             aria-checked={done}
             onPress={() => toggleStep(step)}
             style={tw`w-11 items-center justify-center self-stretch`}>
-            <Icon name={done ? 'circle-check' : 'circle'} size={26} color={done ? 'primary' : 'secondary'} />
+            <Icon
+              name={done ? 'circle-check' : 'circle'}
+              size={26}
+              color={done ? 'primary' : 'secondary'}
+            />
           </Touchable>
         )}
         <View style={tw`ml-1 flex-1`}>

@@ -73,7 +73,12 @@ interface AnsweredRequestRowProps extends RequestRowProps {
   file: FileLink;
 }
 
-function AnsweredRequestRow({request, file, isUploading, onUpload}: AnsweredRequestRowProps): ReactElement {
+function AnsweredRequestRow({
+  request,
+  file,
+  isUploading,
+  onUpload,
+}: AnsweredRequestRowProps): ReactElement {
   const {t} = useTranslation('founder');
   const {openFile} = useFileActions();
   const {isOpen, onOpen, onClose} = useDisclosure();
@@ -86,7 +91,9 @@ function AnsweredRequestRow({request, file, isUploading, onUpload}: AnsweredRequ
         subtitle={describeFile(file)}
         icon="file-check"
         tone={tone}
-        trailing={<Badge tone={tone} label={t(isAccepted ? 'requests.accepted' : 'requests.uploaded')} />}
+        trailing={
+          <Badge tone={tone} label={t(isAccepted ? 'requests.accepted' : 'requests.uploaded')} />
+        }
         disabled={isUploading}
         onPress={isAccepted ? () => openFile(file) : onOpen}
       />
@@ -108,7 +115,10 @@ function RequestRow({request}: Pick<RequestRowProps, 'request'>): ReactElement {
   const {pickAndUpload, ...uploadState} = useDocumentUpload();
 
   function attachUpload(uploadId: string): Promise<unknown> {
-    return uploadRequestedDocument({requestId: request.id, requestedFileUpload: {uploadId}}).unwrap();
+    return uploadRequestedDocument({
+      requestId: request.id,
+      requestedFileUpload: {uploadId},
+    }).unwrap();
   }
 
   const rowProps = {

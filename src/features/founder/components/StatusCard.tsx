@@ -29,7 +29,11 @@ export function StatusCard({application}: ApplicationProps): ReactElement {
           </View>
         ) : null}
         {stage === 'passed' && (
-          <Button variant="tinted" label={t('apply.title')} onPress={() => navigation.navigate('ApplyToFund')} />
+          <Button
+            variant="tinted"
+            label={t('apply.title')}
+            onPress={() => navigation.navigate('ApplyToFund')}
+          />
         )}
       </View>
       {investmentManager && (

@@ -13,7 +13,9 @@ export function useStepToggle(applicationId: string): (step: PlanStep) => Promis
   function setCachedStep(stepId: string, done: boolean): void {
     dispatch(
       api.util.updateQueryData('getFounderApplication', {applicationId}, application => {
-        application.steps = application.steps.map(step => (step.id === stepId ? {...step, done} : step));
+        application.steps = application.steps.map(step =>
+          step.id === stepId ? {...step, done} : step,
+        );
       }),
     );
   }

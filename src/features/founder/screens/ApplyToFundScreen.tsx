@@ -8,7 +8,17 @@ import {useGetFounderApplicationQuery, type FounderApplicationSummary} from '@co
 import {QueryView} from '@core/api/QueryView';
 import {Hint} from '@core/hints/Hint';
 import {FormLoader} from '@features/deals';
-import {Button, Icon, ListRow, Logo, RowGroup, Screen, ScrollContent, Skeleton, TextField} from '@shared/components';
+import {
+  Button,
+  Icon,
+  ListRow,
+  Logo,
+  RowGroup,
+  Screen,
+  ScrollContent,
+  Skeleton,
+  TextField,
+} from '@shared/components';
 import {useTheme} from '@shared/hooks/useTheme';
 
 import {DocumentChoices} from '../components/DocumentChoices';
@@ -37,16 +47,26 @@ function FundChoiceForm({applications, initialSourceId}: FundChoiceFormProps): R
 
   function openAnswers(): void {
     if (fund) {
-      navigation.navigate('NewApplicationForm', {sourceApplicationId, fundLink, fundName: fund.name, documentIds});
+      navigation.navigate('NewApplicationForm', {
+        sourceApplicationId,
+        fundLink,
+        fundName: fund.name,
+        documentIds,
+      });
     }
   }
 
   return (
     <Screen
       title={t('apply.title')}
-      footer={<Button label={t('apply.review')} disabled={!fund || !source} onPress={openAnswers} />}>
+      footer={
+        <Button label={t('apply.review')} disabled={!fund || !source} onPress={openAnswers} />
+      }>
       <ScrollContent>
-        <Hint id="applyToFund" title={t('hints.applyToFund.title')} body={t('hints.applyToFund.body')}>
+        <Hint
+          id="applyToFund"
+          title={t('hints.applyToFund.title')}
+          body={t('hints.applyToFund.body')}>
           <TextField
             label={t('apply.link')}
             placeholder={t('apply.linkPlaceholder')}
@@ -71,8 +91,14 @@ function FundChoiceForm({applications, initialSourceId}: FundChoiceFormProps): R
             />
           </RowGroup>
         )}
-        <SourcePicker applications={applications} sourceId={sourceApplicationId} onSelect={setSourceApplicationId} />
-        <QueryView query={sourceQuery} skeleton={<Skeleton style={tw`h-32 rounded-[18px] bg-muted`} />}>
+        <SourcePicker
+          applications={applications}
+          sourceId={sourceApplicationId}
+          onSelect={setSourceApplicationId}
+        />
+        <QueryView
+          query={sourceQuery}
+          skeleton={<Skeleton style={tw`h-32 rounded-[18px] bg-muted`} />}>
           {({documents}) => (
             <DocumentChoices
               documents={documents}

@@ -5,7 +5,15 @@ import {useTranslation} from 'react-i18next';
 import {useListFounderStartupsQuery, type StartupTeam} from '@core/api/generated';
 import {QueryView} from '@core/api/QueryView';
 import {Hint} from '@core/hints/Hint';
-import {AppText, EmptyView, ListRow, RowGroup, Screen, ScrollContent, SectionHeader} from '@shared/components';
+import {
+  AppText,
+  EmptyView,
+  ListRow,
+  RowGroup,
+  Screen,
+  ScrollContent,
+  SectionHeader,
+} from '@shared/components';
 import {useTheme} from '@shared/hooks/useTheme';
 
 import {CoFounderRow} from '../components/CoFounderRow';
@@ -41,7 +49,10 @@ function StartupSection({startup, hasHint}: StartupSectionProps): ReactElement {
           <CoFounderRow key={founder.email} startup={startup} founder={founder} />
         ))}
         {hasHint ? (
-          <Hint id="coFounders" title={t('hints.coFounders.title')} body={t('hints.coFounders.body')}>
+          <Hint
+            id="coFounders"
+            title={t('hints.coFounders.title')}
+            body={t('hints.coFounders.body')}>
             {inviteRow}
           </Hint>
         ) : (
@@ -65,7 +76,11 @@ export function CoFoundersScreen(): ReactElement {
               <StartupSection key={startup.id} startup={startup} hasHint={index === 0} />
             ))}
             {startups.length === 0 ? (
-              <EmptyView icon="users" title={t('coFounders.emptyTitle')} message={t('coFounders.emptyMessage')} />
+              <EmptyView
+                icon="users"
+                title={t('coFounders.emptyTitle')}
+                message={t('coFounders.emptyMessage')}
+              />
             ) : (
               <AppText variant="caption" color="secondary" style={tw`px-1`}>
                 {t('coFounders.intro')}

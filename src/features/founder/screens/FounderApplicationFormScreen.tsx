@@ -1,12 +1,18 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import {useGetFounderApplicationQuery, useUpdateFounderApplicationMutation} from '@core/api/generated';
+import {
+  useGetFounderApplicationQuery,
+  useUpdateFounderApplicationMutation,
+} from '@core/api/generated';
 import {useToast} from '@core/toasts/useToast';
 import {buildFormValues, FactsEditor, FormLoader} from '@features/deals';
 import type {ScreenProps} from '@shared/types/routes';
 
-export function FounderApplicationFormScreen({navigation, route}: ScreenProps<'FounderApplicationForm'>): ReactElement {
+export function FounderApplicationFormScreen({
+  navigation,
+  route,
+}: ScreenProps<'FounderApplicationForm'>): ReactElement {
   const {t} = useTranslation(['founder', 'common']);
   const {showToast} = useToast();
   const {applicationId, field} = route.params;

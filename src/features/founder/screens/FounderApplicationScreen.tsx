@@ -19,7 +19,10 @@ const STATUS_TONES: Record<Stage, Tone> = {
   passed: 'neutral',
 };
 
-export function FounderApplicationScreen({navigation, route}: ScreenProps<'FounderApplication'>): ReactElement {
+export function FounderApplicationScreen({
+  navigation,
+  route,
+}: ScreenProps<'FounderApplication'>): ReactElement {
   const {t} = useTranslation('founder');
   const {applicationId} = route.params;
   const query = useGetFounderApplicationQuery({applicationId});

@@ -29,9 +29,19 @@ export function FounderApplicationsScreen(): ReactElement {
   const refreshProps = usePullToRefresh(query.refetch);
   const hasSeveralCompanies = new Set(query.currentData?.map(({name}) => name)).size > 1;
 
-  function renderCard({item, index}: {item: FounderApplicationSummary; index: number}): ReactElement {
+  function renderCard({
+    item,
+    index,
+  }: {
+    item: FounderApplicationSummary;
+    index: number;
+  }): ReactElement {
     const card = (
-      <FundCard application={item} nextMeeting={nextMeetings[item.id]} showsCompany={hasSeveralCompanies} />
+      <FundCard
+        application={item}
+        nextMeeting={nextMeetings[item.id]}
+        showsCompany={hasSeveralCompanies}
+      />
     );
     if (index > 0) {
       return card;

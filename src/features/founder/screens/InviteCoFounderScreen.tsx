@@ -11,7 +11,10 @@ import {useDiscardGuard} from '@shared/hooks/useDiscardGuard';
 import type {ScreenProps} from '@shared/types/routes';
 import {EMAIL_INPUT_PROPS, FORM_RULES} from '@shared/utils/formRules';
 
-export function InviteCoFounderScreen({navigation, route}: ScreenProps<'InviteCoFounder'>): ReactElement {
+export function InviteCoFounderScreen({
+  navigation,
+  route,
+}: ScreenProps<'InviteCoFounder'>): ReactElement {
   const {t} = useTranslation('founder');
   const {showToast} = useToast();
   const {startupId, startupName} = route.params;

@@ -24,7 +24,9 @@ export function NewApplicationFormScreen({route}: ScreenProps<'NewApplicationFor
           title={title}
           submitLabel={t('apply.send')}
           savedValues={buildFormValues(source)}
-          saveEdit={edit => applyToFund({founderApplicationCreate: {...edit, ...choices, id}}).unwrap()}
+          saveEdit={edit =>
+            applyToFund({founderApplicationCreate: {...edit, ...choices, id}}).unwrap()
+          }
           onSaved={() => {
             showToast(t('apply.sent', {fund: fundName}));
             openTab('Applications');

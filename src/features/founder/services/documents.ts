@@ -7,7 +7,10 @@ export function listUnrequestedDocuments(application: FounderApplicationDetail):
 }
 
 /** A file that one fund asked for goes to another fund only when the founder switches it on. */
-export function listChosenDocumentIds(source: FounderApplicationDetail, toggledIds: string[]): string[] {
+export function listChosenDocumentIds(
+  source: FounderApplicationDetail,
+  toggledIds: string[],
+): string[] {
   const defaultIds = listUnrequestedDocuments(source).map(({id}) => id);
   return source.documents
     .map(({id}) => id)

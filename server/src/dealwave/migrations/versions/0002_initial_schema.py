@@ -743,6 +743,21 @@ def upgrade() -> None:
         op.f("ix_document_requests_file_id"), "document_requests", ["file_id"], unique=False
     )
     op.create_table(
+        "improvement_steps",
+        sa.Column("application_id", sa.Uuid(), nullable=False),
+        sa.Column("criterion_key", sa.Text(), nullable=False),
+        sa.Column("is_ticked", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["application_id"],
+            ["applications.id"],
+            name=op.f("fk_improvement_steps_application_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint(
+            "application_id", "criterion_key", name=op.f("pk_improvement_steps")
+        ),
+    )
+    op.create_table(
         "likes",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
@@ -1114,19 +1129,6 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
-        "step_progress",
-        sa.Column("application_id", sa.Uuid(), nullable=False),
-        sa.Column("criterion_key", sa.Text(), nullable=False),
-        sa.Column("is_ticked", sa.Boolean(), nullable=False),
-        sa.ForeignKeyConstraint(
-            ["application_id"],
-            ["applications.id"],
-            name=op.f("fk_step_progress_application_id"),
-            ondelete="CASCADE",
-        ),
-        sa.PrimaryKeyConstraint("application_id", "criterion_key", name=op.f("pk_step_progress")),
-    )
-    op.create_table(
         "unread_messages",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
@@ -1387,7 +1389,6 @@ def downgrade() -> None:
         op.f("ix_unread_messages_application_id_user_id_sequence"), table_name="unread_messages"
     )
     op.drop_table("unread_messages")
-    op.drop_table("step_progress")
     op.drop_index(op.f("ix_stage_changes_fund_id_created_at"), table_name="stage_changes")
     op.drop_index(op.f("ix_stage_changes_application_id"), table_name="stage_changes")
     op.drop_table("stage_changes")
@@ -1421,6 +1422,7 @@ def downgrade() -> None:
     op.drop_table("meetings")
     op.drop_index(op.f("ix_likes_fund_id_created_at_id"), table_name="likes")
     op.drop_table("likes")
+    op.drop_table("improvement_steps")
     op.drop_index(op.f("ix_document_requests_file_id"), table_name="document_requests")
     op.drop_index(op.f("ix_document_requests_application_id"), table_name="document_requests")
     op.drop_table("document_requests")
