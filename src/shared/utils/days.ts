@@ -23,3 +23,8 @@ export function setMinuteOfDay(day: Date | string | number, minutes: number): Da
 export function combineDayAndTime(day: Date | string, time: Date | string): Date {
   return setMinuteOfDay(day, getMinuteOfDay(time));
 }
+
+/** For formatting or picking a time alone; its date has no clock change in any zone. */
+export function buildTimeOfDay(minutes: number): Date {
+  return new Date(2020, 5, 15, 0, minutes);
+}

@@ -86,11 +86,14 @@ def publish_proposal_change(session: DatabaseSession, application: Application) 
         publish_event(session, event, audience="startup", audience_id=application.startup_id)
 
 
+def format_slot(proposal: MeetingProposal, slot: datetime, time_zone: str) -> str:
+    return format_period(slot, slot + timedelta(minutes=proposal.duration_min), time_zone)
+
+
 async def send_proposal(session: DatabaseSession, proposal: MeetingProposal, *, user: User) -> None:
     fund = await session.get_one(Fund, proposal.fund_id)
     subject = f"Pick a time to meet {fund.name}"
     summary = f"{user.name} proposes “{proposal.title}” ({proposal.duration_min} minutes)."
-    duration = timedelta(minutes=proposal.duration_min)
     founders = await list_founders(
         session, application_id=proposal.application_id, default_time_zone=user.time_zone
     )
@@ -108,7 +111,7 @@ async def send_proposal(session: DatabaseSession, proposal: MeetingProposal, *, 
             subject=subject,
             paragraphs=[summary, "Pick the time that suits you and it is booked for everyone."],
             bullet_points=[
-                format_period(slot, slot + duration, founder.time_zone) for slot in proposal.slots
+                format_slot(proposal, slot, founder.time_zone) for slot in proposal.slots
             ],
             link=EmailLink("Pick a time", f"{session.settings.public_url}/meet/{token}"),
             reply_to=user.email,
@@ -157,8 +160,9 @@ async def create_proposal(
         application_id=application.id,
         organizer_id=user.id,
     )
-    if await list_open_slots(session, proposal) != proposal.slots:
-        raise FieldError({"slots": "One of these times is no longer free. Choose another."})
+    if taken_slots := set(proposal.slots) - set(await list_open_slots(session, proposal)):
+        slot_text = format_slot(proposal, min(taken_slots), user.time_zone)
+        raise FieldError({"slots": f"{slot_text} is not free. Remove it and send again."})
     if previous_proposal := await find_open_proposal(session, application):
         await session.delete(previous_proposal)
     session.add(proposal)

@@ -16,7 +16,7 @@ IsoWeekday = Annotated[int, Field(ge=1, le=7)]
 class WorkingHours(Schema):
     """Minutes after midnight in the member's time zone, on ISO weekdays (Monday is 1)."""
 
-    weekdays: list[IsoWeekday] = Field(min_length=1, max_length=7)
+    weekdays: list[IsoWeekday] = Field(max_length=7)
     start_minute: int = Field(ge=0, lt=MINUTES_PER_DAY)
     end_minute: int = Field(ge=1, le=MINUTES_PER_DAY)
 

@@ -43,6 +43,8 @@ async def get_working_hours(session: DatabaseSession, *, user: User) -> WorkingH
 
 async def set_working_hours(session: DatabaseSession, *, user: User, hours: WorkingHours) -> None:
     require_member(user)
+    if not hours.weekdays:
+        raise FieldError({"weekdays": "Keep at least one working day."})
     if hours.end_minute <= hours.start_minute:
         raise FieldError({"endMinute": "Your working day must end after it starts."})
     await session.merge(MemberWorkingHours(user_id=user.id, **hours.model_dump()))

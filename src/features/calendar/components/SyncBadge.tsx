@@ -6,7 +6,7 @@ import {Badge} from '@shared/components';
 import type {SyncState} from '../hooks/useSyncState';
 
 export const SYNC_MARKS = {
-  pending: {icon: 'clock', tone: 'neutral'},
+  pending: {icon: 'cloud-off', tone: 'warning'},
   failed: {icon: 'circle-alert', tone: 'danger'},
 } as const;
 

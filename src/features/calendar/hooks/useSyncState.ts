@@ -1,4 +1,5 @@
 import type {MeetingItem} from '@core/api/generated';
+import {selectIsOffline} from '@core/connection/connectionSlice';
 import {isTargetOfChange} from '@core/meetings/meetingChanges';
 import {useAppSelector} from '@core/store/hooks';
 
@@ -6,12 +7,15 @@ import {selectMeetingChanges} from '../services/meetingSelectors';
 
 export type SyncState = 'pending' | 'failed';
 
-/** Undefined when the server has confirmed every change to `meeting`. */
+/** A change on its first attempt is not reported, so that a normal save shows no flicker. */
 export function useSyncState(meeting: MeetingItem): SyncState | undefined {
   return useAppSelector(state => {
-    const changes = selectMeetingChanges(state).filter(change => isTargetOfChange(meeting, change));
-    if (changes.length > 0) {
-      return changes.some(({hasFailed}) => hasFailed) ? 'failed' : 'pending';
+    const change = selectMeetingChanges(state).find(item => isTargetOfChange(meeting, item));
+    if (change?.hasFailed) {
+      return 'failed';
+    }
+    if (change && (selectIsOffline(state) || change.serverErrorCount > 0)) {
+      return 'pending';
     }
   });
 }

@@ -7,7 +7,7 @@ import {formatDayKey} from '@shared/utils/days';
 
 const MAX_LOCATION_LENGTH = 2000;
 
-export type MeetingErrors = Partial<Record<'title' | 'location' | 'notes' | 'untilDate', string>>;
+type MeetingErrors = Partial<Record<'location' | 'notes' | 'untilDate', string>>;
 
 function validateLength(text: string, limit: number): string | undefined {
   return text.trim().length > limit ? i18n.t('validation.maxLength', {limit}) : undefined;
@@ -38,10 +38,10 @@ function validateUntilDate(untilDate: string, startAt: string): string | undefin
   }
 }
 
-export function validateMeeting(meeting: MeetingItem): MeetingErrors {
+/** The errors of the fields that the form shows as rows. */
+export function validateOptions(meeting: MeetingItem): MeetingErrors {
   const newRecurrence = meeting.seriesId === null ? meeting.recurrence : null;
   return {
-    title: validateTitle(meeting.title),
     location: validateLocation(meeting.location),
     notes: validateNotes(meeting.notes),
     untilDate: newRecurrence

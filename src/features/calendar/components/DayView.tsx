@@ -1,0 +1,68 @@
+import {addDays} from 'date-fns/addDays';
+import {isToday} from 'date-fns/isToday';
+import {useRef, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {RefreshControl, ScrollView, View} from 'react-native';
+
+import {FLOATING_BUTTON_CLEARANCE} from '@shared/components';
+import {usePullToRefresh} from '@shared/hooks/usePullToRefresh';
+import {useTheme} from '@shared/hooks/useTheme';
+import {formatDayKey, getMinuteOfDay, MINUTES_PER_HOUR} from '@shared/utils/days';
+
+import {TIMELINE} from '../calendar.config';
+import {useCalendarDays} from '../hooks/useCalendarDays';
+import {useMoveMeeting} from '../hooks/useMoveMeeting';
+import {layOutMeetings} from '../services/timelineLayout';
+import type {CalendarViewProps} from './calendarView';
+import {LoadState} from './LoadState';
+import {NowLine} from './NowLine';
+import {SeriesScopeSheet} from './SeriesScopeSheet';
+import {SwipePager} from './SwipePager';
+import {TimelineBlock} from './TimelineBlock';
+import {TimelineGrid} from './TimelineGrid';
+import {WeekStrip} from './WeekStrip';
+
+const MORNING_MINUTE = 9 * MINUTES_PER_HOUR;
+const SCROLL_LEAD_MIN = 50;
+
+export function DayView({attendeeId, selectedDay, onSelectDay}: CalendarViewProps): ReactElement {
+  const {t} = useTranslation('calendar');
+  const {colors, tw} = useTheme();
+  const scrollRef = useRef<ScrollView>(null);
+  const {meetingsByDay, getMonthStatus, refetch} = useCalendarDays(attendeeId, selectedDay);
+  const refreshProps = usePullToRefresh(refetch);
+  const {moveMeeting, scopePrompt} = useMoveMeeting();
+  const {isLoaded, error} = getMonthStatus(selectedDay);
+  const dayKey = formatDayKey(selectedDay);
+
+  function scrollToStart(): void {
+    const minute = isToday(selectedDay) ? getMinuteOfDay(Date.now()) : MORNING_MINUTE;
+    const y = Math.max(0, minute - SCROLL_LEAD_MIN) * TIMELINE.pointsPerMinute;
+    scrollRef.current?.scrollTo({y, animated: false});
+  }
+
+  return (
+    <>
+      <View style={tw`gap-3 px-4 py-1`}>
+        <WeekStrip selectedDay={selectedDay} itemsByDay={meetingsByDay} onSelectDay={onSelectDay} />
+        {!isLoaded && <LoadState error={error} onRetry={refetch} />}
+      </View>
+      <ScrollView
+        ref={scrollRef}
+        onContentSizeChange={scrollToStart}
+        refreshControl={<RefreshControl tintColor={colors.secondary} {...refreshProps} />}
+        contentContainerStyle={[tw`px-4 pt-4`, {paddingBottom: FLOATING_BUTTON_CLEARANCE}]}>
+        <SwipePager onPage={step => onSelectDay(addDays(selectedDay, step))}>
+          <TimelineGrid key={dayKey} day={selectedDay} />
+          <View pointerEvents="box-none" style={[tw`absolute inset-0`, {left: TIMELINE.gutterWidth}]}>
+            {layOutMeetings(meetingsByDay[dayKey] ?? [], selectedDay).map(placement => (
+              <TimelineBlock key={placement.meeting.id} placement={placement} onMove={moveMeeting} />
+            ))}
+            <NowLine day={selectedDay} />
+          </View>
+        </SwipePager>
+      </ScrollView>
+      <SeriesScopeSheet {...scopePrompt} title={t('move.confirm')} />
+    </>
+  );
+}

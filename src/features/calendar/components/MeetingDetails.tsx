@@ -1,0 +1,61 @@
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+
+import {useGetMeetingBriefQuery, type MeetingItem} from '@core/api/generated';
+import {useAppDispatch} from '@core/store/hooks';
+import {ScrollContent, SectionHeader} from '@shared/components';
+
+import {updateMeeting} from '../services/meetingThunks';
+import {BriefCard} from './BriefCard';
+import {CancelMeetingButton} from './CancelMeetingButton';
+import {LoadState} from './LoadState';
+import {MeetingFacts} from './MeetingFacts';
+import {MeetingHeader} from './MeetingHeader';
+import {MeetingNotes} from './MeetingNotes';
+import {UnsavedTextNotice} from './UnsavedTextNotice';
+
+interface MeetingDetailsProps {
+  meeting: MeetingItem;
+  /** True while the server does not have the meeting, and so has no brief for it. */
+  isUnsent: boolean;
+  refetchMeeting: () => unknown;
+}
+
+export function MeetingDetails({
+  meeting,
+  isUnsent,
+  refetchMeeting,
+}: MeetingDetailsProps): ReactElement {
+  const {t} = useTranslation('calendar');
+  const dispatch = useAppDispatch();
+  const application = isUnsent ? null : meeting.application;
+  const brief = useGetMeetingBriefQuery({meetingId: meeting.id}, {skip: !application});
+
+  function refetchAll(): Promise<unknown> {
+    return Promise.all([isUnsent || refetchMeeting(), application && brief.refetch()]);
+  }
+
+  return (
+    <ScrollContent onRefresh={refetchAll}>
+      <MeetingHeader meeting={meeting} />
+      <UnsavedTextNotice
+        meetingId={meeting.id}
+        notes={meeting.notes}
+        onChangeNotes={notes => dispatch(updateMeeting(meeting, {notes}, 'single'))}
+      />
+      {application && (
+        <>
+          <SectionHeader title={t('brief.title')} />
+          {brief.currentData ? (
+            <BriefCard application={application} brief={brief.currentData} />
+          ) : (
+            <LoadState error={brief.error} onRetry={brief.refetch} />
+          )}
+        </>
+      )}
+      <MeetingNotes meeting={meeting} />
+      <MeetingFacts meeting={meeting} />
+      {!meeting.isCancelled && <CancelMeetingButton meeting={meeting} />}
+    </ScrollContent>
+  );
+}

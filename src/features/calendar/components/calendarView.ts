@@ -1,0 +1,6 @@
+export interface CalendarViewProps {
+  /** Null shows the whole fund. */
+  attendeeId: string | null;
+  selectedDay: Date;
+  onSelectDay: (day: Date) => void;
+}

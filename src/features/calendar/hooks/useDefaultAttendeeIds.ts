@@ -1,0 +1,13 @@
+import uniq from 'lodash-es/uniq';
+
+import type {ApplicationCard} from '@core/api/generated';
+import {useCurrentUser} from '@core/session/useCurrentUser';
+
+import {useCurrentMembers} from './useAttendees';
+
+/** The signed-in member and the lead manager of `card`. */
+export function useDefaultAttendeeIds(card: ApplicationCard | undefined): string[] {
+  const user = useCurrentUser();
+  const lead = useCurrentMembers().find(({id}) => id === card?.leadManagerId);
+  return uniq([user.id, (lead ?? user).id]);
+}
