@@ -16,8 +16,8 @@ from dealwave.core.schemas import Schema
 from dealwave.funds.service import build_slug
 from dealwave.meetings.creation import create_meeting
 from dealwave.meetings.models import Frequency
-from dealwave.notifications.models import Notification, NotificationKind
 from dealwave.meetings.schemas import MeetingCreate, Recurrence
+from dealwave.notifications.models import Notification, NotificationKind
 from dealwave.scheduling.availability import round_up
 from dealwave.scheduling.proposals import create_proposal
 from dealwave.scheduling.schemas import ProposalCreate

@@ -2,6 +2,7 @@
 
 from collections.abc import Sequence
 from uuid import UUID
+from zoneinfo import ZoneInfo
 
 from sqlalchemy import select
 
@@ -106,6 +107,15 @@ def apply_update(targets: Sequence[Meeting], update: MeetingUpdate) -> None:
             schedule_reminder(target)
 
 
+def update_until_date(series: Sequence[Meeting]) -> None:
+    """Moving or cancelling occurrences can change the date on which a series ends."""
+    starts = [meeting.start_at for meeting in series if meeting.cancelled_at is None]
+    if series[0].frequency is None or not starts:
+        return
+    for meeting in series:
+        meeting.until_date = max(starts).astimezone(ZoneInfo(meeting.time_zone)).date()
+
+
 async def validate_links(
     session: DatabaseSession, *, user: User, meeting: Meeting, update: MeetingUpdate
 ) -> None:
@@ -140,6 +150,7 @@ async def update_meeting(
     await validate_links(session, user=user, meeting=meeting, update=update)
     previous_entries = await load_entries_by_participant(session, series)
     apply_update(targets, update)
+    update_until_date(series)
     await announce_change(session, series, previous_entries=previous_entries, actor_id=user.id)
     return meeting
 
@@ -161,5 +172,6 @@ async def cancel_meeting(
     for target in targets:
         target.cancelled_at = get_current_time()
         target.remind_at = None
+    update_until_date(series)
     await announce_change(session, series, previous_entries=previous_entries, actor_id=user.id)
     return meeting

@@ -3,6 +3,7 @@
 from collections.abc import Sequence
 
 from sqlalchemy import select
+from sqlalchemy.dialects.postgresql import distinct_on
 
 from dealwave.accounts.models import User
 from dealwave.accounts.permissions import require_member
@@ -91,7 +92,7 @@ async def list_next_meetings(session: DatabaseSession, *, user: User) -> Meeting
     statement = (
         select_visible_meetings(user)
         .where(Meeting.application_id.is_not(None), build_ends_after_condition(get_current_time()))
-        .distinct(Meeting.application_id)
+        .ext(distinct_on(Meeting.application_id))
         .order_by(Meeting.application_id, Meeting.start_at)
     )
     meetings = (await session.scalars(statement)).all()

@@ -22,7 +22,11 @@ function AgendaItem({meeting, ...dayProps}: AgendaRow): ReactElement {
   const {tw} = useTheme();
   return (
     <View style={tw`px-4 pb-2.5`}>
-      {meeting ? <MeetingRow meeting={meeting} {...dayProps} /> : <EmptyDayCard day={dayProps.day} />}
+      {meeting ? (
+        <MeetingRow meeting={meeting} {...dayProps} />
+      ) : (
+        <EmptyDayCard day={dayProps.day} />
+      )}
     </View>
   );
 }
@@ -49,7 +53,11 @@ function renderDayHeader(dayKey: unknown): ReactElement {
   return <DayHeader dayKey={String(dayKey)} />;
 }
 
-export function AgendaView({attendeeId, selectedDay, onSelectDay}: CalendarViewProps): ReactElement {
+export function AgendaView({
+  attendeeId,
+  selectedDay,
+  onSelectDay,
+}: CalendarViewProps): ReactElement {
   const {t} = useTranslation('calendar');
   const {tw} = useTheme();
   // Scrolling moves `selectedDay`, which must not rebuild the list.

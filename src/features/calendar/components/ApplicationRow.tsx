@@ -18,7 +18,8 @@ export function ApplicationRow({application, card, onPress}: ApplicationRowProps
       leading={<Logo name={application.name} url={application.logoUrl} size={36} />}
       title={application.name}
       subtitle={
-        card && t('picker.status', {stage: t(`common:stages.${card.stage}`), score: card.scoreTotal})
+        card &&
+        t('picker.status', {stage: t(`common:stages.${card.stage}`), score: card.scoreTotal})
       }
       onPress={onPress}
     />

@@ -54,9 +54,15 @@ export function DayView({attendeeId, selectedDay, onSelectDay}: CalendarViewProp
         contentContainerStyle={[tw`px-4 pt-4`, {paddingBottom: FLOATING_BUTTON_CLEARANCE}]}>
         <SwipePager onPage={step => onSelectDay(addDays(selectedDay, step))}>
           <TimelineGrid key={dayKey} day={selectedDay} />
-          <View pointerEvents="box-none" style={[tw`absolute inset-0`, {left: TIMELINE.gutterWidth}]}>
+          <View
+            pointerEvents="box-none"
+            style={[tw`absolute inset-0`, {left: TIMELINE.gutterWidth}]}>
             {layOutMeetings(meetingsByDay[dayKey] ?? [], selectedDay).map(placement => (
-              <TimelineBlock key={placement.meeting.id} placement={placement} onMove={moveMeeting} />
+              <TimelineBlock
+                key={placement.meeting.id}
+                placement={placement}
+                onMove={moveMeeting}
+              />
             ))}
             <NowLine day={selectedDay} />
           </View>

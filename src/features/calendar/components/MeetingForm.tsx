@@ -81,7 +81,10 @@ export function MeetingForm({meeting, isNew}: MeetingFormProps): ReactElement {
       }>
       <ScrollContent>
         {isNew && (
-          <UnsavedTextNotice notes={values.notes} onChangeNotes={notes => form.editFields({notes})} />
+          <UnsavedTextNotice
+            notes={values.notes}
+            onChangeNotes={notes => form.editFields({notes})}
+          />
         )}
         <TextField {...titleFieldProps} onChangeText={title => form.editFields({title})} />
         <ApplicationField form={form} />

@@ -3,7 +3,11 @@ import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, View} from 'react-native';
 
-import {useCreateProposalMutation, type ApplicationCard, type ProposalCreate} from '@core/api/generated';
+import {
+  useCreateProposalMutation,
+  type ApplicationCard,
+  type ProposalCreate,
+} from '@core/api/generated';
 import {useToast} from '@core/toasts/useToast';
 import {Button, Chip, RowGroup, Screen, ScrollContent, TextField} from '@shared/components';
 import {useDiscardGuard} from '@shared/hooks/useDiscardGuard';

@@ -50,7 +50,9 @@ export function RepeatRows({form: {values, editFields}}: RepeatRowsProps): React
           value={parseISO(recurrence.untilDate)}
           minimumDate={new Date(startAt)}
           maximumDate={getLatestUntilDate(startAt)}
-          onConfirm={day => editFields({recurrence: {...recurrence, untilDate: formatDayKey(day)}})}>
+          onConfirm={day =>
+            editFields({recurrence: {...recurrence, untilDate: formatDayKey(day)}})
+          }>
           {openPicker => (
             <ListRow
               icon="calendar-check"

@@ -65,7 +65,8 @@ export function TimelineBlock({placement, onMove}: TimelineBlockProps): ReactEle
 
   return (
     <GestureDetector gesture={dragGesture}>
-      <Animated.View style={[tw.style('absolute py-px pl-1', isDragged && 'z-10'), frame, dragStyle]}>
+      <Animated.View
+        style={[tw.style('absolute py-px pl-1', isDragged && 'z-10'), frame, dragStyle]}>
         <TapTarget
           label={joinDetails(title, timeRange)}
           onPress={() => navigation.navigate('Meeting', {meetingId: meeting.id})}
@@ -76,7 +77,9 @@ export function TimelineBlock({placement, onMove}: TimelineBlockProps): ReactEle
             isDragged && ELEVATIONS.high,
           ]}>
           <View style={tw`flex-row items-center gap-1`}>
-            {syncState && <Icon name={SYNC_MARKS[syncState].icon} size={13} color={tone.foreground} />}
+            {syncState && (
+              <Icon name={SYNC_MARKS[syncState].icon} size={13} color={tone.foreground} />
+            )}
             <AppText {...textProps} weight="semibold" style={tw`shrink`}>
               {isDragged && !hasTwoLines ? timeRange : title}
             </AppText>

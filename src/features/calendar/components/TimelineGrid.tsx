@@ -9,7 +9,12 @@ import {AppText} from '@shared/components';
 import {useClockFormat} from '@shared/hooks/useClockFormat';
 import {usePlatform} from '@shared/hooks/usePlatform';
 import {useTheme} from '@shared/hooks/useTheme';
-import {buildTimeOfDay, MINUTES_PER_DAY, MINUTES_PER_HOUR, setMinuteOfDay} from '@shared/utils/days';
+import {
+  buildTimeOfDay,
+  MINUTES_PER_DAY,
+  MINUTES_PER_HOUR,
+  setMinuteOfDay,
+} from '@shared/utils/days';
 
 import {TIMELINE} from '../calendar.config';
 

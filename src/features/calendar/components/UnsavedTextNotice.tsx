@@ -33,7 +33,11 @@ export function UnsavedTextNotice({
     return null;
   }
   return (
-    <Callout tone="warning" icon="triangle-alert" title={t('unsavedText.title')} message={draftText}>
+    <Callout
+      tone="warning"
+      icon="triangle-alert"
+      title={t('unsavedText.title')}
+      message={draftText}>
       <View style={tw`mt-1.5 flex-row flex-wrap gap-1.5`}>
         <Chip label={t('unsavedText.keep')} onPress={addToNotes} />
         <Chip label={t('common:actions.discard')} onPress={() => setDraftText('')} />

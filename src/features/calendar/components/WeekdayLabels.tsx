@@ -13,7 +13,11 @@ export function WeekdayLabels(): ReactElement {
   return (
     <View aria-hidden style={tw`flex-row pb-0.5`}>
       {weekDays.map(day => (
-        <AppText key={day.getDay()} variant="label" color="secondary" style={tw`flex-1 text-center`}>
+        <AppText
+          key={day.getDay()}
+          variant="label"
+          color="secondary"
+          style={tw`flex-1 text-center`}>
           {format(day, 'EEEEE')}
         </AppText>
       ))}

@@ -1,7 +1,11 @@
 import {skipToken} from '@reduxjs/toolkit/query';
 import {useState} from 'react';
 
-import {useGetApplicationQuery, useSearchFreeTimesQuery, type MeetingItem} from '@core/api/generated';
+import {
+  useGetApplicationQuery,
+  useSearchFreeTimesQuery,
+  type MeetingItem,
+} from '@core/api/generated';
 import {selectIsOffline} from '@core/connection/connectionSlice';
 import {useCurrentUser} from '@core/session/useCurrentUser';
 import {useAppSelector} from '@core/store/hooks';
