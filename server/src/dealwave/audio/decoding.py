@@ -70,14 +70,18 @@ def decode_file(path: Path) -> Iterator[Samples]:
         yield from blocks
 
 
+def validate_duration(duration_sec: float, max_duration_sec: int) -> None:
+    if duration_sec > max_duration_sec:
+        raise AudioTooLongError(
+            f"audio must be at most {max_duration_sec} s long, got {duration_sec:.0f} s",
+            details={"limitMin": str(max_duration_sec // 60)},
+        )
+
+
 def limit_duration(blocks: Iterable[Samples], max_duration_sec: int) -> Iterator[Samples]:
     """Count decoded samples, because ADTS and streamed WebM headers state no duration."""
     sample_count = 0
     for block in blocks:
         sample_count += len(block)
-        if sample_count > max_duration_sec * SAMPLE_RATE_HZ:
-            raise AudioTooLongError(
-                f"audio is longer than max_duration_sec {max_duration_sec}",
-                details={"limitMin": str(max_duration_sec // 60)},
-            )
+        validate_duration(sample_count / SAMPLE_RATE_HZ, max_duration_sec)
         yield block

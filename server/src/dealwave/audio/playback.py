@@ -8,7 +8,7 @@ from uuid import UUID, uuid4
 import av
 import numpy as np
 
-from dealwave.audio.decoding import SAMPLE_RATE_HZ, Samples, convert_frame_to_samples, open_audio
+from dealwave.audio.decoding import SAMPLE_RATE_HZ, Samples, UnreadableAudioError, convert_frame_to_samples, open_audio
 from dealwave.audio.loudness import FRAME_SAMPLE_COUNT, Loudness, measure_loudness
 from dealwave.core.settings import Settings
 from dealwave.media.urls import build_media_url
@@ -58,6 +58,8 @@ def encode_blocks(blocks: Iterable[Samples], output_path: Path) -> AudioProfile:
             container.mux(stream.encode(frame))
             sample_count += len(block)
             loudness_blocks.append(measure_loudness(block))
+        if sample_count == 0:
+            raise UnreadableAudioError("blocks contain no audio samples")
         container.mux(stream.encode(None))
     return AudioProfile(sample_count / SAMPLE_RATE_HZ, np.concatenate(loudness_blocks))
 
@@ -73,13 +75,13 @@ def write_playback_file(blocks: Iterable[Samples], output_directory: Path) -> Au
     return profile
 
 
-def read_playback_samples(directory: Path, *, start_sec: float, end_sec: float) -> Samples:
+def read_playback_samples(directory: Path, start_sec: float, end_sec: float) -> Samples:
     resampler = av.AudioResampler("s16")
     blocks = []
     with open_audio(directory / PLAYBACK_FILE_NAME) as container:
         container.seek(int(start_sec * av.time_base))
         for frame in container.decode(audio=0):
+            blocks += [convert_frame_to_samples(block) for block in resampler.resample(frame)]
             if (frame.time or 0) >= end_sec:
                 break
-            blocks += [convert_frame_to_samples(block) for block in resampler.resample(frame)]
     return np.concatenate(blocks)

@@ -9,6 +9,9 @@ from sqlalchemy.orm import Mapped, mapped_column
 from dealwave.core.clock import get_current_time
 from dealwave.core.models import Base, Entity, JsonObject
 
+# Two hours, and the padding that encoders add to each segment.
+MAX_RECORDING_SEC = 2 * 3600 + 50
+
 
 class RecordingState(StrEnum):
     PROCESSING = "processing"
@@ -35,7 +38,6 @@ class Recording(Entity):
         Index(None, "progressed_at", postgresql_where=text("state = 'processing'")),
     )
 
-    version: Mapped[int] = mapped_column(default=1)
     fund_id: Mapped[UUID] = mapped_column(ForeignKey("funds.id"))
     author_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"))
     meeting_id: Mapped[UUID | None] = mapped_column(
@@ -49,7 +51,7 @@ class Recording(Entity):
     started_at: Mapped[datetime]
     # The phone's estimate until the audio is decoded.
     duration_sec: Mapped[float]
-    # Stored files in order. The playback file is in the directory of the first.
+    # Stored files, in the order in which they were recorded.
     segment_file_ids: Mapped[list[UUID]] = mapped_column(default=list)
 
     state: Mapped[RecordingState] = mapped_column(default=RecordingState.PROCESSING)
@@ -73,6 +75,14 @@ class Recording(Entity):
     @property
     def is_playable(self) -> bool:
         return bool(self.chunk_ends_sec)
+
+    @property
+    def playback_directory_id(self) -> UUID:
+        return self.segment_file_ids[0]
+
+    @property
+    def progress(self) -> float:
+        return self.transcribed_sec / self.duration_sec if self.transcribed_sec else 0
 
     @property
     def consenting_user_id(self) -> UUID:

@@ -4,7 +4,9 @@ from uuid import UUID
 
 from sqlalchemy import Select, false, select
 
-from dealwave.accounts.models import User
+from dealwave.accounts.models import Role, User
+from dealwave.applications.models import Application
+from dealwave.applications.scope import select_visible_applications
 from dealwave.core.database import DatabaseSession
 from dealwave.core.errors import NotFoundError
 from dealwave.recordings.models import Recording
@@ -23,3 +25,15 @@ async def get_recording(
     if recording is None:
         raise NotFoundError(f"recording {recording_id} not found")
     return recording
+
+
+def can_delete_recording(user: User, recording: Recording) -> bool:
+    return user.id == recording.author_id or user.role is Role.DIRECTOR or user.is_admin
+
+
+async def find_application(
+    session: DatabaseSession, *, user: User, application_id: UUID | None
+) -> Application | None:
+    """Return the application that a recording refers to, unless it has been deleted."""
+    statement = select_visible_applications(user).where(Application.id == application_id)
+    return (await session.scalars(statement)).first()
