@@ -4,6 +4,10 @@ import {createEmitter} from '@shared/utils/emitter';
 export function createFakeAudioServices() {
   const meter = createEmitter();
   const interruptions = createEmitter();
+  let positionSec = 0;
+  meter.addListener(reading => {
+    positionSec = reading.positionSec;
+  });
   return {
     microphone: {
       requestPermission: jest.fn(async () => true),
@@ -11,7 +15,7 @@ export function createFakeAudioServices() {
     },
     recorder: {
       startSegment: jest.fn(async () => {}),
-      stopSegment: jest.fn(async () => {}),
+      stopSegment: jest.fn(async () => positionSec),
       findSegmentFile: jest.fn(async segmentId => ({
         uri: `file:///unsent-files/${segmentId}.aac`,
         name: `${segmentId}.aac`,

@@ -73,12 +73,17 @@ function startWriting(stream: MediaStream, segmentId: string): () => Promise<voi
 export function createRecorder(): RecorderService {
   const meter = createEmitter<MeterReading>();
   let stopCapture: (() => Promise<void>) | null = null;
+  let positionSec = 0;
+  meter.addListener(reading => {
+    positionSec = reading.positionSec;
+  });
 
   return {
     async startSegment(segmentId) {
       const stream = await navigator.mediaDevices.getUserMedia({audio: AUDIO_CONSTRAINTS});
       const stopWriting = startWriting(stream, segmentId);
       const stopMeter = startMeter(stream, meter.emitValue);
+      positionSec = 0;
       stopCapture = async () => {
         stopCapture = null;
         stopMeter();
@@ -89,6 +94,7 @@ export function createRecorder(): RecorderService {
 
     async stopSegment() {
       await stopCapture?.();
+      return positionSec;
     },
 
     findSegmentFile: async segmentId => findSegmentFile(segmentId),

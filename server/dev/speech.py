@@ -44,8 +44,8 @@ def encode_audio(
             if container_format == "webm"
             else container.add_stream("aac", PHONE_SAMPLE_RATE_HZ, {"aac_coder": "fast"})
         )
-        stream.layout = "mono"
-        stream.bit_rate = BIT_RATE
+        stream.cctx.layout = "mono"
+        stream.cctx.bit_rate = BIT_RATE
         for block in blocks:
             container.mux(stream.encode(convert_samples_to_frame(block)))
         container.mux(stream.encode(None))

@@ -42,7 +42,9 @@ async def test_founder_who_attended_gets_no_recording_transcript_or_summary(
 ):
     path = await record_meeting()
 
-    responses = [await founder_client.get(url) for url in (path, f"{path}/transcript", "/recordings")]
+    responses = [
+        await founder_client.get(url) for url in (path, f"{path}/transcript", "/recordings")
+    ]
 
     assert [response.status_code for response in responses] == [404, 404, 403]
 
@@ -154,7 +156,9 @@ async def test_notes_do_not_overwrite_an_unseen_edit(manager_client, colleague_c
     path = await create_recording(manager_client)
     await colleague_client.put(f"{path}/notes", json={"notes": "Theirs", "expectedNotes": ""})
 
-    response = await manager_client.put(f"{path}/notes", json={"notes": "Mine", "expectedNotes": ""})
+    response = await manager_client.put(
+        f"{path}/notes", json={"notes": "Mine", "expectedNotes": ""}
+    )
 
     assert response.status_code == 409
 

@@ -1,7 +1,8 @@
 import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
 
 export interface RecordingSubject {
-  title: string;
+  /** Null lets the server derive one. */
+  title: string | null;
   meetingId: string | null;
   applicationId: string | null;
 }

@@ -28,6 +28,7 @@ function getSegmentPath(segmentId: string): string {
 export function createRecorder(): RecorderService {
   const sound = createSound();
   const meter = createEmitter<MeterReading>();
+  let positionSec = 0;
   sound.setSubscriptionDuration(METER_INTERVAL_SEC);
 
   return {
@@ -36,18 +37,18 @@ export function createRecorder(): RecorderService {
         await BlobUtil.fs.mkdir(getPersistentDirectory());
       }
       await sound.startRecorder(getSegmentPath(segmentId), AUDIO_SETTINGS, true);
-      sound.addRecordBackListener(({currentPosition, currentMetering = -Infinity}) =>
-        meter.emitValue({
-          positionSec: currentPosition / 1000,
-          level: convertDecibelsToLevel(currentMetering),
-        }),
-      );
+      positionSec = 0;
+      sound.addRecordBackListener(({currentPosition, currentMetering = -Infinity}) => {
+        positionSec = currentPosition / 1000;
+        meter.emitValue({positionSec, level: convertDecibelsToLevel(currentMetering)});
+      });
     },
 
     async stopSegment() {
       sound.removeRecordBackListener();
       // Android rejects a stop before the first frame, and releases the microphone regardless.
       await sound.stopRecorder().catch(() => undefined);
+      return positionSec;
     },
 
     async findSegmentFile(segmentId) {

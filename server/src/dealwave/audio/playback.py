@@ -8,7 +8,13 @@ from uuid import UUID, uuid4
 import av
 import numpy as np
 
-from dealwave.audio.decoding import SAMPLE_RATE_HZ, Samples, UnreadableAudioError, convert_frame_to_samples, open_audio
+from dealwave.audio.decoding import (
+    SAMPLE_RATE_HZ,
+    Samples,
+    UnreadableAudioError,
+    convert_frame_to_samples,
+    open_audio,
+)
 from dealwave.audio.loudness import FRAME_SAMPLE_COUNT, Loudness, measure_loudness
 from dealwave.core.settings import Settings
 from dealwave.media.urls import build_media_url

@@ -18,6 +18,7 @@ class RecordingStateEvent(Event):
 class RecordingProgressEvent(Event):
     type: Literal["recording.progress"] = "recording.progress"
     recording_id: UUID
+    meeting_id: UUID | None
     progress: float
 
 

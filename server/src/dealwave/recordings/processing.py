@@ -5,7 +5,6 @@ from uuid import UUID
 
 from anyio import to_thread
 
-from dealwave.accounts.consent import ConsentRequiredError
 from dealwave.audio.decoding import (
     AudioError,
     Samples,
@@ -21,7 +20,6 @@ from dealwave.core.storage import MediaStorage
 from dealwave.media.service import get_file_path
 from dealwave.recordings.attempts import (
     begin_attempt,
-    lock_processing_recording,
     lock_unless_superseded,
 )
 from dealwave.recordings.events import RecordingProgressEvent, publish_recording
@@ -97,7 +95,7 @@ async def transcribe_next_chunk(runtime: Runtime, snapshot: Recording) -> None:
         recording.transcribed_sec = end_sec
         recording.is_draft = recording.is_draft or transcriber.is_draft
         enqueue_next_step(session, recording)
-        event = RecordingProgressEvent(recording_id=recording.id, progress=recording.progress)
+        event = RecordingProgressEvent(recording_id=recording.id, meeting_id=recording.meeting_id, progress=recording.progress)
         publish_event(session, event, audience="fund", audience_id=recording.fund_id)
 
 

@@ -1,7 +1,5 @@
 """Recordings as list items, details and transcripts."""
 
-from uuid import UUID
-
 from sqlalchemy import and_, func, select
 from sqlalchemy.orm import defer
 
@@ -12,8 +10,8 @@ from dealwave.applications.models import Application
 from dealwave.applications.scope import build_visibility_condition
 from dealwave.audio.playback import build_playback_url
 from dealwave.core.database import DatabaseSession
-from dealwave.media.urls import build_image_url
 from dealwave.core.pagination import Keyset
+from dealwave.media.urls import build_image_url
 from dealwave.recordings.models import Recording, RecordingState, TranscriptLine
 from dealwave.recordings.schemas import (
     RecordingCounts,

@@ -67,7 +67,7 @@ async def update_recording(
     return await reading.build_detail(session, user=user, recording=recording)
 
 
-@router.put("/recordings/{recording_id}/notes")
+@router.put("/recordings/{recording_id}/notes", tags=["recordings"])
 async def update_recording_notes(
     recording_id: UUID, body: RecordingNotesUpdate, session: RequestSession, user: CurrentUser
 ) -> RecordingDetail:

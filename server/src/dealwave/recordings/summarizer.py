@@ -3,12 +3,12 @@
 from collections.abc import Sequence
 
 import structlog
-from dealwave.core.schemas import Schema
 from sqlalchemy import update
 
 from dealwave.accounts.consent import ConsentRequiredError
 from dealwave.core.clock import get_current_time
 from dealwave.core.runtime import Runtime
+from dealwave.core.schemas import Schema
 from dealwave.llm.client import generate_output, is_model_configured
 from dealwave.llm.errors import ModelError, ModelFailure
 from dealwave.recordings.extraction import MAX_KEY_POINT_COUNT, MAX_NEXT_STEP_COUNT, extract_summary

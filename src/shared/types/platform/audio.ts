@@ -16,7 +16,8 @@ export interface MeterReading {
 /** Records one segment at a time, into a persistent file that stays readable after a kill. */
 export interface RecorderService {
   startSegment(segmentId: string): Promise<void>;
-  stopSegment(): Promise<void>;
+  /** Resolves to the length of the segment in seconds. */
+  stopSegment(): Promise<number>;
   /** Resolves to null when no audio was written. */
   findSegmentFile(segmentId: string): Promise<LocalFile | null>;
   /** The length after which the current segment should be closed and another one started. */
