@@ -2,7 +2,6 @@ import asyncio
 from datetime import timedelta
 from http import HTTPStatus
 from itertools import pairwise
-from dealwave.recordings.processing import MAX_CHUNK_SEC, MIN_CHUNK_SEC
 
 import pytest
 import time_machine
@@ -10,6 +9,7 @@ import time_machine
 from dealwave.core.clock import get_current_time
 from dealwave.core.jobs import run_job
 from dealwave.recordings.attempts import MAX_ATTEMPT_COUNT
+from dealwave.recordings.processing import MAX_CHUNK_SEC, MIN_CHUNK_SEC
 from tests.support.consent import set_ai_consent
 from tests.support.recordings import create_recording, encode_tones, fetch_transcript_texts
 from tests.support.sockets import drain_events

@@ -19,6 +19,7 @@ export const addTagTypes = [
   'pitchOptions',
   'pitches',
   'apiKeys',
+  'recordings',
   'workingHours',
   'founderSchedule',
 ] as const;
@@ -791,6 +792,73 @@ const injectedRtkApi = api
         query: () => ({url: `/ws`}),
         providesTags: [],
       }),
+      listRecordings: build.query<ListRecordingsApiResponse, ListRecordingsApiArg>({
+        query: queryArg => ({
+          url: `/recordings`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+            meetingId: queryArg.meetingId,
+          },
+        }),
+        providesTags: ['recordings'],
+      }),
+      createRecording: build.mutation<CreateRecordingApiResponse, CreateRecordingApiArg>({
+        query: queryArg => ({url: `/recordings`, method: 'POST', body: queryArg.recordingCreate}),
+        invalidatesTags: ['recordings'],
+      }),
+      countRecordings: build.query<CountRecordingsApiResponse, CountRecordingsApiArg>({
+        query: () => ({url: `/recording-counts`}),
+        providesTags: ['recordings'],
+      }),
+      getRecording: build.query<GetRecordingApiResponse, GetRecordingApiArg>({
+        query: queryArg => ({
+          url: `/recordings/${encodeURIComponent(String(queryArg.recordingId))}`,
+        }),
+        providesTags: ['recordings'],
+      }),
+      updateRecording: build.mutation<UpdateRecordingApiResponse, UpdateRecordingApiArg>({
+        query: queryArg => ({
+          url: `/recordings/${encodeURIComponent(String(queryArg.recordingId))}`,
+          method: 'PATCH',
+          body: queryArg.recordingUpdate,
+        }),
+        invalidatesTags: ['recordings'],
+      }),
+      deleteRecording: build.mutation<DeleteRecordingApiResponse, DeleteRecordingApiArg>({
+        query: queryArg => ({
+          url: `/recordings/${encodeURIComponent(String(queryArg.recordingId))}`,
+          method: 'DELETE',
+        }),
+        invalidatesTags: ['recordings'],
+      }),
+      getTranscript: build.query<GetTranscriptApiResponse, GetTranscriptApiArg>({
+        query: queryArg => ({
+          url: `/recordings/${encodeURIComponent(String(queryArg.recordingId))}/transcript`,
+        }),
+        providesTags: [],
+      }),
+      updateRecordingNotes: build.mutation<
+        UpdateRecordingNotesApiResponse,
+        UpdateRecordingNotesApiArg
+      >({
+        query: queryArg => ({
+          url: `/recordings/${encodeURIComponent(String(queryArg.recordingId))}/notes`,
+          method: 'PUT',
+          body: queryArg.recordingNotesUpdate,
+        }),
+        invalidatesTags: ['recordings'],
+      }),
+      transcribeRecording: build.mutation<
+        TranscribeRecordingApiResponse,
+        TranscribeRecordingApiArg
+      >({
+        query: queryArg => ({
+          url: `/recordings/${encodeURIComponent(String(queryArg.recordingId))}/transcribe`,
+          method: 'POST',
+        }),
+        invalidatesTags: ['recordings'],
+      }),
       getWorkingHours: build.query<GetWorkingHoursApiResponse, GetWorkingHoursApiArg>({
         query: () => ({url: `/me/working-hours`}),
         providesTags: ['workingHours'],
@@ -1349,6 +1417,44 @@ export type MarkHintSeenApiArg = {
 };
 export type DescribeSocketApiResponse = /** status 200 Successful Response */ RealtimeEvent;
 export type DescribeSocketApiArg = void;
+export type ListRecordingsApiResponse = /** status 200 Successful Response */ RecordingPage;
+export type ListRecordingsApiArg = {
+  cursor?: string | null;
+  limit?: number;
+  meetingId?: string | null;
+};
+export type CreateRecordingApiResponse = /** status 200 Successful Response */ RecordingDetail;
+export type CreateRecordingApiArg = {
+  recordingCreate: RecordingCreate;
+};
+export type CountRecordingsApiResponse = /** status 200 Successful Response */ RecordingCounts;
+export type CountRecordingsApiArg = void;
+export type GetRecordingApiResponse = /** status 200 Successful Response */ RecordingDetail;
+export type GetRecordingApiArg = {
+  recordingId: string;
+};
+export type UpdateRecordingApiResponse = /** status 200 Successful Response */ RecordingDetail;
+export type UpdateRecordingApiArg = {
+  recordingId: string;
+  recordingUpdate: RecordingUpdate;
+};
+export type DeleteRecordingApiResponse = unknown;
+export type DeleteRecordingApiArg = {
+  recordingId: string;
+};
+export type GetTranscriptApiResponse = /** status 200 Successful Response */ RecordingTranscript;
+export type GetTranscriptApiArg = {
+  recordingId: string;
+};
+export type UpdateRecordingNotesApiResponse = /** status 200 Successful Response */ RecordingDetail;
+export type UpdateRecordingNotesApiArg = {
+  recordingId: string;
+  recordingNotesUpdate: RecordingNotesUpdate;
+};
+export type TranscribeRecordingApiResponse = /** status 200 Successful Response */ RecordingDetail;
+export type TranscribeRecordingApiArg = {
+  recordingId: string;
+};
 export type GetWorkingHoursApiResponse = /** status 200 Successful Response */ WorkingHours;
 export type GetWorkingHoursApiArg = void;
 export type SetWorkingHoursApiResponse = unknown;
@@ -2651,6 +2757,23 @@ export type PitchStateEvent = {
 export type ProfileUpdatedEvent = {
   type: 'profile.updated';
 };
+export type RecordingDeletedEvent = {
+  type: 'recording.deleted';
+  recordingId: string;
+};
+export type RecordingProgressEvent = {
+  type: 'recording.progress';
+  recordingId: string;
+  meetingId: string | null;
+  progress: number;
+};
+export type RecordingState = 'processing' | 'untranscribed' | 'ready' | 'failed';
+export type RecordingStateEvent = {
+  type: 'meeting.state';
+  recordingId: string;
+  meetingId: string | null;
+  state: RecordingState;
+};
 export type RealtimeEvent =
   | AccessChangedEvent
   | ApplicationUpdatedEvent
@@ -2670,7 +2793,72 @@ export type RealtimeEvent =
   | PitchCreditGrantedEvent
   | PitchPublicationChangedEvent
   | PitchStateEvent
-  | ProfileUpdatedEvent;
+  | ProfileUpdatedEvent
+  | RecordingDeletedEvent
+  | RecordingProgressEvent
+  | RecordingStateEvent;
+export type RecordingItem = {
+  id: string;
+  title: string;
+  authorId: string;
+  meetingId: string | null;
+  applicationName: string | null;
+  logoUrl: string | null;
+  startedAt: string;
+  durationSec: number;
+  state: RecordingState;
+  progress: number;
+};
+export type RecordingPage = {
+  items: RecordingItem[];
+  nextCursor: string | null;
+};
+export type RecordingFailure =
+  'audio_unreadable' | 'audio_too_long' | 'transcription_unavailable' | 'attempts_exhausted';
+export type RecordingDetail = {
+  id: string;
+  title: string;
+  authorId: string;
+  meetingId: string | null;
+  applicationName: string | null;
+  logoUrl: string | null;
+  startedAt: string;
+  durationSec: number;
+  state: RecordingState;
+  progress: number;
+  application: ApplicationCard | null;
+  notes: string;
+  failure: RecordingFailure | null;
+  playbackUrl: string | null;
+  levels: number[];
+  unreadableSegmentCount: number;
+  isDraft: boolean;
+  summary: RecordingSummary | null;
+  canDelete: boolean;
+};
+export type RecordingCreate = {
+  id: string;
+  uploadIds: string[];
+  startedAt: string;
+  durationSec: number;
+  title?: string | null;
+  meetingId?: string | null;
+  applicationId?: string | null;
+};
+export type RecordingCounts = {
+  processingCount: number;
+};
+export type RecordingUpdate = {
+  title?: string | null;
+  applicationId?: string | null;
+};
+export type RecordingTranscript = {
+  lines: TimedText[];
+};
+export type RecordingNotesUpdate = {
+  notes: string;
+  expectedNotes: string;
+};
 export type WorkingHours = {
   weekdays: number[];
   startMinute: number;
@@ -2883,6 +3071,19 @@ export const {
   useMarkHintSeenMutation,
   useDescribeSocketQuery,
   useLazyDescribeSocketQuery,
+  useListRecordingsQuery,
+  useLazyListRecordingsQuery,
+  useCreateRecordingMutation,
+  useCountRecordingsQuery,
+  useLazyCountRecordingsQuery,
+  useGetRecordingQuery,
+  useLazyGetRecordingQuery,
+  useUpdateRecordingMutation,
+  useDeleteRecordingMutation,
+  useGetTranscriptQuery,
+  useLazyGetTranscriptQuery,
+  useUpdateRecordingNotesMutation,
+  useTranscribeRecordingMutation,
   useGetWorkingHoursQuery,
   useLazyGetWorkingHoursQuery,
   useSetWorkingHoursMutation,

@@ -11,9 +11,26 @@ export {useProcessingCount} from './hooks/useProcessingCount';
 
 export const meetingsFeature: FeatureDefinition = {
   screens: [
-    {name: 'Meetings', component: MeetingsScreen, audience: 'member', path: 'recordings', keepsTabBar: true},
-    {name: 'Recorder', component: RecorderScreen, audience: 'member', path: 'record', isModal: true},
-    {name: 'Recording', component: RecordingScreen, audience: 'member', path: 'recordings/:recordingId'},
+    {
+      name: 'Meetings',
+      component: MeetingsScreen,
+      audience: 'member',
+      path: 'recordings',
+      keepsTabBar: true,
+    },
+    {
+      name: 'Recorder',
+      component: RecorderScreen,
+      audience: 'member',
+      path: 'record',
+      isModal: true,
+    },
+    {
+      name: 'Recording',
+      component: RecordingScreen,
+      audience: 'member',
+      path: 'recordings/:recordingId',
+    },
   ],
   Overlay: RecorderOverlay,
   Notice: RecorderBar,

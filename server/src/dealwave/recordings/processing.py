@@ -95,7 +95,9 @@ async def transcribe_next_chunk(runtime: Runtime, snapshot: Recording) -> None:
         recording.transcribed_sec = end_sec
         recording.is_draft = recording.is_draft or transcriber.is_draft
         enqueue_next_step(session, recording)
-        event = RecordingProgressEvent(recording_id=recording.id, meeting_id=recording.meeting_id, progress=recording.progress)
+        event = RecordingProgressEvent(
+            recording_id=recording.id, meeting_id=recording.meeting_id, progress=recording.progress
+        )
         publish_event(session, event, audience="fund", audience_id=recording.fund_id)
 
 

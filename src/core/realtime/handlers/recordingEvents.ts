@@ -5,7 +5,10 @@ import type {AppDispatch, AppStore} from '../../store/types';
 function applyProgress(event: RecordingProgressEvent, dispatch: AppDispatch): void {
   const {recordingId, meetingId, progress} = event;
   dispatch(
-    api.util.updateQueryData('getRecording', {recordingId}, recording => ({...recording, progress})),
+    api.util.updateQueryData('getRecording', {recordingId}, recording => ({
+      ...recording,
+      progress,
+    })),
   );
   updateRecordingLists(dispatch, meetingId, pages => {
     const item = pages.flatMap(page => page.items).find(({id}) => id === recordingId);

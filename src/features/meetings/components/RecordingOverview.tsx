@@ -45,7 +45,10 @@ export function RecordingOverview({recording, player}: RecordingOverviewProps): 
         </Card>
       )}
       {unreadableSegmentCount > 0 && (
-        <Callout tone="warning" message={t('status.damagedParts', {count: unreadableSegmentCount})} />
+        <Callout
+          tone="warning"
+          message={t('status.damagedParts', {count: unreadableSegmentCount})}
+        />
       )}
       <ApplicationPickerSheet {...picker} onSelect={linkApplication} />
     </>

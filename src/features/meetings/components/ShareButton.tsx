@@ -32,12 +32,14 @@ export function ShareButton({recording, lines}: ShareButtonProps): ReactElement 
           {
             icon: 'list-checks',
             title: t('detail.shareSummary'),
-            onPress: () => sharing.shareText(formatSummaryText(recording, summary)).catch(showError),
+            onPress: () =>
+              sharing.shareText(formatSummaryText(recording, summary)).catch(showError),
           },
           lines !== undefined && {
             icon: 'file-text',
             title: t('detail.shareTranscript'),
-            onPress: () => sharing.shareText(formatTranscriptText(recording, lines)).catch(showError),
+            onPress: () =>
+              sharing.shareText(formatTranscriptText(recording, lines)).catch(showError),
           },
         ]}
       />

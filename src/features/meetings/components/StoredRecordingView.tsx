@@ -3,6 +3,7 @@ import findLast from 'lodash-es/findLast';
 import {useRef, useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
+import {useKeyboardState} from 'react-native-keyboard-controller';
 
 import type {RecordingDetail} from '@core/api/generated';
 import {Hint} from '@core/hints/Hint';
@@ -10,7 +11,6 @@ import {Button, Screen, SegmentedControl} from '@shared/components';
 import {useBottomInset} from '@shared/hooks/useBottomInset';
 import {usePullToRefresh} from '@shared/hooks/usePullToRefresh';
 import {useTheme} from '@shared/hooks/useTheme';
-import {useKeyboardState} from 'react-native-keyboard-controller';
 
 import {useRecordingNotes} from '../hooks/useRecordingNotes';
 import {useRecordingPlayer} from '../hooks/useRecordingPlayer';
@@ -33,7 +33,10 @@ interface StoredRecordingViewProps {
   onRefresh: () => unknown;
 }
 
-export function StoredRecordingView({recording, onRefresh}: StoredRecordingViewProps): ReactElement {
+export function StoredRecordingView({
+  recording,
+  onRefresh,
+}: StoredRecordingViewProps): ReactElement {
   const {t} = useTranslation('meetings');
   const {tw} = useTheme();
   const player = useRecordingPlayer();
@@ -66,7 +69,9 @@ export function StoredRecordingView({recording, onRefresh}: StoredRecordingViewP
 
   function renderFooter(): ReactElement | null {
     if (notes.hasChanges) {
-      return <Button label={t('notes.save')} isLoading={notes.isSaving} onPress={notes.saveNotes} />;
+      return (
+        <Button label={t('notes.save')} isLoading={notes.isSaving} onPress={notes.saveNotes} />
+      );
     }
     const isPlayerNeeded = player.videoProps && (isPastOverview || isKeyboardVisible);
     return isPlayerNeeded ? <PlayerControls recording={recording} player={player} /> : null;

@@ -15,7 +15,11 @@ interface SummarySectionProps {
   onPlayFrom: (startSec: number) => void;
 }
 
-export function SummarySection({recording, summary, onPlayFrom}: SummarySectionProps): ReactElement {
+export function SummarySection({
+  recording,
+  summary,
+  onPlayFrom,
+}: SummarySectionProps): ReactElement {
   const {t} = useTranslation('meetings');
   const {tw} = useTheme();
   return (

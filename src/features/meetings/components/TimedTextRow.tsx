@@ -29,8 +29,15 @@ export function TimedTextRow({
       onPress={() => onPress(startSec)}
       style={tw`min-h-11 flex-row items-start gap-2.5 py-1.5`}>
       <View
-        style={tw.style('rounded-full px-2 py-[3px]', isActive ? 'bg-primary-fill' : 'bg-primary-tint')}>
-        <AppText variant="label" weight="semibold" color={isActive ? 'onFill' : 'primary'} isTabular>
+        style={tw.style(
+          'rounded-full px-2 py-[3px]',
+          isActive ? 'bg-primary-fill' : 'bg-primary-tint',
+        )}>
+        <AppText
+          variant="label"
+          weight="semibold"
+          color={isActive ? 'onFill' : 'primary'}
+          isTabular>
           {formatTimestamp(startSec)}
         </AppText>
       </View>

@@ -61,7 +61,11 @@ function RecorderContent({navigation, route}: ScreenProps<'Recorder'>): ReactEle
   return (
     <View style={[tw`flex-1 bg-background`, padding]}>
       <View style={tw`flex-row items-center gap-3 px-4 pb-2 pt-1`}>
-        <IconButton icon="chevron-down" label={t('recorder.minimize')} onPress={navigation.goBack} />
+        <IconButton
+          icon="chevron-down"
+          label={t('recorder.minimize')}
+          onPress={navigation.goBack}
+        />
         <AppText role="heading" variant="subheading" numberOfLines={1} style={tw`flex-1`}>
           {subject.title ?? t('recorder.title')}
         </AppText>

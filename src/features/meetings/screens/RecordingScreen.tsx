@@ -28,7 +28,9 @@ function RecordingSkeleton(): ReactElement {
 
 export function RecordingScreen({route}: ScreenProps<'Recording'>): ReactElement {
   const {recordingId} = route.params;
-  const pendingRecording = useAppSelector(selectPendingRecordings).find(({id}) => id === recordingId);
+  const pendingRecording = useAppSelector(selectPendingRecordings).find(
+    ({id}) => id === recordingId,
+  );
   const query = useGetRecordingQuery({recordingId}, {skip: pendingRecording !== undefined});
   const isUnavailable = query.error !== undefined && isRefusal(toApiError(query.error));
 
@@ -37,7 +39,11 @@ export function RecordingScreen({route}: ScreenProps<'Recording'>): ReactElement
   }
   if (query.currentData && !isUnavailable) {
     return (
-      <StoredRecordingView key={recordingId} recording={query.currentData} onRefresh={query.refetch} />
+      <StoredRecordingView
+        key={recordingId}
+        recording={query.currentData}
+        onRefresh={query.refetch}
+      />
     );
   }
   return (

@@ -14,8 +14,10 @@ import {i18n} from '@shared/i18n';
 type UploadState = 'waiting' | 'uploading' | 'upload_failed';
 
 /** A recording on the server, or one that is still only on this phone. */
-export interface ListedRecording<State = RecordingState | UploadState>
-  extends Omit<RecordingItem, 'state'> {
+export interface ListedRecording<State = RecordingState | UploadState> extends Omit<
+  RecordingItem,
+  'state'
+> {
   state: State;
 }
 

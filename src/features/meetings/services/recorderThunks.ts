@@ -42,7 +42,9 @@ function getNotificationText(status: RecorderSession['status']): [string, string
 function reportUnavailableMicrophone(id: string): AppThunk {
   return (dispatch, _getState, {platform}) => {
     dispatch(recorderSessionUpdated({id, status: 'paused'}));
-    dispatch(toastShown({tone: 'error', message: i18n.t('meetings:errors.microphone_unavailable')}));
+    dispatch(
+      toastShown({tone: 'error', message: i18n.t('meetings:errors.microphone_unavailable')}),
+    );
     platform.recordingSession.endSession();
   };
 }

@@ -1,0 +1,3 @@
+<resources>
+    <string name="recording_channel_name">Meeting recording</string>
+</resources>
