@@ -1,4 +1,7 @@
-"""ASGI middleware that refuses a request body as soon as it exceeds its limit."""
+"""ASGI middleware that refuses a request body as soon as it exceeds its limit.
+
+FastAPI's `max_body_size` answers in plain text, without an error code or the limit.
+"""
 
 from starlette.datastructures import Headers
 from starlette.exceptions import HTTPException

@@ -4,6 +4,8 @@ import {useTranslation} from 'react-i18next';
 
 import {Hint} from '@core/hints/Hint';
 import {isInAudience, useCurrentUser} from '@core/session/useCurrentUser';
+import {NextMeetingCard, useTodayMeetings} from '@features/calendar';
+import {useProcessingCount} from '@features/meetings';
 import {NotificationBell} from '@features/notifications';
 import {ListRow, RowGroup, Screen, ScrollContent} from '@shared/components';
 
@@ -14,17 +16,21 @@ export function MoreScreen(): ReactElement {
   const {navigate} = useNavigation();
   const user = useCurrentUser();
   const isLeadership = isInAudience(user, 'leadership');
+  const todayCount = useTodayMeetings().length;
+  const processingCount = useProcessingCount();
 
   return (
     <Screen header="tab" title={t('common:tabs.More')} actions={<NotificationBell />}>
       <ScrollContent>
         <ProfileCard />
+        <NextMeetingCard />
         <RowGroup>
           <Hint id="more" title={t('hints.more.title')} body={t('hints.more.body')}>
             <ListRow
               icon="calendar"
               tone="primary"
               title={t('more.calendar')}
+              value={todayCount > 0 ? t('more.meetingsToday', {count: todayCount}) : undefined}
               onPress={() => navigate('Calendar')}
             />
           </Hint>
@@ -32,6 +38,7 @@ export function MoreScreen(): ReactElement {
             icon="mic"
             tone="danger"
             title={t('more.meetings')}
+            value={processingCount > 0 ? t('more.processing', {count: processingCount}) : undefined}
             onPress={() => navigate('Meetings')}
           />
           {isInAudience(user, 'director') && (
