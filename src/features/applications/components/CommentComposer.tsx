@@ -62,7 +62,7 @@ export function CommentComposer({applicationId, onSent}: CommentComposerProps): 
           multiline
           isLabelHidden
           label={t('comments.label')}
-          placeholder={t('comments.placeholder')}
+          placeholder={t('comments.label')}
           value={text}
           error={lengthError}
           onChangeText={setText}

@@ -164,8 +164,7 @@ export const applications = {
   },
   comments: {
     title: 'Comments',
-    label: 'Comment',
-    placeholder: 'Note for your team, @ to mention',
+    label: 'Comment, or @ a colleague',
     send: 'Send comment',
     mention: 'Mention {{name}}',
     pending: 'Waiting to send',
