@@ -19,8 +19,14 @@ test('application overview', async ({openApp}) => {
   const whyButton = page.getByRole('button', {name: /^Why \d+/});
   await captureScreen(whyButton, 'application-overview');
 
-  await captureScreen(await scrollToTop(page.getByText('Ask', {exact: true})), 'application-metrics');
-  await captureScreen(await scrollToTop(page.getByText('Market', {exact: true})), 'application-answers');
+  await captureScreen(
+    await scrollToTop(page.getByText('Ask', {exact: true})),
+    'application-metrics',
+  );
+  await captureScreen(
+    await scrollToTop(page.getByText('Market', {exact: true})),
+    'application-answers',
+  );
 
   await whyButton.click();
   await page.getByRole('button', {name: /^Traction/}).click();

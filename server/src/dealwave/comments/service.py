@@ -85,19 +85,25 @@ async def create_comment(
     return comment
 
 
+async def get_comment(session: DatabaseSession, *, user: User, comment_id: UUID) -> Comment:
+    statement = select(Comment).filter_by(id=comment_id, fund_id=user.fund_id)
+    comment = await session.scalar(statement.execution_options(populate_existing=True))
+    if comment is None:
+        raise NotFoundError(f"comment {comment_id} not found")
+    return comment
+
+
 async def lock_own_comment(
     session: DatabaseSession, *, user: User, comment_id: UUID
 ) -> tuple[Comment, Application]:
-    statement = select(Comment).filter_by(id=comment_id, fund_id=user.fund_id).with_for_update()
-    comment = await session.scalar(statement)
-    if comment is None:
-        raise NotFoundError(f"comment {comment_id} not found")
+    comment = await get_comment(session, user=user, comment_id=comment_id)
     application = await get_fund_application(
         session, user=user, application_id=comment.application_id, for_update=True
     )
     if comment.author_id != user.id:
         raise ForbiddenError(f"user must be the author of comment {comment_id}")
-    return comment, application
+    # The transaction that held the lock may have changed or deleted the comment.
+    return await get_comment(session, user=user, comment_id=comment_id), application
 
 
 async def update_comment(

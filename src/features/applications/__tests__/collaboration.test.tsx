@@ -143,7 +143,10 @@ describe('documents', () => {
   });
 
   it('opens an uploaded file in the system viewer', async () => {
-    const {user, platform} = await renderApplication({section: 'documents', requests: [buildRequest()]});
+    const {user, platform} = await renderApplication({
+      section: 'documents',
+      requests: [buildRequest()],
+    });
 
     await user.press(await screen.findByText('Shares.pdf'));
 

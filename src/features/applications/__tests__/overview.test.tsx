@@ -26,7 +26,10 @@ describe('score', () => {
     await screen.findByRole('button', {name: 'Why 80?'});
     const change = {id: APPLICATION_ID, version: 2, scoreTotal: 83};
     const scoreChangedAt = new Date().toISOString();
-    stubApi('GET /applications/:id', buildDetail({...change, previousScoreTotal: 80, scoreChangedAt}));
+    stubApi(
+      'GET /applications/:id',
+      buildDetail({...change, previousScoreTotal: 80, scoreChangedAt}),
+    );
 
     await emitEvent({type: 'application.updated', application: buildCard(change)});
 
@@ -84,7 +87,9 @@ describe('currency', () => {
     stubApi('GET /exchange-rates', {...RATE_TABLE, ...overrides});
     const {store} = await renderApplication();
 
-    await waitFor(() => expect(api.endpoints.getExchangeRates.select()(store.getState()).isSuccess).toBe(true));
+    await waitFor(() =>
+      expect(api.endpoints.getExchangeRates.select()(store.getState()).isSuccess).toBe(true),
+    );
 
     expect(screen.getByText('€750K')).toBeOnTheScreen();
     expect(screen.queryByText(/≈/)).not.toBeOnTheScreen();
@@ -103,7 +108,9 @@ describe('decisions', () => {
   });
 
   it('shows the chosen lead', async () => {
-    stubApi('PUT /applications/:id/lead', ({body}) => buildCard({id: APPLICATION_ID, version: 2, ...body}));
+    stubApi('PUT /applications/:id/lead', ({body}) =>
+      buildCard({id: APPLICATION_ID, version: 2, ...body}),
+    );
     const {user} = await renderApplication();
     await user.press(await screen.findByRole('button', {name: 'Lead: No lead'}));
 

@@ -25,6 +25,7 @@ export function ApplicationMenu({card}: ApplicationMenuProps): ReactElement {
   const canDelete = isInAudience(useCurrentUser(), 'leadership');
   const [deleteApplication] = useDeleteApplicationMutation();
   const {id: applicationId, name, isPrivate} = card;
+  const canWritePassNote = card.stage === 'passed' && !isPrivate && !card.hasPassNote;
 
   async function deleteAndLeave(): Promise<void> {
     await deleteApplication({applicationId}).unwrap();
@@ -48,6 +49,11 @@ export function ApplicationMenu({card}: ApplicationMenuProps): ReactElement {
             icon: 'user-round-plus',
             title: t('menu.inviteFounder'),
             onPress: () => navigation.navigate('InviteFounder', {applicationId}),
+          },
+          canWritePassNote && {
+            icon: 'mail',
+            title: t('menu.passNote'),
+            onPress: () => navigation.navigate('PassNote', {applicationId}),
           },
           {
             icon: 'file-plus',

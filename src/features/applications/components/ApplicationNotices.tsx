@@ -24,6 +24,7 @@ export function ApplicationNotices({card}: ApplicationNoticesProps): ReactElemen
             actor ? t('notices.passedBy', {name: actor.name}) : t('common:stages.passed'),
             formatTimeAgo(card.stageChangedAt),
             card.passReason && t(`common:passReasons.${card.passReason}`),
+            card.hasPassNote && t('notices.noteSent'),
           )}
         />
       )}

@@ -8,7 +8,8 @@ import {enqueueOperation} from '@core/offlineQueue/queueThunks';
 import {useCurrentUser} from '@core/session/useCurrentUser';
 import {useFund} from '@core/session/useFund';
 import {useAppDispatch} from '@core/store/hooks';
-import {Chip, IconButton, TextField} from '@shared/components';
+import {Chip, FormError, IconButton} from '@shared/components';
+import {ComposerInput} from '@shared/components/ComposerInput';
 import {useTheme} from '@shared/hooks/useTheme';
 import {createId} from '@shared/utils/ids';
 
@@ -39,7 +40,7 @@ export function CommentComposer({applicationId, onSent}: CommentComposerProps): 
   }
 
   return (
-    <View style={tw`gap-1`}>
+    <View style={tw`gap-1.5`}>
       {suggestions.length > 0 && (
         <ScrollView
           horizontal
@@ -57,17 +58,9 @@ export function CommentComposer({applicationId, onSent}: CommentComposerProps): 
           ))}
         </ScrollView>
       )}
+      <FormError message={lengthError} />
       <View style={tw`flex-row items-end gap-2`}>
-        <TextField
-          multiline
-          isLabelHidden
-          label={t('comments.label')}
-          placeholder={t('comments.label')}
-          value={text}
-          error={lengthError}
-          onChangeText={setText}
-          style={tw`flex-1`}
-        />
+        <ComposerInput label={t('comments.label')} value={text} onChangeText={setText} />
         <IconButton
           variant="primary"
           icon="arrow-up"

@@ -26,9 +26,9 @@ export function PickerButton({
       aria-label={`${label}: ${value}`}
       aria-busy={isLoading}
       onPress={onPress}
-      style={tw`min-h-11 flex-1 flex-row items-center gap-2 rounded-[14px] border border-border bg-surface px-2.5`}>
+      style={tw`min-h-11 min-w-[42%] shrink grow flex-row items-center gap-2 rounded-[14px] border border-border bg-surface px-2.5`}>
       {leading}
-      <AppText weight="semibold" numberOfLines={1} style={tw`flex-1`}>
+      <AppText weight="semibold" numberOfLines={1} style={tw`shrink grow`}>
         {value}
       </AppText>
       {isLoading ? (

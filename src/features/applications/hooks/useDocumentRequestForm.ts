@@ -1,5 +1,4 @@
 import {useNavigation} from '@react-navigation/native';
-import {useState} from 'react';
 import {useForm, type UseFormReturn} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 
@@ -8,7 +7,6 @@ import {useCreateDocumentRequestMutation} from '@core/api/generated';
 import {useToast} from '@core/toasts/useToast';
 import {useDiscardGuard} from '@shared/hooks/useDiscardGuard';
 import type {StackRoutes} from '@shared/types/routes';
-import {createId} from '@shared/utils/ids';
 
 interface RequestValues {
   name: string;
@@ -31,13 +29,11 @@ export function useDocumentRequestForm({
   const navigation = useNavigation();
   const {showToast} = useToast();
   const [createDocumentRequest] = useCreateDocumentRequestMutation();
-  // One id per form, so that sending again after a lost response emails the founders only once.
-  const [id] = useState(createId);
   const form = useForm<RequestValues>({defaultValues: {name, note, dueDate: null}});
   const markSaved = useDiscardGuard(form.formState.isDirty);
 
   async function sendRequest(values: RequestValues): Promise<void> {
-    const documentRequestCreate = {...values, id, applicationId, note: values.note.trim() || null};
+    const documentRequestCreate = {...values, applicationId, note: values.note.trim() || null};
     try {
       await createDocumentRequest({documentRequestCreate}).unwrap();
     } catch (error) {

@@ -10,6 +10,7 @@ export const applications = {
   detailFailed: 'The rest of this application did not load',
   lead: {title: 'Lead', none: 'No lead', invited: 'Invited'},
   notices: {
+    noteSent: 'Note sent to the founder',
     passedBy: 'Passed by {{name}}',
     private: 'Private to your fund. The founder sees nothing until you invite them.',
   },
@@ -17,6 +18,7 @@ export const applications = {
     edit: 'Edit deal',
     inviteFounder: 'Invite founder',
     proposeTimes: 'Propose times',
+    passNote: 'Write a note to the founder',
     record: 'Record a meeting',
     delete: 'Delete application',
     deleteTitle: 'Delete {{name}}?',
@@ -59,11 +61,11 @@ export const applications = {
   },
   team: {
     title: 'Team',
-    experience_one: '{{count}} year of experience',
-    experience_other: '{{count}} years of experience',
+    experience_one: '{{count}} year in the field',
+    experience_other: '{{count}} years in the field',
     fullTime: 'Full-time',
     technical: 'Technical',
-    foundedBefore: 'Founded before',
+    foundedBefore: 'Repeat\u00A0founder',
   },
   answers: {
     title: 'About the company',
