@@ -49,7 +49,7 @@ test('board', async ({openApp}) => {
   await captureScreen(page.getByRole('dialog').getByText('Passed'), 'board-move');
   await page.getByRole('button', {name: 'Close'}).click();
 
-  await dragBoardCard(secondScore, page.viewportSize().width - 50);
+  await dragBoardCard(secondScore, page.viewportSize().width - 45);
   await captureScreen(page.getByTestId('dragged-card'), 'board-drag');
 });
 

@@ -15,17 +15,15 @@ const BADGE_HIT_SLOP = 10;
 
 interface CardBadgesProps {
   card: ApplicationCard;
-  /** Shortens the labels instead of wrapping, for a card with little height. */
-  isSingleRow?: boolean;
 }
 
-export function CardBadges({card, isSingleRow = false}: CardBadgesProps): ReactElement {
+export function CardBadges({card}: CardBadgesProps): ReactElement {
   const {t} = useTranslation('discover');
   const {tw} = useTheme();
   const navigation = useNavigation();
   const {thesisFit, pitchDurationSec, previousDecision} = card;
   return (
-    <View style={tw.style('flex-row gap-1.5', !isSingleRow && 'flex-wrap')}>
+    <View style={tw`flex-row flex-wrap gap-1.5`}>
       {thesisFit && (
         <Badge
           icon="target"

@@ -11,6 +11,8 @@ import {setPassReason} from './stageThunks';
 import type {UndoableChange} from './undoSlice';
 import {useCurrentCard} from './useCurrentCard';
 
+export const REASON_ROW_HEIGHT = 52;
+
 export const PASS_REASONS: PassReason[] = [
   'thesis',
   'too_early',
@@ -33,7 +35,7 @@ export function PassReasonPicker({change}: PassReasonPickerProps): ReactElement 
     <ScrollView
       horizontal
       showsHorizontalScrollIndicator={false}
-      contentContainerStyle={tw`items-center gap-1.5 px-3.5 pb-3`}>
+      contentContainerStyle={[tw`items-center gap-1.5 px-3.5 pb-2`, {height: REASON_ROW_HEIGHT}]}>
       <AppText variant="label" color="overlaySecondary">
         {t('stageChange.reasonPrompt')}
       </AppText>

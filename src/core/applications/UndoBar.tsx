@@ -1,3 +1,4 @@
+import truncate from 'lodash-es/truncate';
 import {useEffect, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {AccessibilityInfo, View} from 'react-native';
@@ -15,12 +16,12 @@ import {ELEVATIONS} from '@shared/constants/theme.config';
 import {useTheme} from '@shared/hooks/useTheme';
 
 import {useAppDispatch, useAppSelector} from '../store/hooks';
-import {PassReasonPicker} from './PassReasonPicker';
+import {PassReasonPicker, REASON_ROW_HEIGHT} from './PassReasonPicker';
 import {undoStageChange} from './stageThunks';
 import {selectUndoableChange, undoClosed, type UndoableChange} from './undoSlice';
 
 const HEADER_HEIGHT = 56;
-const REASON_ROW_HEIGHT = 44;
+const MAX_NAME_LENGTH = 26;
 
 interface UndoCountdownProps {
   change: UndoableChange;
@@ -65,7 +66,7 @@ function UndoCountdown({change}: UndoCountdownProps): ReactElement {
         />
         <AppText variant="caption" color="onFill" numberOfLines={2} style={tw`flex-1`}>
           <AppText variant="caption" weight="semibold" color="onFill">
-            {change.card.name}
+            {truncate(change.card.name, {length: MAX_NAME_LENGTH, omission: '…'})}
           </AppText>{' '}
           {outcome}
         </AppText>

@@ -60,7 +60,7 @@ export function PassedCard({
         />
       </Touchable>
       <View style={tw`flex-row items-center gap-2`}>
-        <View style={tw`flex-1 flex-row flex-wrap gap-2`}>
+        <View style={tw`flex-1 flex-row gap-1.5`}>
           {!isImported && (
             <Chip
               icon={card.passReason ? 'tag' : 'plus'}
@@ -69,6 +69,7 @@ export function PassedCard({
               }
               accessibilityHint={t('passed.reasonTitle')}
               onPress={onEditReason}
+ style={tw`shrink`}
             />
           )}
           {!card.isPrivate && (
@@ -76,6 +77,7 @@ export function PassedCard({
               icon={card.hasPassNote ? 'mail-check' : 'mail'}
               label={t(card.hasPassNote ? 'passed.noteSent' : 'passed.writeNote')}
               onPress={() => navigation.navigate('PassNote', {applicationId: card.id})}
+ style={tw`shrink`}
             />
           )}
         </View>

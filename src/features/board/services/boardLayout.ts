@@ -5,9 +5,9 @@ const LAST_COLUMN_INDEX = BOARD_STAGES.length - 1;
 /** With a column's own padding, it makes the 16-point page margin. */
 export const BOARD_PADDING = 10;
 export const COLUMN_PADDING = 6;
-const NEXT_COLUMN_VISIBLE_WIDTH = 70;
+const NEXT_COLUMN_VISIBLE_WIDTH = 60;
 const MAX_COLUMN_WIDTH = 380;
-const EDGE_ZONE_WIDTH = 48;
+const EDGE_ZONE_WIDTH = 40;
 const MAX_SCROLL_POINTS_PER_MS = 0.6;
 
 export type BoardStage = (typeof BOARD_STAGES)[number];

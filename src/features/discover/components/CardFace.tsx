@@ -1,6 +1,6 @@
-import {memo, type ReactElement} from 'react';
+import {memo, useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
+import {View, type LayoutChangeEvent} from 'react-native';
 
 import type {ApplicationCard} from '@core/api/generated';
 import {CardBadges} from '@core/applications/CardBadges';
@@ -9,7 +9,8 @@ import {usePlatform} from '@shared/hooks/usePlatform';
 import {useTheme} from '@shared/hooks/useTheme';
 import {getScoreTone} from '@shared/utils/scores';
 
-import type {CardDensity} from '../services/cardDensity';
+import {useFontScale} from '../hooks/useFontScale';
+import {BADGE_ROW_HEIGHT, getCardDensity} from '../services/cardDensity';
 import {CardFindings} from './CardFindings';
 import {CardFooter} from './CardFooter';
 import {CardHeader} from './CardHeader';
@@ -17,15 +18,22 @@ import {CardMetrics} from './CardMetrics';
 
 interface CardFaceProps {
   card: ApplicationCard;
-  density: CardDensity;
+  height: number;
   onOpen: () => void;
 }
 
-function CardFaceView({card, density, onOpen}: CardFaceProps): ReactElement {
+function CardFaceView({card, height, onOpen}: CardFaceProps): ReactElement {
   const {t} = useTranslation('discover');
   const {colors, tw} = useTheme();
   const {Gradient} = usePlatform();
-  const {isCompact, summaryLineCount, hasMetrics} = density;
+  const fontScale = useFontScale();
+  const [badgeRowCount, setBadgeRowCount] = useState(1);
+  const {isCompact, summaryLineCount, hasMetrics} = getCardDensity(height / fontScale, badgeRowCount);
+
+  function countBadgeRows({nativeEvent}: LayoutChangeEvent): void {
+    setBadgeRowCount(Math.ceil(nativeEvent.layout.height / fontScale / BADGE_ROW_HEIGHT));
+  }
+
   return (
     <View
       style={tw.style(
@@ -39,7 +47,7 @@ function CardFaceView({card, density, onOpen}: CardFaceProps): ReactElement {
       />
       <View style={tw.style('shrink overflow-hidden', isCompact ? 'gap-2' : 'gap-3')}>
         <CardHeader card={card} isCompact={isCompact} onOpen={onOpen} />
-        <CardBadges card={card} isSingleRow={isCompact} />
+        <View onLayout={countBadgeRows}><CardBadges card={card} /></View>
         <AppText numberOfLines={summaryLineCount} style={tw`shrink`}>
           {card.summarySource !== 'rubric' && (
             <AppText weight="semibold" color="accent">

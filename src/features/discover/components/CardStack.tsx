@@ -4,8 +4,6 @@ import {useWindowDimensions, View} from 'react-native';
 import {useTheme} from '@shared/hooks/useTheme';
 
 import type {DecideCard} from '../hooks/useDecideCard';
-import {useFontScale} from '../hooks/useFontScale';
-import {getCardDensity} from '../services/cardDensity';
 import type {CardLayer} from '../services/deckState';
 import {SwipeCard} from './SwipeCard';
 
@@ -21,7 +19,6 @@ export function CardStack({layers, onDecide}: CardStackProps): ReactElement {
   const {tw} = useTheme();
   const windowHeight = useWindowDimensions().height;
   const [height, setHeight] = useState(windowHeight * ESTIMATED_SHARE_OF_WINDOW_HEIGHT);
-  const density = getCardDensity(height, useFontScale());
   return (
     <View
       pointerEvents="box-none"
@@ -33,7 +30,7 @@ export function CardStack({layers, onDecide}: CardStackProps): ReactElement {
         />
       )}
       {layers.map(layer => (
-        <SwipeCard key={layer.card.id} {...layer} density={density} onDecide={onDecide} />
+        <SwipeCard key={layer.card.id} {...layer} height={height} onDecide={onDecide} />
       ))}
     </View>
   );

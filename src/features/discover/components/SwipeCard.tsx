@@ -7,17 +7,16 @@ import {useTheme} from '@shared/hooks/useTheme';
 
 import type {DecideCard} from '../hooks/useDecideCard';
 import {useSwipe} from '../hooks/useSwipe';
-import type {CardDensity} from '../services/cardDensity';
 import type {CardLayer} from '../services/deckState';
 import {CardFace} from './CardFace';
 import {SwipeStamp} from './SwipeStamp';
 
 interface SwipeCardProps extends CardLayer {
-  density: CardDensity;
+  height: number;
   onDecide: DecideCard;
 }
 
-function SwipeCardView({card, position, density, onDecide}: SwipeCardProps): ReactElement {
+function SwipeCardView({card, position, height, onDecide}: SwipeCardProps): ReactElement {
   const {tw} = useTheme();
   const openApplication = useOpenApplication(card.id);
   const {gesture, offsetX, cardStyle} = useSwipe({
@@ -34,7 +33,7 @@ function SwipeCardView({card, position, density, onDecide}: SwipeCardProps): Rea
         aria-hidden={!isTop}
         pointerEvents={isTop ? 'auto' : 'none'}
         style={[tw`absolute inset-0`, cardStyle]}>
-        <CardFace card={card} density={density} onOpen={openApplication} />
+        <CardFace card={card} height={height} onOpen={openApplication} />
         <SwipeStamp decision="take" offsetX={offsetX} />
         <SwipeStamp decision="pass" offsetX={offsetX} />
       </Animated.View>

@@ -5,7 +5,7 @@ export const board = {
   stageCount: '{{stage}} {{count}}',
   columnLabel: '{{stage}} column',
   asked: '{{amount}} asked',
-  excludedAmounts: 'Leaves out {{amounts}}: no exchange rate',
+  excludedAmounts: 'Without {{amounts}} (no rate)',
   move: 'Move {{name}}',
   noLead: 'No lead yet',
   status: {
@@ -80,7 +80,7 @@ export const board = {
   hints: {
     board: {
       title: 'Move deals along',
-      body: 'Jump to a stage here. Hold a card, then drag it to another column.',
+      body: 'Hold a card, then drag it to another column. This row jumps to a stage, and ends with Passed.',
     },
     passed: {
       title: 'Nothing is final',
