@@ -22,24 +22,28 @@ function getColumn(page, stageName) {
   return page.getByRole('region', {name: `${stageName} column`});
 }
 
-test('invited manager signs in and sees the hint once', {tag: '@acceptance-1'}, async ({page, fund}) => {
-  await requestSignInCode(page, fund.manager.email);
-  await page.getByLabel('Six-digit code').fill(await waitForCode(fund.manager.email));
+test(
+  'invited manager signs in and sees the hint once',
+  {tag: '@acceptance-1'},
+  async ({page, fund}) => {
+    await requestSignInCode(page, fund.manager.email);
+    await page.getByLabel('Six-digit code').fill(await waitForCode(fund.manager.email));
 
-  for (const name of ['Discover', 'Board', 'Chats', 'Agent', 'More']) {
-    await expect(page.getByRole('tab', {name})).toBeVisible();
-  }
-  await expect(page.getByRole('tooltip')).toContainText('Two ways to review');
-  const hintSaved = page.waitForResponse(/hints/);
-  await page.getByRole('button', {name: 'Got it'}).click();
-  await hintSaved;
+    for (const name of ['Discover', 'Board', 'Chats', 'Agent', 'More']) {
+      await expect(page.getByRole('tab', {name})).toBeVisible();
+    }
+    await expect(page.getByRole('tooltip')).toContainText('Two ways to review');
+    const hintSaved = page.waitForResponse(/hints/);
+    await page.getByRole('button', {name: 'Got it'}).click();
+    await hintSaved;
 
-  await page.clock.install();
-  await page.reload();
-  await expect(page.getByText('No new applications')).toBeVisible();
-  await page.clock.runFor('00:02');
-  await expect(page.getByRole('tooltip')).toBeHidden();
-});
+    await page.clock.install();
+    await page.reload();
+    await expect(page.getByText('No new applications')).toBeVisible();
+    await page.clock.runFor('00:02');
+    await expect(page.getByRole('tooltip')).toBeHidden();
+  },
+);
 
 test('unknown email is refused and loads no data', {tag: '@acceptance-2'}, async ({page}) => {
   const requestedUrls = [];
@@ -88,7 +92,10 @@ test('tapping a card opens its application', async ({openApp, fund}) => {
   await expect(page).toHaveURL(`/applications/${application.id}`);
 });
 
-test('cached deck is still shown ten minutes after a cold start offline', async ({openApp, fund}) => {
+test('cached deck is still shown ten minutes after a cold start offline', async ({
+  openApp,
+  fund,
+}) => {
   await createApplication(fund, {name: 'Voltgrid'});
   const page = await openApp(fund.manager, '/discover?mode=cards');
   await expect(page.getByRole('heading', {name: 'Voltgrid'})).toBeVisible();

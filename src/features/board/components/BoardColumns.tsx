@@ -1,9 +1,11 @@
+import mapValues from 'lodash-es/mapValues';
 import {useRef, useState, type ReactElement, type ReactNode} from 'react';
 import {View} from 'react-native';
 import Animated, {useSharedValue} from 'react-native-reanimated';
 
 import type {ApplicationCard, BoardSummary} from '@core/api/generated';
 import type {CardListQuery} from '@core/applications/cardList';
+import {useMeetingTimeFormat, useNextMeetings} from '@features/calendar';
 import {useTheme} from '@shared/hooks/useTheme';
 
 import {BoardDragContext, useBoardDrag} from '../hooks/useBoardDrag';
@@ -28,7 +30,11 @@ export function BoardColumns({query, summary, scroll, children}: BoardColumnsPro
   const containerRef = useRef<View>(null);
   const containerTop = useSharedValue(0);
   const [cardToMove, setCardToMove] = useState<ApplicationCard | null>(null);
-  const meetingTimes: Record<string, string | undefined> = {};
+  const formatMeetingTime = useMeetingTimeFormat();
+  const meetingTimes = mapValues(
+    useNextMeetings(),
+    meeting => meeting && formatMeetingTime(meeting.startAt),
+  );
 
   function measureContainer(): void {
     containerRef.current?.measure((_x, _y, _width, _height, _pageX, pageY) =>

@@ -33,7 +33,11 @@ export function DropHighlight({stage}: DropHighlightProps): ReactElement {
         tw`pointer-events-none absolute inset-x-1 inset-y-0 overflow-hidden rounded-t-[18px] border-[1.5px] border-b-0 border-primary bg-primary-tint/85`,
         fadeStyle,
       ]}>
-      <AppText variant="caption" weight="semibold" color="primary" style={tw`bg-primary-tint px-2 py-1.5`}>
+      <AppText
+        variant="caption"
+        weight="semibold"
+        color="primary"
+        style={tw`bg-primary-tint px-2 py-1.5`}>
         {draggedCard && t(`stages.${stage}`)}
       </AppText>
     </Animated.View>

@@ -2,6 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
+import {useKeyboardState} from 'react-native-keyboard-controller';
 
 import {applyFormError} from '@core/api/formErrors';
 import {
@@ -14,7 +15,15 @@ import {describeCompany} from '@core/applications/cardText';
 import {Hint} from '@core/hints/Hint';
 import {useCurrentUser} from '@core/session/useCurrentUser';
 import {useToast} from '@core/toasts/useToast';
-import {Button, Callout, Card, FormTextField, Screen, ScrollContent} from '@shared/components';
+import {
+  Button,
+  Callout,
+  Card,
+  FormError,
+  FormTextField,
+  Screen,
+  ScrollContent,
+} from '@shared/components';
 import {useDiscardGuard} from '@shared/hooks/useDiscardGuard';
 import {useTheme} from '@shared/hooks/useTheme';
 import {i18n} from '@shared/i18n';
@@ -41,6 +50,7 @@ export function PassNoteForm({application}: PassNoteFormProps): ReactElement {
   const {showToast} = useToast();
   const navigation = useNavigation();
   const user = useCurrentUser();
+  const isKeyboardVisible = useKeyboardState(state => state.isVisible);
   const [sendPassNote] = useSendPassNoteMutation();
   const form = useForm<PassNoteCreate>({defaultValues: {text: composeNote(application, user)}});
   const {errors, isDirty, isSubmitting} = form.formState;
@@ -59,7 +69,7 @@ export function PassNoteForm({application}: PassNoteFormProps): ReactElement {
 
   const footer = (
     <>
-      {errors.root?.message && <Callout tone="danger" message={errors.root.message} />}
+      <FormError message={errors.root?.message} />
       <Hint id="passNote" title={t('hints.passNote.title')} body={t('hints.passNote.body')}>
         <Button
           icon="send"
@@ -73,15 +83,19 @@ export function PassNoteForm({application}: PassNoteFormProps): ReactElement {
   return (
     <Screen header="close" title={t('note.title')} footer={footer}>
       <ScrollContent>
-        <Card style={tw`p-3`}>
-          <CompanyRow card={application} subtitle={describeCompany(application)} />
-        </Card>
+        {!isKeyboardVisible && (
+          <Card style={tw`p-3`}>
+            <CompanyRow card={application} subtitle={describeCompany(application)} />
+          </Card>
+        )}
         <FormTextField
           multiline
           control={form.control}
           name="text"
           rules={{...FORM_RULES.required, ...FORM_RULES.longText}}
           label={t('note.label')}
+          // The default height fits above the keyboard; without it, the whole note is in view.
+          inputStyle={!isKeyboardVisible && tw`max-h-88 min-h-88`}
         />
         <Callout message={t('note.explanation')} />
       </ScrollContent>

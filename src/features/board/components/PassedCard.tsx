@@ -69,7 +69,7 @@ export function PassedCard({
               }
               accessibilityHint={t('passed.reasonTitle')}
               onPress={onEditReason}
- style={tw`shrink`}
+              style={tw`shrink`}
             />
           )}
           {!card.isPrivate && (
@@ -77,7 +77,7 @@ export function PassedCard({
               icon={card.hasPassNote ? 'mail-check' : 'mail'}
               label={t(card.hasPassNote ? 'passed.noteSent' : 'passed.writeNote')}
               onPress={() => navigation.navigate('PassNote', {applicationId: card.id})}
- style={tw`shrink`}
+              style={tw`shrink`}
             />
           )}
         </View>

@@ -84,7 +84,9 @@ describe('two managers on one card', () => {
 
     await swipeRight(VOLTGRID);
 
-    expect(await screen.findByText('Colin West already moved Voltgrid to Passed.')).toBeOnTheScreen();
+    expect(
+      await screen.findByText('Colin West already moved Voltgrid to Passed.'),
+    ).toBeOnTheScreen();
   });
 
   it('keeps the refused card out of the deck until the list is refetched', async () => {

@@ -28,7 +28,10 @@ function CardFaceView({card, height, onOpen}: CardFaceProps): ReactElement {
   const {Gradient} = usePlatform();
   const fontScale = useFontScale();
   const [badgeRowCount, setBadgeRowCount] = useState(1);
-  const {isCompact, summaryLineCount, hasMetrics} = getCardDensity(height / fontScale, badgeRowCount);
+  const {isCompact, summaryLineCount, hasMetrics} = getCardDensity(
+    height / fontScale,
+    badgeRowCount,
+  );
 
   function countBadgeRows({nativeEvent}: LayoutChangeEvent): void {
     setBadgeRowCount(Math.ceil(nativeEvent.layout.height / fontScale / BADGE_ROW_HEIGHT));
@@ -47,7 +50,9 @@ function CardFaceView({card, height, onOpen}: CardFaceProps): ReactElement {
       />
       <View style={tw.style('shrink overflow-hidden', isCompact ? 'gap-2' : 'gap-3')}>
         <CardHeader card={card} isCompact={isCompact} onOpen={onOpen} />
-        <View onLayout={countBadgeRows}><CardBadges card={card} /></View>
+        <View onLayout={countBadgeRows}>
+          <CardBadges card={card} />
+        </View>
         <AppText numberOfLines={summaryLineCount} style={tw`shrink`}>
           {card.summarySource !== 'rubric' && (
             <AppText weight="semibold" color="accent">

@@ -6,7 +6,9 @@ import type {CardListQuery} from '@core/applications/cardList';
 import {selectFilters, selectSort} from '@core/applications/reviewSlice';
 import {Hint} from '@core/hints/Hint';
 import {useAppSelector} from '@core/store/hooks';
+import {FeedPager} from '@features/feed';
 import {IconButton, Screen, SegmentedControl} from '@shared/components';
+import {ScreenHeader} from '@shared/components/ScreenHeader';
 
 import {Deck} from '../components/Deck';
 import {DeckToolbar} from '../components/DeckToolbar';
@@ -31,6 +33,10 @@ export function DiscoverScreen(): ReactElement {
     </Hint>
   );
 
+  if (mode === 'feed') {
+    const header = <ScreenHeader header="tab" title={title} actions={modeToggle} />;
+    return <FeedPager header={header} onOpenCards={() => setMode('cards')} />;
+  }
   return (
     <Screen
       header="tab"
