@@ -68,6 +68,14 @@ it('shows Read once the other side has seen a message', async () => {
   expect(await screen.findByText(/· Read$/)).toBeOnTheScreen();
 });
 
+it('groups received messages whether or not they have been read', async () => {
+  stubThread({messages: [buildMessage(1, {isRead: true}), buildMessage(2)]});
+
+  await renderApp({path: THREAD_PATH});
+
+  expect(await screen.findAllByText(/^Frida Holt · /)).toHaveLength(1);
+});
+
 it('tells a founder without a manager that the chat is not open', async () => {
   stubThread({status: 'awaiting_fund'});
 

@@ -39,7 +39,8 @@ export function MessageBubble({message, isOwn}: MessageBubbleProps): ReactElemen
     <View
       style={tw.style(
         'max-w-[82%] overflow-hidden rounded-[18px]',
-        isOwn ? 'rounded-br-md bg-primary-fill' : 'rounded-bl-md border border-border bg-surface',
+        isOwn ? 'bg-primary-fill' : 'border border-border bg-surface',
+        !message.image && (isOwn ? 'rounded-br-md' : 'rounded-bl-md'),
         isUnsent(message) && 'opacity-90',
       )}>
       <MessageContent message={message} isOwn={isOwn} />

@@ -1,6 +1,5 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
 
 import type {ThreadSummary} from '@core/api/generated';
 import {HoldToRecordButton} from '@core/audio/HoldToRecordButton';
@@ -40,10 +39,12 @@ export function MessageComposer({thread}: MessageComposerProps): ReactElement {
           message={t('composer.tooLong', {limit: LIMITS.textLength, excessLength})}
         />
       )}
-      <View style={tw`-ml-3 flex-row items-end gap-2`}>
-        <Hint id="chat" title={t('hints.chat.title')} body={t('hints.chat.body')}>
-          <AttachButton recipientName={thread.title} onAttach={sendFile} />
-        </Hint>
+      <Hint
+        id="chat"
+        title={t('hints.chat.title')}
+        body={t('hints.chat.body')}
+        style={tw`-ml-3 flex-row items-end gap-2`}>
+        <AttachButton recipientName={thread.title} onAttach={sendFile} />
         <ComposerInput label={t('composer.label')} value={draftText} onChangeText={setDraftText} />
         {body ? (
           <IconButton
@@ -56,7 +57,7 @@ export function MessageComposer({thread}: MessageComposerProps): ReactElement {
         ) : (
           <HoldToRecordButton onRecorded={sendVoiceNote} />
         )}
-      </View>
+      </Hint>
     </>
   );
 }

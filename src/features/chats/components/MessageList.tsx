@@ -2,6 +2,7 @@ import {FlashList, type FlashListRef} from '@shopify/flash-list';
 import {useEffect, useMemo, useRef, useState, type ReactElement} from 'react';
 
 import type {ThreadDetail} from '@core/api/generated';
+import {useCurrentUser} from '@core/session/useCurrentUser';
 import {useTheme} from '@shared/hooks/useTheme';
 
 import {useAnchorIndex} from '../hooks/useAnchorIndex';
@@ -19,8 +20,8 @@ const SCROLL_ANCHORING = {
   startRenderingFromBottom: true,
   autoscrollToBottomThreshold: NEAR_BOTTOM_RATIO,
 };
-// A message is on screen when all of it is visible or, for a long one, when it fills this share.
-const VIEWABILITY = {viewAreaCoveragePercentThreshold: 30, minimumViewTime: 300};
+// About one line of text. A share of the message itself would exclude one that is screens long.
+const VIEWABILITY = {viewAreaCoveragePercentThreshold: 3, minimumViewTime: 300};
 
 interface MessageListProps {
   thread: ThreadDetail;
@@ -40,7 +41,8 @@ export function MessageList({
   matchSequence,
 }: MessageListProps): ReactElement {
   const {tw} = useTheme();
-  const rows = useMemo(() => buildMessageRows(messages), [messages]);
+  const {id: userId} = useCurrentUser();
+  const rows = useMemo(() => buildMessageRows(messages, userId), [messages, userId]);
   const listRef = useRef<FlashListRef<MessageRowModel>>(null);
   const [visibleIds, setVisibleIds] = useState<string[]>([]);
   const [isScrolledUp, setIsScrolledUp] = useState(false);

@@ -12,19 +12,20 @@ export interface MessageRowModel {
   endsGroup: boolean;
 }
 
-function continuesGroup(message: ThreadMessage, next: ThreadMessage): boolean {
+function continuesGroup(message: ThreadMessage, next: ThreadMessage, userId: string): boolean {
   const status = getDeliveryStatus(message);
   const hasOwnControls = status === 'failed' || message.upload !== undefined;
+  const hasDistinctStatus = message.senderId === userId && getDeliveryStatus(next) !== status;
   return (
     !hasOwnControls &&
+    !hasDistinctStatus &&
     next.senderId === message.senderId &&
-    getDeliveryStatus(next) === status &&
     isSameDay(next.createdAt, message.createdAt) &&
     differenceInMinutes(next.createdAt, message.createdAt) < MAX_GROUP_GAP_MIN
   );
 }
 
-export function buildMessageRows(messages: ThreadMessage[]): MessageRowModel[] {
+export function buildMessageRows(messages: ThreadMessage[], userId: string): MessageRowModel[] {
   return messages.map((message, index) => {
     const previous = messages[index - 1];
     const next = messages[index + 1];
@@ -34,7 +35,7 @@ export function buildMessageRows(messages: ThreadMessage[]): MessageRowModel[] {
       startsDay: previous
         ? !isSameDay(previous.createdAt, message.createdAt)
         : message.sequence === 1,
-      endsGroup: !next || !continuesGroup(message, next),
+      endsGroup: !next || !continuesGroup(message, next, userId),
     };
   });
 }

@@ -77,7 +77,7 @@ export const chats = {
     },
     chat: {
       title: 'More than text',
-      body: 'Attach a photo or a file here, or hold the microphone to record a voice note.',
+      body: 'Tap + for a photo or a file, or hold the microphone to record a voice note.',
     },
     newChat: {title: 'Find anyone', body: 'The newest applications are listed. Search for others.'},
   },
