@@ -8,7 +8,8 @@ test('a manager adds a deal and invites its founder', async ({fund, openApp}) =>
   await page.getByLabel('Company name').fill('Acme');
   await page.getByLabel('Founder’s email').fill(founderEmail);
   await page.getByRole('button', {name: 'Add deal'}).click();
-  await page.getByRole('button', {name: 'Invite founder'}).click();
+  await page.getByRole('button', {name: 'More actions'}).click();
+  await page.getByRole('dialog').getByRole('button', {name: 'Invite founder'}).click();
 
   await page.getByRole('button', {name: 'Send invitation'}).click();
 

@@ -45,12 +45,14 @@ async def test_stage_reaches_founder_after_its_delay(
     assert (await get_detail(founder_client, application.id))["stage"] == expected_stage
 
 
-async def test_unrevealed_take_changes_nothing_in_founder_response(
-    manager_client, founder_client, application
+@pytest.mark.parametrize("stage", [Stage.NEW, Stage.IN_REVIEW])
+async def test_unrevealed_move_changes_nothing_in_founder_response(
+    manager_client, founder_client, create_application, stage
 ):
+    application = await create_application(founder=founder_client, stage=stage, founder_stage=stage)
     detail_before = await get_detail(founder_client, application.id)
 
-    await update_stage(manager_client, application.id, stage="in_review")
+    await update_stage(manager_client, application.id, stage="pipeline", expected_stage=stage)
 
     assert await get_detail(founder_client, application.id) == detail_before
 

@@ -9,6 +9,7 @@ export const addTagTypes = [
   'meetings',
   'calendarFeed',
   'chats',
+  'privateDeals',
   'documentRequests',
   'founderDocumentRequests',
   'feed',
@@ -361,7 +362,7 @@ const injectedRtkApi = api
       }),
       getPrivateDeal: build.query<GetPrivateDealApiResponse, GetPrivateDealApiArg>({
         query: queryArg => ({url: `/deals/${encodeURIComponent(String(queryArg.applicationId))}`}),
-        providesTags: [],
+        providesTags: ['privateDeals'],
       }),
       updateDeal: build.mutation<UpdateDealApiResponse, UpdateDealApiArg>({
         query: queryArg => ({
@@ -369,7 +370,7 @@ const injectedRtkApi = api
           method: 'PATCH',
           body: queryArg.dealUpdate,
         }),
-        invalidatesTags: ['applicationLists', 'applicationDetails'],
+        invalidatesTags: ['applicationLists', 'applicationDetails', 'privateDeals'],
       }),
       inviteFounder: build.mutation<InviteFounderApiResponse, InviteFounderApiArg>({
         query: queryArg => ({

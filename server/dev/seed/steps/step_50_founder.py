@@ -73,7 +73,7 @@ async def run_step(runtime: Runtime) -> None:
         application.founder_stage = Stage.PASSED
         application.pass_note = dataset["pass_note"]
 
-    async with begin_past_transaction(runtime, days_ago=3) as session:
+    async with runtime.begin_transaction() as session:
         founder = await get_seeded_user(session, FOUNDER_EMAIL)
         [startup_id] = await list_startup_ids(session, user=founder)
         await add_founder(
@@ -83,6 +83,8 @@ async def run_step(runtime: Runtime) -> None:
             name="Tom Berg",
             field="email",
         )
+
+    async with begin_past_transaction(runtime, days_ago=3) as session:
         manager = await get_seeded_user(session, "maya@northline.example")
         deal = DealCreate(id=uuid4(), **dataset["private_deal"])
         await create_deal(session, user=manager, request=deal)

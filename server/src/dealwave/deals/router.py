@@ -33,14 +33,14 @@ async def search_duplicate_deals(
     return await find_duplicates(session, user=user, query=query)
 
 
-@router.get("/{application_id}")
+@router.get("/{application_id}", tags=["privateDeals"])
 async def get_private_deal(
     application_id: UUID, session: RequestSession, user: CurrentUser
 ) -> PrivateDeal:
     return await service.get_private_deal(session, user=user, application_id=application_id)
 
 
-@router.patch("/{application_id}", tags=["applicationLists", "applicationDetails"])
+@router.patch("/{application_id}", tags=["applicationLists", "applicationDetails", "privateDeals"])
 async def update_deal(
     application_id: UUID, body: DealUpdate, session: RequestSession, user: CurrentUser
 ) -> ApplicationCard:

@@ -6,14 +6,14 @@ import {View} from 'react-native';
 import {useToast} from '@core/toasts/useToast';
 import {useFileActions} from '@core/uploads/useFileActions';
 import {AppText, IconButton, IconTile, Logo, Touchable} from '@shared/components';
-import {LIMITS, MEGABYTE} from '@shared/constants/limits.config';
+import {LIMITS} from '@shared/constants/limits.config';
 import {useTheme} from '@shared/hooks/useTheme';
+import {isValidLogo} from '@shared/utils/logos';
 
 import type {LogoValue} from '../hooks/useLogoUpload';
 import {FieldFrame} from './FieldFrame';
 
 const LOGO_SIZE = 56;
-const LOGO_CONTENT_TYPE = /^image\/(png|jpe?g)$/;
 
 export function LogoField(): ReactElement {
   const {t} = useTranslation('deals');
@@ -29,7 +29,7 @@ export function LogoField(): ReactElement {
     if (!file) {
       return;
     }
-    if (LOGO_CONTENT_TYPE.test(file.contentType) && file.sizeBytes <= limitMb * MEGABYTE) {
+    if (isValidLogo(file)) {
       field.onChange({url: file.uri, file});
     } else {
       showToast(t('logo.invalid', {limitMb}), 'error');

@@ -1,8 +1,9 @@
 import {useTranslation} from 'react-i18next';
 
 import {useGetFactOptionsQuery} from '@core/api/generated';
+import {ROUNDS} from '@shared/constants/rounds.config';
 
-import {PRODUCT_STAGES, ROUNDS} from '../services/factsForm';
+import {PRODUCT_STAGES} from '../services/factsForm';
 
 const CHOICES_LIFETIME_SEC = 60 * 60;
 export const CHOICES_QUERY_OPTIONS = {refetchOnMountOrArgChange: CHOICES_LIFETIME_SEC};

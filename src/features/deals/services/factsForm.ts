@@ -5,7 +5,6 @@ import type {FactsEdit, PrivateDeal} from '@core/api/generated';
 
 import type {LogoValue} from '../hooks/useLogoUpload';
 
-export const ROUNDS = ['pre_seed', 'seed', 'series_a', 'series_b', 'series_c_plus'] as const;
 export const PRODUCT_STAGES = ['idea', 'prototype', 'beta', 'live'] as const;
 export const TEAM_TRAITS = ['isFullTime', 'isTechnical', 'hasFoundedBefore'] as const;
 export const SECTIONS = ['company', 'story', 'numbers', 'team'] as const;

@@ -8,6 +8,7 @@ import {
   buildFounderDocument,
   buildFounderRequest,
   buildPlanStep,
+  buildTypedFacts,
 } from '@testing/founderBuilders';
 import {renderApp} from '@testing/renderApp';
 
@@ -137,6 +138,45 @@ describe('improvement plan', () => {
     await user.press(await screen.findByRole('button', {name: 'Show 1 more step'}));
 
     expect(screen.getByText('Add your logo')).toBeOnTheScreen();
+  });
+});
+
+describe('editing while a co-founder saves another field', () => {
+  const team = ['Frida', 'Tom'].map(name => ({name, role: '', experienceYears: ''}));
+
+  async function editDuringRemoteChange() {
+    const {user} = await renderFounderApp(`${DETAIL_PATH}/edit?field=team`, {
+      facts: buildTypedFacts({team}),
+    });
+    await user.press(await screen.findByRole('button', {name: 'Remove Team member 2'}));
+    await user.press(screen.getByRole('tab', {name: 'Story'}));
+    await user.paste(screen.getByLabelText('Problem'), 'Idle batteries');
+    await user.press(screen.getByRole('tab', {name: 'Company'}));
+    stubApi(
+      'GET /founder/applications/:id',
+      buildFounderApplication({facts: buildTypedFacts({team, city: 'Oslo'})}),
+    );
+    await emitEvent({type: 'founder.application.updated', applicationId: 'application-1'});
+    await screen.findByDisplayValue('Oslo');
+    return user;
+  }
+
+  it('saves only its own changes', async () => {
+    const requests = stubApi('PATCH /founder/applications/:id', buildFounderApplication());
+    const user = await editDuringRemoteChange();
+
+    await user.press(screen.getByRole('button', {name: 'Save'}));
+
+    await screen.findByText('Changes saved');
+    expect(requests[0].body.facts).toEqual({problem: 'Idle batteries', team: [team[0]]});
+  });
+
+  it('still asks before discarding them', async () => {
+    const user = await editDuringRemoteChange();
+
+    await user.press(screen.getByRole('button', {name: 'Close'}));
+
+    expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
   });
 });
 

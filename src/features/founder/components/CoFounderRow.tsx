@@ -3,8 +3,8 @@ import {useTranslation} from 'react-i18next';
 
 import {useRemoveCoFounderMutation, type CoFounder, type StartupTeam} from '@core/api/generated';
 import {useCurrentUser} from '@core/session/useCurrentUser';
-import {useToast} from '@core/toasts/useToast';
-import {Avatar, Badge, IconButton, ListRow, useConfirm} from '@shared/components';
+import {useConfirmedRemoval} from '@core/toasts/useConfirmedRemoval';
+import {Avatar, Badge, IconButton, ListRow} from '@shared/components';
 import {useTheme} from '@shared/hooks/useTheme';
 
 interface CoFounderRowProps {
@@ -15,25 +15,19 @@ interface CoFounderRowProps {
 export function CoFounderRow({startup, founder}: CoFounderRowProps): ReactElement {
   const {t} = useTranslation('founder');
   const {tw} = useTheme();
-  const requestConfirmation = useConfirm();
-  const {showError} = useToast();
+  const confirmRemoval = useConfirmedRemoval();
   const [removeCoFounder, {isLoading}] = useRemoveCoFounderMutation();
   const isCurrentUser = useCurrentUser().email === founder.email;
   const action = isCurrentUser ? 'leave' : 'remove';
   const names = {name: founder.name, startup: startup.name};
 
-  async function confirmAndRemove(): Promise<void> {
-    const isConfirmed = await requestConfirmation({
+  function confirmAndRemove(): Promise<void> {
+    return confirmRemoval({
       title: t(`coFounders.${action}.title`, names),
       message: t(`coFounders.${action}.message`, names),
       confirmLabel: t(`coFounders.${action}.confirm`),
-      isDestructive: true,
+      onConfirm: () => removeCoFounder({startupId: startup.id, email: founder.email}).unwrap(),
     });
-    if (isConfirmed) {
-      await removeCoFounder({startupId: startup.id, email: founder.email})
-        .unwrap()
-        .catch(showError);
-    }
   }
 
   return (

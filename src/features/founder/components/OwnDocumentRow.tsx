@@ -2,9 +2,9 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {useDeleteFounderDocumentMutation, type FounderDocument} from '@core/api/generated';
-import {useToast} from '@core/toasts/useToast';
+import {useConfirmedRemoval} from '@core/toasts/useConfirmedRemoval';
 import {useFileActions} from '@core/uploads/useFileActions';
-import {ActionSheet, Icon, ListRow, useConfirm} from '@shared/components';
+import {ActionSheet, Icon, ListRow} from '@shared/components';
 import {useDisclosure} from '@shared/hooks/useDisclosure';
 import {describeFile} from '@shared/utils/files';
 import {joinDetails} from '@shared/utils/text';
@@ -19,24 +19,20 @@ interface OwnDocumentRowProps extends ApplicationProps {
 
 export function OwnDocumentRow({application, document}: OwnDocumentRowProps): ReactElement {
   const {t} = useTranslation(['founder', 'common']);
-  const requestConfirmation = useConfirm();
-  const {showError} = useToast();
+  const confirmRemoval = useConfirmedRemoval();
   const {openFile} = useFileActions();
   const {isOpen, onOpen, onClose} = useDisclosure();
   const {addDocument, ...uploadState} = useAddDocument(application);
   const [deleteDocument, {isLoading: isDeleting}] = useDeleteFounderDocumentMutation();
   const {id: documentId, kind, file} = document;
 
-  async function confirmAndDelete(): Promise<void> {
-    const isConfirmed = await requestConfirmation({
+  function confirmAndDelete(): Promise<void> {
+    return confirmRemoval({
       title: t('documents.deleteTitle'),
       message: t('documents.deleteMessage', {fund: application.fund.name, name: file.name}),
       confirmLabel: t('common:actions.delete'),
-      isDestructive: true,
+      onConfirm: () => deleteDocument({applicationId: application.id, documentId}).unwrap(),
     });
-    if (isConfirmed) {
-      await deleteDocument({applicationId: application.id, documentId}).unwrap().catch(showError);
-    }
   }
 
   return (

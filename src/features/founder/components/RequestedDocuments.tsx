@@ -8,6 +8,7 @@ import {
   type FileLink,
   type FounderDocumentRequest,
 } from '@core/api/generated';
+import {useDocumentUpload} from '@core/uploads/useDocumentUpload';
 import {useFileActions} from '@core/uploads/useFileActions';
 import {
   ActionSheet,
@@ -24,7 +25,6 @@ import {useTheme} from '@shared/hooks/useTheme';
 import {formatShortDate} from '@shared/utils/dates';
 import {describeFile} from '@shared/utils/files';
 
-import {useDocumentUpload} from '../hooks/useDocumentUpload';
 import type {ApplicationProps} from './ApplicationProps';
 import {UploadProgress} from './UploadProgress';
 

@@ -4,7 +4,8 @@ import {View} from 'react-native';
 
 import {Hint} from '@core/hints/Hint';
 import {ScoreExplanation} from '@features/applications';
-import {AppText, Card, Icon, ScoreBars, ScoreRing, Sheet} from '@shared/components';
+import {AppText, Card, Icon, Sheet} from '@shared/components';
+import {ScoreOverview} from '@shared/components/ScoreOverview';
 import {useDisclosure} from '@shared/hooks/useDisclosure';
 import {useTheme} from '@shared/hooks/useTheme';
 
@@ -15,7 +16,7 @@ export function ScoreCard({application}: ApplicationProps): ReactElement {
   const {t} = useTranslation('founder');
   const {tw} = useTheme();
   const {isOpen, onOpen, onClose} = useDisclosure();
-  const {scoreTotal, scores, missingCategories, explanation} = application;
+  const {scoreTotal, explanation} = application;
   useScoreRiseToast(scoreTotal);
 
   return (
@@ -24,12 +25,7 @@ export function ScoreCard({application}: ApplicationProps): ReactElement {
       title={t('hints.founderApplication.title')}
       body={t('hints.founderApplication.body')}>
       <Card onPress={onOpen} style={tw`gap-2 pb-3`}>
-        <View style={tw`flex-row items-center gap-4`}>
-          <ScoreRing isAnimated score={scoreTotal} size={88} />
-          <View style={tw`flex-1`}>
-            <ScoreBars scores={scores} missingCategories={missingCategories} columnCount={2} />
-          </View>
-        </View>
+        <ScoreOverview application={application} />
         <View style={tw`flex-row items-center border-t border-border pt-3`}>
           <AppText variant="caption" weight="semibold" color="primary" style={tw`flex-1`}>
             {t('detail.explainScore')}

@@ -2,10 +2,9 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
+import type {UploadState} from '@core/uploads/useDocumentUpload';
 import {IconButton, ProgressBar} from '@shared/components';
 import {useTheme} from '@shared/hooks/useTheme';
-
-import type {UploadState} from '../hooks/useDocumentUpload';
 
 export function UploadProgress({progress, cancelUpload}: UploadState): ReactElement | null {
   const {t} = useTranslation('founder');

@@ -5,10 +5,10 @@ import {
   type DocumentKind,
   type FounderApplicationDetail,
 } from '@core/api/generated';
+import {useDocumentUpload, type UploadState} from '@core/uploads/useDocumentUpload';
 import {useConfirm} from '@shared/components';
 
 import {listUnrequestedDocuments} from '../services/documents';
-import {useDocumentUpload, type UploadState} from './useDocumentUpload';
 
 interface AddDocument extends UploadState {
   addDocument: (kind: DocumentKind) => Promise<void>;

@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 
 import {useGetFounderApplicationQuery, type Stage} from '@core/api/generated';
 import {QueryView} from '@core/api/QueryView';
-import {Badge, IconButton, Screen, ScrollContent} from '@shared/components';
+import {AppText, Badge, IconButton, Screen, ScrollContent} from '@shared/components';
 import type {Tone} from '@shared/constants/theme.config';
 import type {ScreenProps} from '@shared/types/routes';
 
@@ -27,6 +27,11 @@ export function FounderApplicationScreen({
   const {applicationId} = route.params;
   const query = useGetFounderApplicationQuery({applicationId});
   const {fund, stage} = query.currentData ?? {};
+  const title = fund && (
+    <AppText role="heading" variant="subheading" numberOfLines={2}>
+      {fund.name}
+    </AppText>
+  );
   const actions = stage && (
     <>
       <Badge label={t(`statuses.${stage}`)} tone={STATUS_TONES[stage]} />
@@ -39,7 +44,7 @@ export function FounderApplicationScreen({
   );
 
   return (
-    <Screen title={fund?.name} actions={actions}>
+    <Screen titleContent={title} actions={actions}>
       <QueryView query={query} skeleton={<CardsSkeleton cardHeights={SKELETON_HEIGHTS} />}>
         {application => (
           <ScrollContent onRefresh={query.refetch}>

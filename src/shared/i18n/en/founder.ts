@@ -86,7 +86,6 @@ export const founder = {
     deleteMessage: '{{fund}} will no longer see {{name}}, and your score may drop.',
     uploading: 'Uploading',
     cancelUpload: 'Cancel upload',
-    uploaded: '{{name}} uploaded',
   },
   apply: {
     title: 'Apply to another fund',
