@@ -10,3 +10,4 @@ from dev.stand_ins.internet import DEV_INTEGRATIONS
 configure_logging(logging.WARNING)
 app = create_worker(load_dev_settings(), DEV_INTEGRATIONS)
 app.conf.beat_schedule_filename = str(DevEnvironment().state_directory / "beat-schedule")
+app.conf.imports = ["dev.seed.pitch_publication"]

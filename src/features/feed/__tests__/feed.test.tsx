@@ -160,6 +160,19 @@ describe('content', () => {
     expect(screen.getByText('Strong retention.')).toBeOnTheScreen();
   });
 
+  it('shows a comment that is added while its application is on screen', async () => {
+    const application = buildCard({likerIds: [COLLEAGUE.id]});
+    await renderFeed([buildItem({type: 'activity', application, latestComments: []})]);
+    stubApi(
+      'GET /comments',
+      buildPage([buildItem({authorId: COLLEAGUE.id, text: 'Call booked.'})]),
+    );
+
+    await emitEvent({type: 'application.updated', application: {...application, version: 2}});
+
+    expect(await screen.findByText('Call booked.')).toBeOnTheScreen();
+  });
+
   it('points from an empty feed to the waiting cards', async () => {
     stubApi('GET /applications', buildPage([buildCard({name: 'Acme'})]));
     const {user} = await renderFeed([]);

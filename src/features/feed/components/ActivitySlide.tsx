@@ -11,6 +11,7 @@ import {AppText, AvatarStack, Button} from '@shared/components';
 import {useTheme} from '@shared/hooks/useTheme';
 import {formatTimeAgo} from '@shared/utils/dates';
 
+import {useLatestComments} from '../hooks/useLatestComments';
 import type {SlideLayout} from '../types';
 import {ApplicationLink} from './ApplicationLink';
 import {AuthorLine} from './AuthorLine';
@@ -31,7 +32,8 @@ export function ActivitySlide({activity, layout, onNext}: ActivitySlideProps): R
   const card = useCurrentCard(activity.application);
   const {likerIds} = useLike(card);
   const likers = useFund()?.members.filter(({id}) => likerIds.includes(id)) ?? [];
-  const comments = isCompact ? activity.latestComments.slice(0, 1) : activity.latestComments;
+  const latestComments = useLatestComments(activity);
+  const comments = isCompact ? latestComments.slice(0, 1) : latestComments;
 
   return (
     <TextSlide

@@ -4,8 +4,9 @@ import {Linking, View} from 'react-native';
 
 import {useDeleteNewsPostMutation, type NewsFeedItem} from '@core/api/generated';
 import {isInAudience, useCurrentUser} from '@core/session/useCurrentUser';
+import {useConfirmedRemoval} from '@core/toasts/useConfirmedRemoval';
 import {useToast} from '@core/toasts/useToast';
-import {AppText, Button, IconButton, Sheet, useConfirm} from '@shared/components';
+import {AppText, Button, IconButton, Sheet} from '@shared/components';
 import {useDisclosure} from '@shared/hooks/useDisclosure';
 import {useTheme} from '@shared/hooks/useTheme';
 
@@ -23,25 +24,23 @@ export function NewsSlide({post, layout, onNext}: NewsSlideProps): ReactElement 
   const {t} = useTranslation(['feed', 'common']);
   const {tw} = useTheme();
   const {showToast, showError} = useToast();
-  const requestConfirmation = useConfirm();
+  const confirmRemoval = useConfirmedRemoval();
   const isCompact = useIsCompact(layout);
   const canDelete = isInAudience(useCurrentUser(), 'leadership');
   const {isOpen, onOpen, onClose} = useDisclosure();
   const [deletePost, {isLoading: isDeleting}] = useDeleteNewsPostMutation();
   const {linkUrl} = post;
 
-  async function confirmDeletion(): Promise<void> {
-    const isConfirmed = await requestConfirmation({
+  function confirmDeletion(): Promise<void> {
+    return confirmRemoval({
       title: t('news.deleteTitle'),
       message: t('news.deleteMessage'),
       confirmLabel: t('common:actions.delete'),
-      isDestructive: true,
+      async onConfirm() {
+        await deletePost({postId: post.id}).unwrap();
+        showToast(t('news.deleted'));
+      },
     });
-    if (isConfirmed) {
-      await deletePost({postId: post.id})
-        .unwrap()
-        .then(() => showToast(t('news.deleted')), showError);
-    }
   }
 
   return (
@@ -67,7 +66,7 @@ export function NewsSlide({post, layout, onNext}: NewsSlideProps): ReactElement 
       </AppText>
       <AuthorLine authorId={post.authorId} />
       <View style={tw`mt-2 flex-row items-center gap-2`}>
-        <Button isCompact variant="secondary" label={t('news.readAll')} onPress={onOpen} />
+        <Button isCompact variant="secondary" label={t('news.open')} onPress={onOpen} />
         {linkUrl ? (
           <Button
             isCompact

@@ -6,7 +6,7 @@ import type {FounderPitch, PitchOptions} from '@core/api/generated';
 import {selectIsOffline} from '@core/connection/connectionSlice';
 import {Hint} from '@core/hints/Hint';
 import {useAppSelector} from '@core/store/hooks';
-import {Button, Callout, ListRow, Logo, RowGroup, Sheet} from '@shared/components';
+import {Button, ListRow, Logo, RowGroup, Sheet} from '@shared/components';
 import {useDisclosure} from '@shared/hooks/useDisclosure';
 import {useTheme} from '@shared/hooks/useTheme';
 
@@ -29,6 +29,7 @@ export function PitchPreview({pitch, otherPitches, options}: PitchPreviewProps):
   const applications = options.applications.filter(({startupId}) => startupId === pitch.startupId);
   const source = applications.find(({id}) => id === pitch.applicationId);
   const sourceName = source?.fundName ?? pitch.name;
+  const sourceText = t(pitch.isWebsiteUsed ? 'preview.fromWebsite' : 'preview.fromApplication');
   const fundNames = applications
     .filter(({id}) => pitch.publishedApplicationIds.includes(id))
     .map(({fundName}) => fundName);
@@ -40,19 +41,21 @@ export function PitchPreview({pitch, otherPitches, options}: PitchPreviewProps):
         <PreviewPlayer key={pitch.playback.playlistUrl} playback={pitch.playback} />
       )}
       <RowGroup>
-        <ListRow
-          title={sourceName}
-          subtitle={t(pitch.isWebsiteUsed ? 'preview.fromWebsite' : 'preview.fromApplication')}
-          leading={<Logo name={sourceName} url={source?.fundLogoUrl} size={36} />}
-        />
+        {isPublished ? (
+          <ListRow
+            title={t('preview.publishedTo', {funds: fundNames.join(', ')})}
+            subtitle={sourceText}
+            icon="circle-check"
+            tone="success"
+          />
+        ) : (
+          <ListRow
+            title={sourceName}
+            subtitle={sourceText}
+            leading={<Logo name={sourceName} url={source?.fundLogoUrl} size={36} />}
+          />
+        )}
       </RowGroup>
-      {isPublished && (
-        <Callout
-          tone="success"
-          icon="circle-check"
-          message={t('preview.publishedTo', {funds: fundNames.join(', ')})}
-        />
-      )}
       <View style={tw`flex-row gap-2.5`}>
         {isPublished && <UnpublishButton pitchId={pitch.id} disabled={isOffline} />}
         <Hint

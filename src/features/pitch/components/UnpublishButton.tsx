@@ -2,8 +2,9 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {useUnpublishPitchMutation} from '@core/api/generated';
+import {useConfirmedRemoval} from '@core/toasts/useConfirmedRemoval';
 import {useToast} from '@core/toasts/useToast';
-import {Button, useConfirm} from '@shared/components';
+import {Button} from '@shared/components';
 import {useTheme} from '@shared/hooks/useTheme';
 
 interface UnpublishButtonProps {
@@ -14,22 +15,20 @@ interface UnpublishButtonProps {
 export function UnpublishButton({pitchId, disabled}: UnpublishButtonProps): ReactElement {
   const {t} = useTranslation('pitch');
   const {tw} = useTheme();
-  const {showToast, showError} = useToast();
-  const requestConfirmation = useConfirm();
+  const {showToast} = useToast();
+  const confirmRemoval = useConfirmedRemoval();
   const [unpublishPitch, {isLoading}] = useUnpublishPitchMutation();
 
-  async function confirmUnpublish(): Promise<void> {
-    const isConfirmed = await requestConfirmation({
+  function confirmUnpublish(): Promise<void> {
+    return confirmRemoval({
       title: t('unpublish.title'),
       message: t('unpublish.message'),
       confirmLabel: t('unpublish.action'),
-      isDestructive: true,
+      async onConfirm() {
+        await unpublishPitch({pitchId}).unwrap();
+        showToast(t('unpublish.done'));
+      },
     });
-    if (isConfirmed) {
-      await unpublishPitch({pitchId})
-        .unwrap()
-        .then(() => showToast(t('unpublish.done')), showError);
-    }
   }
 
   return (

@@ -22,7 +22,7 @@ export const feed = {
   },
   news: {
     badge: 'News',
-    readAll: 'Read all',
+    open: 'Open post',
     openLink: 'Open link',
     delete: 'Delete post',
     deleteTitle: 'Delete this post?',

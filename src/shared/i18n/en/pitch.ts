@@ -21,7 +21,7 @@ export const pitch = {
   asking: 'asking {{amount}}',
   intro: {
     title: 'Your story in under 20 seconds',
-    body: 'We turn your application, logo and website into a video for the feeds of the funds you choose.',
+    body: 'A video in your logo’s colours, for the funds that you choose.',
   },
   form: {
     title: 'New video',
@@ -30,7 +30,7 @@ export const pitch = {
     logo: 'Logo',
     chooseLogo: 'Choose your logo',
     changeLogo: 'Change logo',
-    logoHelp: 'PNG or JPG, up to {{limitMb}} MB. It sets the video’s colours.',
+    logoHelp: 'PNG or JPG, up to {{limitMb}} MB',
     logoRequired: 'Choose your logo.',
     logoFormat: 'Choose a PNG or JPG image.',
     uploading: 'Uploading your logo',
