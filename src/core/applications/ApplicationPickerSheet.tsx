@@ -1,5 +1,6 @@
 import {skipToken} from '@reduxjs/toolkit/query';
 import deburr from 'lodash-es/deburr';
+import sortBy from 'lodash-es/sortBy';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ActivityIndicator, View} from 'react-native';
@@ -12,6 +13,8 @@ import {useTheme} from '@shared/hooks/useTheme';
 import {getErrorMessage} from '../api/errors';
 import {useSearchApplicationsQuery, type ApplicationCard} from '../api/generated';
 import {useCardList} from './useCardList';
+
+const STAGE_PRIORITIES = {in_review: 0, pipeline: 0, portfolio: 1, new: 2, passed: 3};
 
 interface ApplicationPickerSheetProps {
   isOpen: boolean;
@@ -39,7 +42,7 @@ function ApplicationOptions({
   // Until the server answers, and offline, the recently moved applications are searched by name.
   const cards =
     search.currentData?.items ??
-    (recentList.currentData ?? []).filter(({name}) =>
+    sortBy(recentList.currentData, ({stage}) => STAGE_PRIORITIES[stage]).filter(({name}) =>
       deburr(name).toLowerCase().includes(deburr(text).toLowerCase()),
     );
 

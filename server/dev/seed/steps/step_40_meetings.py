@@ -29,7 +29,7 @@ from dev.seed.context import (
 )
 from dev.seed.datasets import read_dataset
 
-LOCAL_ZONE = ZoneInfo(get_localzone_name() or "UTC")
+LOCAL_ZONE = ZoneInfo((get_localzone_name() or "UTC").replace("Etc/UTC", "UTC"))
 EARLIEST_TIME_TODAY = time(10)
 LATEST_TIME_TODAY = time(18)
 MIN_LEAD_TIME = timedelta(minutes=15)

@@ -4,6 +4,7 @@ import type {AppStore} from '../../store/types';
 export function handleMeetingEvent(event: RealtimeEvent, {dispatch}: AppStore): void {
   switch (event.type) {
     case 'meetings.changed':
+    case 'applications.invalidated':
       dispatch(api.util.invalidateTags(['meetings']));
       break;
     case 'founder.meetings.changed':

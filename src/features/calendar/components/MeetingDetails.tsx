@@ -39,8 +39,7 @@ export function MeetingDetails({
     <ScrollContent onRefresh={refetchAll}>
       <MeetingHeader meeting={meeting} />
       <UnsavedTextNotice
-        meetingId={meeting.id}
-        notes={meeting.notes}
+        meeting={meeting}
         onChangeNotes={notes => dispatch(updateMeeting(meeting, {notes}, 'single'))}
       />
       {application && (

@@ -82,7 +82,7 @@ export function MeetingForm({meeting, isNew}: MeetingFormProps): ReactElement {
       <ScrollContent>
         {isNew && (
           <UnsavedTextNotice
-            notes={values.notes}
+            isNew meeting={values}
             onChangeNotes={notes => form.editFields({notes})}
           />
         )}

@@ -36,7 +36,7 @@ export function MeetingNotes({meeting}: MeetingNotesProps): ReactElement {
       <SectionHeader
         title={t('form.notes')}
         trailing={
-          <Chip
+          !meeting.isCancelled && <Chip
             icon={meeting.notes ? 'pencil' : 'plus'}
             label={t(meeting.notes ? 'detail.editNotes' : 'detail.addNotes')}
             onPress={openEditor}

@@ -22,6 +22,7 @@ import {SYNC_MARKS} from './SyncBadge';
 
 const APPLICATION_TONES = ['danger', 'accent', 'warning', 'success'] as const;
 const TWO_LINE_MIN = 40;
+const THREE_LINE_MIN = 60;
 const MAX_FONT_SCALE = 1.2;
 
 interface TimelineBlockProps {
@@ -66,6 +67,7 @@ export function TimelineBlock({placement, onMove}: TimelineBlockProps): ReactEle
   return (
     <GestureDetector gesture={dragGesture}>
       <Animated.View
+        testID={isDragged ? 'dragged-meeting' : undefined}
         style={[tw.style('absolute py-px pl-1', isDragged && 'z-10'), frame, dragStyle]}>
         <TapTarget
           label={joinDetails(title, timeRange)}
@@ -80,7 +82,7 @@ export function TimelineBlock({placement, onMove}: TimelineBlockProps): ReactEle
             {syncState && (
               <Icon name={SYNC_MARKS[syncState].icon} size={13} color={tone.foreground} />
             )}
-            <AppText {...textProps} weight="semibold" style={tw`shrink`}>
+            <AppText {...textProps} weight="semibold" numberOfLines={endMinute - startMinute >= THREE_LINE_MIN ? 2 : 1} style={tw`shrink`}>
               {isDragged && !hasTwoLines ? timeRange : title}
             </AppText>
           </View>

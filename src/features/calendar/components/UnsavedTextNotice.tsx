@@ -2,27 +2,27 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
+import type {MeetingItem} from '@core/api/generated';
 import {useDraft} from '@core/drafts/useDraft';
 import {buildMeetingDraftKey} from '@core/offlineQueue/operations/meetingOperations';
 import {Callout, Chip} from '@shared/components';
 import {useTheme} from '@shared/hooks/useTheme';
 
 interface UnsavedTextNoticeProps {
-  /** Undefined for a new meeting. */
-  meetingId?: string;
-  notes: string;
+  meeting: MeetingItem;
+  isNew?: boolean;
   onChangeNotes: (notes: string) => void;
 }
 
 /** Offers back the text of a change that the server refused. */
 export function UnsavedTextNotice({
-  meetingId,
-  notes,
+  meeting: {id, notes, isCancelled},
+  isNew = false,
   onChangeNotes,
 }: UnsavedTextNoticeProps): ReactElement | null {
   const {t} = useTranslation(['calendar', 'common']);
   const {tw} = useTheme();
-  const [draftText, setDraftText] = useDraft(buildMeetingDraftKey(meetingId));
+  const [draftText, setDraftText] = useDraft(buildMeetingDraftKey(isNew ? undefined : id));
 
   function addToNotes(): void {
     setDraftText('');
@@ -39,7 +39,7 @@ export function UnsavedTextNotice({
       title={t('unsavedText.title')}
       message={draftText}>
       <View style={tw`mt-1.5 flex-row flex-wrap gap-1.5`}>
-        <Chip label={t('unsavedText.keep')} onPress={addToNotes} />
+        {!isCancelled && <Chip label={t('unsavedText.keep')} onPress={addToNotes} />}
         <Chip label={t('common:actions.discard')} onPress={() => setDraftText('')} />
       </View>
     </Callout>

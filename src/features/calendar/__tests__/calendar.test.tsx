@@ -1,0 +1,179 @@
+import {fireEvent, screen, waitFor} from '@testing-library/react-native';
+import {addDays} from 'date-fns/addDays';
+import {addMonths} from 'date-fns/addMonths';
+import {startOfMonth} from 'date-fns/startOfMonth';
+import {Linking} from 'react-native';
+
+import {setMinuteOfDay} from '@shared/utils/days';
+import {buildErrorResponse, stubApi} from '@testing/apiServer';
+import {buildCard, buildPage, COLLEAGUE} from '@testing/builders';
+import {createFakePlatform} from '@testing/fakePlatform';
+import {buildMeeting} from '@testing/meetingBuilders';
+import {renderApp} from '@testing/renderApp';
+import {setNetworkConnected} from '@testing/runtime';
+
+function buildTodayAt(hour) {
+  return setMinuteOfDay(new Date(), hour * 60).toISOString();
+}
+
+function findButton(name) {
+  return screen.findByRole('button', {name});
+}
+
+async function renderCalendar(meetings, options = {}) {
+  const monthRequests = stubApi('GET /meetings', buildPage(meetings));
+  return {monthRequests, ...(await renderApp({path: 'calendar', ...options}))};
+}
+
+async function renderMeeting(meeting) {
+  stubApi('GET /meetings/:id', meeting);
+  return renderApp({path: `meetings/${meeting.id}`});
+}
+
+async function renderForm(card) {
+  stubApi('GET /applications/:id', card);
+  const createRequests = stubApi('POST /meetings', ({body}) => buildMeeting(body));
+  const path = card ? `calendar/meeting?applicationId=${card.id}` : 'calendar/meeting';
+  return {createRequests, ...(await renderApp({path}))};
+}
+
+describe('calendar', () => {
+  it('shows a meeting across midnight on both days', async () => {
+    const meeting = buildMeeting({startAt: buildTodayAt(23.5), durationMin: 60});
+    const {user} = await renderCalendar([meeting]);
+
+    await user.press(await screen.findByRole('tab', {name: 'Agenda'}));
+
+    expect(await screen.findAllByText('Partner meeting')).toHaveLength(2);
+  });
+
+  it('prefetches the previous and the next month', async () => {
+    const {monthRequests} = await renderCalendar([]);
+    const expectedStarts = [-1, 1].map(step =>
+      startOfMonth(addMonths(new Date(), step)).toISOString(),
+    );
+
+    await screen.findByText('Nothing scheduled');
+
+    expect(monthRequests.map(({query}) => query.start)).toEqual(
+      expect.arrayContaining(expectedStarts),
+    );
+  });
+
+  it('shows only the meetings of the colleague chosen in the filter', async () => {
+    const {user} = await renderCalendar([
+      buildMeeting({startAt: buildTodayAt(9)}),
+      buildMeeting({startAt: buildTodayAt(9), title: 'Audit', attendeeIds: [COLLEAGUE.id]}),
+    ]);
+    await user.press(await findButton('Mine'));
+
+    await user.press(await findButton(/Colin West/));
+
+    expect(await screen.findByText('Audit')).toBeOnTheScreen();
+    expect(screen.queryByText('Partner meeting')).toBeNull();
+  });
+
+  it.each([
+    ['DE', 'Monday'],
+    ['US', 'Sunday'],
+    ['EG', 'Saturday'],
+  ])('starts the week in region %s on %s', async (region, weekday) => {
+    const device = {...createFakePlatform().device, getRegion: () => region};
+    await renderCalendar([], {platformOverrides: {device}});
+    await screen.findByText('Nothing scheduled');
+
+    const [firstDay] = screen.getAllByLabelText(/no meetings$/);
+
+    expect(firstDay).toHaveAccessibleName(new RegExp(`^${weekday}`));
+  });
+
+  it('shows 12-hour times on a device that uses them', async () => {
+    const device = {...createFakePlatform().device, uses24HourClock: () => false};
+
+    await renderCalendar([buildMeeting({startAt: buildTodayAt(15)})], {platformOverrides: {device}});
+
+    expect(await screen.findByText('3:00 PM')).toBeOnTheScreen();
+  });
+
+  it('loads a month that failed when Retry is pressed', async () => {
+    stubApi('GET /meetings', buildErrorResponse(500, 'internal_error'));
+    const {user} = await renderApp({path: 'calendar'});
+    const retryButton = await findButton('Retry');
+    stubApi('GET /meetings', buildPage([buildMeeting({startAt: buildTodayAt(9)})]));
+
+    await user.press(retryButton);
+
+    expect(await screen.findByText('Partner meeting')).toBeOnTheScreen();
+  });
+});
+
+describe('meeting form', () => {
+  it('asks for a title', async () => {
+    const {user} = await renderForm();
+
+    await user.press(await findButton('Schedule'));
+
+    expect(screen.getByText('Fill in this field.')).toBeOnTheScreen();
+  });
+
+  it('shows an error beside a repeat that ends before the meeting', async () => {
+    const {user} = await renderForm();
+    await user.press(await findButton(/Repeat/));
+    await user.press(await findButton('Every month'));
+    await user.press(await findButton(/Until/));
+
+    fireEvent.changeText(screen.getByLabelText('Pick a date'), addDays(new Date(), -1).toISOString());
+
+    expect(screen.getByText('Choose an end date after the first meeting.')).toBeOnTheScreen();
+  });
+
+  it('does not invite the founders of a private application', async () => {
+    const {user, createRequests} = await renderForm(buildCard({isPrivate: true}));
+
+    await user.press(await findButton('Schedule'));
+
+    await waitFor(() => expect(createRequests[0].body.invitesFounders).toBe(false));
+  });
+
+  it('adds the lead manager of the application to the team', async () => {
+    const {user, createRequests} = await renderForm(buildCard({leadManagerId: COLLEAGUE.id}));
+
+    await user.press(await findButton('Schedule and send invites'));
+
+    await waitFor(() => expect(createRequests[0].body.attendeeIds).toContain(COLLEAGUE.id));
+  });
+
+  it('keeps a typed title when an application is linked', async () => {
+    stubApi('GET /applications', buildPage([buildCard({name: 'Voltgrid', stage: 'in_review'})]));
+    const {user} = await renderApp({path: 'calendar/meeting'});
+    await user.paste(await screen.findByLabelText('Title'), 'Site visit');
+    await user.press(await findButton(/Link an application/));
+
+    await user.press(await findButton(/Voltgrid/));
+
+    expect(screen.getByLabelText('Title')).toHaveDisplayValue('Site visit');
+  });
+});
+
+describe('meeting', () => {
+  it('opens the call link when Join is pressed', async () => {
+    jest.mocked(Linking.openURL).mockResolvedValue(undefined);
+    const {user} = await renderMeeting(buildMeeting({location: 'https://meet.example/abc'}));
+
+    await user.press(await findButton('Join'));
+
+    expect(Linking.openURL).toHaveBeenCalledWith('https://meet.example/abc');
+  });
+
+  it('marks notes written offline as pending', async () => {
+    const {user} = await renderMeeting(buildMeeting());
+    await user.press(await findButton('Add notes'));
+    await setNetworkConnected(false);
+    await user.paste(screen.getByPlaceholderText(/Questions to ask/), 'Ask about churn');
+
+    await user.press(await findButton('Done'));
+
+    expect(screen.getByText('Ask about churn')).toBeOnTheScreen();
+    expect(screen.getByText('Pending')).toBeOnTheScreen();
+  });
+});
