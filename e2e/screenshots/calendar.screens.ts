@@ -1,5 +1,8 @@
-import {getSeededAccount, createApiClient} from '../support/api';
+import {randomUUID} from 'node:crypto';
+
+import {createApiClient, createApplication, getSeededAccount} from '../support/api';
 import {test} from '../support/fixtures';
+import {waitForEmail} from '../support/inbox';
 import {captureScreen} from './capture';
 
 const manager = getSeededAccount('manager');
@@ -11,7 +14,10 @@ async function findSeededMeeting(title) {
 }
 
 test('calendar views', async ({openApp}) => {
-  const page = await openApp(manager, '/calendar');
+  const page = await openApp(manager, '/more');
+  await captureScreen(page.getByText(/^(Next|Now)\b/), 'calendar-next-meeting');
+
+  await page.getByRole('button', {name: 'Calendar'}).click();
   const meetingRow = page.getByRole('button', {name: /Follow-up.*Voltgrid/});
   await captureScreen(meetingRow, 'calendar-month');
 
@@ -61,4 +67,57 @@ test('calendar settings', async ({openApp}) => {
     page.getByRole('button', {name: 'Create a private link'}),
     'calendar-settings',
   );
+});
+
+test('the founder picks a time', async ({fund, openApp}) => {
+  const {id, founder} = await createApplication(fund, {name: 'Voltgrid'});
+  const client = await createApiClient(fund.manager);
+  const {data: user} = await client.get('/me');
+  const params = {startAt: new Date(), durationMin: 45, attendeeIds: user.id};
+  const {starts} = (await client.get('/free-times', {params})).data;
+  await client.put(`/applications/${id}/proposal`, {
+    id: randomUUID(),
+    title: 'Intro call with Voltgrid',
+    durationMin: 45,
+    attendeeIds: [user.id],
+    slots: [starts[10], starts[14], starts[20]],
+  });
+
+  const managerPage = await openApp(fund.manager, `/applications/${id}`);
+  const withdrawButton = managerPage.getByRole('button', {name: 'Withdraw'});
+  await withdrawButton.scrollIntoViewIfNeeded();
+  await captureScreen(withdrawButton, 'calendar-proposal-open');
+
+  const page = await openApp(founder, `/applications/${id}`);
+  const bookButton = page.getByRole('button', {name: 'Book this time'});
+  await page.getByRole('radio').nth(1).click();
+  await bookButton.scrollIntoViewIfNeeded();
+  await captureScreen(bookButton, 'calendar-pick-in-app');
+
+  const email = await waitForEmail(founder.email, /Pick a time/);
+  await page.goto(email.text.match(/http\S+\/meet\/\S+/)[0]);
+  await page.getByRole('radio').nth(1).check();
+  await captureScreen(bookButton, 'calendar-pick-page');
+
+  await bookButton.click();
+  await captureScreen(page.getByRole('heading', {name: 'is booked'}), 'calendar-pick-booked');
+});
+
+test('empty and offline calendar with a 12-hour clock', async ({fund, openApp}) => {
+  const page = await openApp(fund.manager, '/calendar', {locale: 'en-US'});
+  await page.getByRole('tab', {name: 'Agenda'}).click();
+  await captureScreen(page.getByRole('button', {name: 'Show later'}), 'calendar-empty');
+
+  await page.context().setOffline(true);
+  await page.getByRole('button', {name: 'Nothing scheduled'}).click();
+  await page
+    .getByRole('textbox', {name: 'Title'})
+    .fill('Brightpath Advanced Materials and Coatings Research site visit');
+  await page.getByRole('button', {name: 'Repeat'}).click();
+  await page.getByRole('button', {name: /^Every \w+day/}).click();
+  await page.getByRole('dialog').waitFor({state: 'hidden'});
+  await captureScreen(page.getByRole('button', {name: 'Until'}), 'calendar-form-offline');
+
+  await page.getByRole('button', {name: 'Schedule', exact: true}).click();
+  await captureScreen(page.getByText('Pending').first(), 'calendar-offline');
 });

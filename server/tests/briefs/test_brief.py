@@ -1,8 +1,8 @@
 import pytest
 
 from dealwave.comments.models import Comment
-from dealwave.documents.models import DocumentRequest, DocumentStatus
 from dealwave.core.clock import get_current_time
+from dealwave.documents.models import DocumentRequest, DocumentStatus
 from dealwave.recordings.models import Recording
 from dealwave.recordings.summaries import RecordingSummary, TimedText
 from dealwave.scoring.facts import DocumentKind

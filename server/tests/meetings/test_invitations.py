@@ -34,7 +34,7 @@ async def test_invitation_with_commas_newlines_and_non_latin_text_parses_back_un
     manager_client, deliver_emails
 ):
     title = "Встреча, 会議; اجتماع \\ 🚀 " * 5 + "end"
-    location = "Straße 1, Raum 2\nEND:VEVENT\n東京"
+    location = "Straße 1, Raum 2\\Nord\nEND:VEVENT\n東京"
     await create_meeting(manager_client, title=title, location=location)
 
     [email] = await deliver_emails()

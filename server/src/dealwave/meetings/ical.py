@@ -6,7 +6,7 @@ from datetime import datetime, timedelta
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
-from icalendar import Calendar, Event, vCalAddress, vRecur
+from icalendar import Calendar, Event, vCalAddress, vRecur, vText
 
 from dealwave.meetings.models import Frequency, Meeting
 from dealwave.meetings.participants import CalendarEntry, Participant
@@ -14,6 +14,13 @@ from dealwave.meetings.recurrence import build_rule_text
 
 # Wider than the longest series, so that a VTIMEZONE covers all of its occurrences.
 TIME_ZONE_COVERAGE = timedelta(days=400)
+
+
+class LiteralText(vText):
+    """`vText` writes a backslash followed by "N" as a line break; this keeps both characters."""
+
+    def to_ical(self) -> bytes:
+        return rb"\\".join(vText(part).to_ical() for part in self.split("\\"))
 
 
 def build_calendar(method: str) -> Calendar:
@@ -30,11 +37,11 @@ def build_event(entry: CalendarEntry, meeting: Meeting) -> Event:
     event.add("uid", f"{meeting.id}@dealwave")
     event.add("sequence", meeting.version - 1)
     event.add("dtstamp", meeting.updated_at)
-    event.add("summary", entry.title)
+    event.add("summary", LiteralText(entry.title))
     event.add("dtstart", entry.start_at)
     event.add("dtend", entry.end_at)
     if entry.location:
-        event.add("location", entry.location)
+        event.add("location", LiteralText(entry.location))
     return event
 
 

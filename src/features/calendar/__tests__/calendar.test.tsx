@@ -1,13 +1,15 @@
 import {fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {addDays} from 'date-fns/addDays';
+import {addMinutes} from 'date-fns/addMinutes';
 import {addMonths} from 'date-fns/addMonths';
 import {startOfMonth} from 'date-fns/startOfMonth';
 import {Linking} from 'react-native';
 
 import {setMinuteOfDay} from '@shared/utils/days';
 import {buildErrorResponse, stubApi} from '@testing/apiServer';
-import {buildCard, buildPage, COLLEAGUE} from '@testing/builders';
+import {buildCard, buildFounder, buildPage, COLLEAGUE} from '@testing/builders';
 import {createFakePlatform} from '@testing/fakePlatform';
+import {buildFounderApplication} from '@testing/founderBuilders';
 import {buildMeeting} from '@testing/meetingBuilders';
 import {renderApp} from '@testing/renderApp';
 import {setNetworkConnected} from '@testing/runtime';
@@ -90,7 +92,9 @@ describe('calendar', () => {
   it('shows 12-hour times on a device that uses them', async () => {
     const device = {...createFakePlatform().device, uses24HourClock: () => false};
 
-    await renderCalendar([buildMeeting({startAt: buildTodayAt(15)})], {platformOverrides: {device}});
+    await renderCalendar([buildMeeting({startAt: buildTodayAt(15)})], {
+      platformOverrides: {device},
+    });
 
     expect(await screen.findByText('3:00 PM')).toBeOnTheScreen();
   });
@@ -122,7 +126,10 @@ describe('meeting form', () => {
     await user.press(await findButton('Every month'));
     await user.press(await findButton(/Until/));
 
-    fireEvent.changeText(screen.getByLabelText('Pick a date'), addDays(new Date(), -1).toISOString());
+    fireEvent.changeText(
+      screen.getByLabelText('Pick a date'),
+      addDays(new Date(), -1).toISOString(),
+    );
 
     expect(screen.getByText('Choose an end date after the first meeting.')).toBeOnTheScreen();
   });
@@ -175,5 +182,39 @@ describe('meeting', () => {
 
     expect(screen.getByText('Ask about churn')).toBeOnTheScreen();
     expect(screen.getByText('Pending')).toBeOnTheScreen();
+  });
+});
+
+describe('More', () => {
+  it('shows the next meeting that has not ended', async () => {
+    const meetings = [
+      buildMeeting({title: 'Ended', startAt: addMinutes(new Date(), -60).toISOString()}),
+      buildMeeting({title: 'Upcoming', startAt: addMinutes(new Date(), 60).toISOString()}),
+    ];
+
+    await renderCalendar(meetings, {path: 'more'});
+
+    expect(await screen.findByText('Upcoming')).toBeOnTheScreen();
+  });
+});
+
+describe('founder', () => {
+  it('books a proposed time in the app', async () => {
+    const application = buildFounderApplication();
+    const openSlots = ['2040-01-09T10:00:00Z', '2040-01-10T14:00:00Z'];
+    const proposal = {id: 'proposal-1', applicationId: application.id, durationMin: 30, openSlots};
+    stubApi('GET /founder/applications/:id', application);
+    stubApi('GET /founder/schedule', {meetings: [], proposals: [proposal]});
+    const pickRequests = stubApi('POST /founder/proposals/:id/pick', ({body}) => body);
+    const {user} = await renderApp({
+      path: `applications/${application.id}`,
+      profile: buildFounder(),
+    });
+    await user.press((await screen.findAllByRole('radio'))[1]);
+
+    await user.press(await findButton('Book this time'));
+
+    await screen.findByText(/^Booked/);
+    expect(pickRequests[0].body).toEqual({startAt: openSlots[1]});
   });
 });

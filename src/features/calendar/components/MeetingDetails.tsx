@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 
 import {useGetMeetingBriefQuery, type MeetingItem} from '@core/api/generated';
 import {useAppDispatch} from '@core/store/hooks';
+import {MeetingRecordings} from '@features/meetings';
 import {ScrollContent, SectionHeader} from '@shared/components';
 
 import {updateMeeting} from '../services/meetingThunks';
@@ -16,7 +17,7 @@ import {UnsavedTextNotice} from './UnsavedTextNotice';
 
 interface MeetingDetailsProps {
   meeting: MeetingItem;
-  /** True while the server does not have the meeting, and so has no brief for it. */
+  /** True while the server does not have the meeting, and so has no brief or recordings for it. */
   isUnsent: boolean;
   refetchMeeting: () => unknown;
 }
@@ -42,6 +43,7 @@ export function MeetingDetails({
         meeting={meeting}
         onChangeNotes={notes => dispatch(updateMeeting(meeting, {notes}, 'single'))}
       />
+      {!isUnsent && <MeetingRecordings meetingId={meeting.id} />}
       {application && (
         <>
           <SectionHeader title={t('brief.title')} />

@@ -82,7 +82,8 @@ export function MeetingForm({meeting, isNew}: MeetingFormProps): ReactElement {
       <ScrollContent>
         {isNew && (
           <UnsavedTextNotice
-            isNew meeting={values}
+            isNew
+            meeting={values}
             onChangeNotes={notes => form.editFields({notes})}
           />
         )}

@@ -36,11 +36,13 @@ export function MeetingNotes({meeting}: MeetingNotesProps): ReactElement {
       <SectionHeader
         title={t('form.notes')}
         trailing={
-          !meeting.isCancelled && <Chip
-            icon={meeting.notes ? 'pencil' : 'plus'}
-            label={t(meeting.notes ? 'detail.editNotes' : 'detail.addNotes')}
-            onPress={openEditor}
-          />
+          !meeting.isCancelled && (
+            <Chip
+              icon={meeting.notes ? 'pencil' : 'plus'}
+              label={t(meeting.notes ? 'detail.editNotes' : 'detail.addNotes')}
+              onPress={openEditor}
+            />
+          )
         }
       />
       <Card>

@@ -82,7 +82,11 @@ export function TimelineBlock({placement, onMove}: TimelineBlockProps): ReactEle
             {syncState && (
               <Icon name={SYNC_MARKS[syncState].icon} size={13} color={tone.foreground} />
             )}
-            <AppText {...textProps} weight="semibold" numberOfLines={endMinute - startMinute >= THREE_LINE_MIN ? 2 : 1} style={tw`shrink`}>
+            <AppText
+              {...textProps}
+              weight="semibold"
+              numberOfLines={endMinute - startMinute >= THREE_LINE_MIN ? 2 : 1}
+              style={tw`shrink`}>
               {isDragged && !hasTwoLines ? timeRange : title}
             </AppText>
           </View>
