@@ -56,6 +56,8 @@ export async function countScenarioRenders(element, scenario) {
       wrapper: ScreenWrapper,
       runs: 1,
       warmupRuns: 0,
+      // Only the Reassure CLI creates the results directory.
+      writeFile: 'REASSURE_OUTPUT_FILE' in process.env,
       async scenario() {
         await waitUntilIdle(runtime);
         await waitUntilIdle(runtime);
