@@ -1,15 +1,17 @@
 import {screen, waitFor, within} from '@testing-library/react-native';
+import {setHours} from 'date-fns/setHours';
+import {startOfTomorrow} from 'date-fns/startOfTomorrow';
 import {subDays} from 'date-fns/subDays';
 import {Dimensions} from 'react-native';
 
 import {stubApi} from '@testing/apiServer';
-import {buildCard, buildUser} from '@testing/builders';
+import {buildCard, buildPage, buildUser} from '@testing/builders';
 import {buildRankedCards, stubDealFlow} from '@testing/dealFlowServer';
 import {dragHorizontally} from '@testing/gestures';
 import {renderApp} from '@testing/renderApp';
 import {setNetworkConnected} from '@testing/runtime';
 
-import {getBoardLayout} from '../services/boardLayout';
+import {getBoardLayout, getEdgeScrollSpeed} from '../services/boardLayout';
 
 const CARDS = buildRankedCards('Voltgrid', 'Ledgerly', 'Quillon');
 const [VOLTGRID, LEDGERLY] = CARDS;
@@ -109,6 +111,15 @@ describe('moving', () => {
   });
 });
 
+it.each([
+  ['dragged to the right edge', 150, 385, 1],
+  ['dragged to the left edge', 150, 5, -1],
+  ['dragged within the middle', 150, 300, 0],
+  ['lifted near the left edge', 25, 24, 0],
+])('sets the scroll direction for a card %s', (_description, startX, fingerX, expectedSign) => {
+  expect(Math.sign(getEdgeScrollSpeed(startX, fingerX, getBoardLayout(390)))).toBe(expectedSign);
+});
+
 describe('totals', () => {
   const MIXED_CURRENCY_CARDS = [
     buildCard({name: 'Voltgrid', askAmount: 500_000, currency: 'EUR'}),
@@ -148,6 +159,16 @@ it.each([
   await renderBoard([buildCard(fields)]);
 
   expect(screen.getByText(expectedStatus)).toBeOnTheScreen();
+});
+
+it('shows the next meeting in place of another status', async () => {
+  const startAt = setHours(startOfTomorrow(), 10).toISOString();
+  const meeting = {id: 'meeting-1', applicationId: VOLTGRID.id, startAt, durationMin: 30};
+  stubApi('GET /next-meetings', buildPage([meeting]));
+
+  await renderBoard([{...VOLTGRID, openRequestName: 'Cap table'}]);
+
+  expect(await screen.findByText('Tomorrow 10:00')).toBeOnTheScreen();
 });
 
 it("shows only the user's own cards under Mine", async () => {

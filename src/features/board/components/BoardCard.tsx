@@ -1,4 +1,4 @@
-import type {ReactElement} from 'react';
+import {memo, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
@@ -17,7 +17,7 @@ export interface BoardCardProps {
   nextMeetingTime: string | undefined;
 }
 
-export function BoardCard({card, nextMeetingTime}: BoardCardProps): ReactElement {
+function BoardCardView({card, nextMeetingTime}: BoardCardProps): ReactElement {
   const {t} = useTranslation('board');
   const {tw} = useTheme();
   const lead = useMember(card.leadManagerId);
@@ -43,3 +43,5 @@ export function BoardCard({card, nextMeetingTime}: BoardCardProps): ReactElement
     </Card>
   );
 }
+
+export const BoardCard = memo(BoardCardView);

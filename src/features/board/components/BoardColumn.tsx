@@ -1,4 +1,4 @@
-import type {ReactElement} from 'react';
+import {memo, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
@@ -26,7 +26,7 @@ interface BoardColumnProps {
   onMove: (card: ApplicationCard) => void;
 }
 
-export function BoardColumn({
+function BoardColumnView({
   stage,
   width,
   query,
@@ -54,3 +54,5 @@ export function BoardColumn({
     </View>
   );
 }
+
+export const BoardColumn = memo(BoardColumnView);

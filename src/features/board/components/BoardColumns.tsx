@@ -1,5 +1,5 @@
 import mapValues from 'lodash-es/mapValues';
-import {useRef, useState, type ReactElement, type ReactNode} from 'react';
+import {useMemo, useRef, useState, type ReactElement, type ReactNode} from 'react';
 import {View} from 'react-native';
 import Animated, {useSharedValue} from 'react-native-reanimated';
 
@@ -31,10 +31,8 @@ export function BoardColumns({query, summary, scroll, children}: BoardColumnsPro
   const containerTop = useSharedValue(0);
   const [cardToMove, setCardToMove] = useState<ApplicationCard | null>(null);
   const formatMeetingTime = useMeetingTimeFormat();
-  const meetingTimes = mapValues(
-    useNextMeetings(),
-    meeting => meeting && formatMeetingTime(meeting.startAt),
-  );
+  const nextMeetings = useNextMeetings();
+  const meetingTimes = useMemo(() => mapValues(nextMeetings, meeting => meeting && formatMeetingTime(meeting.startAt)), [formatMeetingTime, nextMeetings]);
 
   function measureContainer(): void {
     containerRef.current?.measure((_x, _y, _width, _height, _pageX, pageY) =>

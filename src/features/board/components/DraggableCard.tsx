@@ -32,13 +32,15 @@ function DraggableCardView({card, nextMeetingTime, onMove}: DraggableCardProps):
   const isDragged = draggedCard?.id === card.id;
   const isGestureActive = useSharedValue(false);
 
+  const handleLift = (): void => liftCard(card);
+
   const dragGesture = Gesture.Pan()
     .withTestId(`drag-${card.id}`)
     .activateAfterLongPress(LONG_PRESS_DURATION_MS)
     .onStart(({absoluteX, absoluteY, x, y}) => {
       isGestureActive.set(true);
-      position.set({fingerX: absoluteX, fingerY: absoluteY, gripX: x, gripY: y});
-      scheduleOnRN(liftCard, card);
+      position.set({startX: absoluteX, fingerX: absoluteX, fingerY: absoluteY, gripX: x, gripY: y});
+      scheduleOnRN(handleLift);
     })
     .onUpdate(({absoluteX, absoluteY}) => {
       position.set({...position.get(), fingerX: absoluteX, fingerY: absoluteY});

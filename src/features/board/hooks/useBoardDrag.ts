@@ -21,6 +21,7 @@ import type {BoardScroll} from './useBoardScroll';
 
 /** The finger in the window, and the point within the card at which it holds it. */
 interface DragPosition {
+  startX: number;
   fingerX: number;
   fingerY: number;
   gripX: number;
@@ -45,7 +46,8 @@ function useEdgeScroll(
   isDragging: boolean,
 ): void {
   const frameCallback = useFrameCallback(({timeSincePreviousFrame}) => {
-    const speed = getEdgeScrollSpeed(position.get().fingerX, layout);
+    const {startX, fingerX} = position.get();
+    const speed = getEdgeScrollSpeed(startX, fingerX, layout);
     if (speed !== 0 && timeSincePreviousFrame !== null) {
       scrollX.set(clamp(scrollX.get() + speed * timeSincePreviousFrame, 0, layout.maxScrollX));
       scrollTo(scrollRef, scrollX.get(), 0, false);
@@ -63,7 +65,7 @@ export function useBoardDrag(scroll: BoardScroll): BoardDrag {
   // A quick drop can arrive before the lift has rendered, with the handlers of that moment.
   const liftedCardRef = useRef<ApplicationCard | null>(null);
   const isDragging = draggedCard !== null;
-  const position = useSharedValue<DragPosition>({fingerX: 0, fingerY: 0, gripX: 0, gripY: 0});
+  const position = useSharedValue<DragPosition>({startX: 0, fingerX: 0, fingerY: 0, gripX: 0, gripY: 0});
   const targetIndex = useDerivedValue(() =>
     isDragging ? getColumnIndex(position.get().fingerX + scrollX.get(), layout) : null,
   );

@@ -8,6 +8,7 @@ export const COLUMN_PADDING = 6;
 const NEXT_COLUMN_VISIBLE_WIDTH = 60;
 const MAX_COLUMN_WIDTH = 380;
 const EDGE_ZONE_WIDTH = 40;
+const MIN_TRAVEL_TOWARDS_EDGE = 10;
 const MAX_SCROLL_POINTS_PER_MS = 0.6;
 
 export type BoardStage = (typeof BOARD_STAGES)[number];
@@ -32,12 +33,14 @@ export function getColumnIndex(contentX: number, {columnWidth}: BoardLayout): nu
 }
 
 /** Returns points per millisecond, which grow as `fingerX` nears an edge; negative is leftwards. */
-export function getEdgeScrollSpeed(fingerX: number, {viewportWidth}: BoardLayout): number {
+export function getEdgeScrollSpeed(startX: number, fingerX: number, {viewportWidth}: BoardLayout): number {
   'worklet';
-  return interpolate(
+  const speed = interpolate(
     fingerX,
     [0, EDGE_ZONE_WIDTH, viewportWidth - EDGE_ZONE_WIDTH, viewportWidth],
     [-MAX_SCROLL_POINTS_PER_MS, 0, 0, MAX_SCROLL_POINTS_PER_MS],
     'clamp',
   );
+  // A card that is lifted inside an edge zone must not scroll away from under the finger.
+  return (fingerX - startX) * Math.sign(speed) >= MIN_TRAVEL_TOWARDS_EDGE ? speed : 0;
 }

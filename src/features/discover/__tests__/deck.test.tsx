@@ -204,3 +204,14 @@ describe('loading', () => {
     expect(await screen.findByText(/match your filters/)).toBeOnTheScreen();
   });
 });
+
+it('remembers the mode that a link set after a restart', async () => {
+  const {storage, stopRuntime} = await renderApp({path: 'discover?mode=feed'});
+  await waitFor(async () => expect(await storage.getItem('persist:preferences')).toContain('feed'));
+  stopRuntime();
+  await screen.unmountAsync();
+
+  await renderApp({path: 'discover', storage});
+
+  expect(await screen.findByRole('tab', {name: 'Feed'})).toBeSelected();
+});
