@@ -4,6 +4,14 @@ import {dragBoardCard, dragDeckCard} from '../support/gestures';
 import {captureScreen} from './capture';
 
 const LONG_NAME = 'Intercontinental Regenerative Aquaculture Analytics Holdings';
+const CROWDED_FIELDS = {
+  thesisFit: 'cheque',
+  missingCategories: ['materials'],
+  scoreSource: 'platform',
+  summarySource: 'platform',
+  pitchDurationSec: 15,
+  previousDecision: 'passed',
+};
 
 test('cards', async ({openApp}) => {
   const page = await openApp(getSeededAccount('manager'), '/discover?mode=cards');
@@ -20,6 +28,20 @@ test('cards', async ({openApp}) => {
   await captureScreen(page.getByRole('heading', {name: 'Sector'}), 'cards-filters');
 });
 
+test('card with every badge, offline', async ({openApp}) => {
+  const page = await openApp(getSeededAccount('manager'), '/more');
+  await page.route('**/applications?*', async route => {
+    const {items} = await (await route.fetch()).json();
+    await route.fulfill({json: {items: [{...items[0], ...CROWDED_FIELDS}], nextCursor: null}});
+  });
+  await page.getByRole('tab', {name: 'Discover'}).click();
+  await captureScreen(page.getByText('Platform score'), 'cards-badges');
+
+  await page.context().setOffline(true);
+  await page.getByRole('button', {name: 'Like', exact: true}).click();
+  await captureScreen(page.getByText('Offline.'), 'cards-offline');
+});
+
 test('sparse card, pass and empty deck', async ({openApp, fund}) => {
   await createApplication(fund, {name: 'Quillon', scoreTotal: 88});
   await createApplication(fund, {name: LONG_NAME, sector: 'Aquaculture'});
@@ -32,6 +54,9 @@ test('sparse card, pass and empty deck', async ({openApp, fund}) => {
 
   await page.getByRole('button', {name: 'Take it'}).click();
   await captureScreen(page.getByText('No new applications'), 'cards-empty');
+
+  await page.goto('/board');
+  await captureScreen(page.getByRole('tooltip'), 'board-empty');
 });
 
 test('board', async ({openApp}) => {

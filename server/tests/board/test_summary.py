@@ -41,6 +41,15 @@ async def test_totals_follow_the_filters(manager_client, create_application, fil
     assert await count_applications(manager_client, **filters) == 1
 
 
+async def test_totals_follow_the_thesis_filter(manager_client, create_application, fund, save_row):
+    fund.thesis_sectors = ["Climate"]
+    await save_row(fund)
+    for sector in ["climate", "Health", None]:
+        await create_application(sector=sector)
+
+    assert await count_applications(manager_client, fitsThesis=True) == 1
+
+
 async def test_totals_follow_the_lead_filter(manager_client, create_application):
     await create_application(lead_manager_id=manager_client.user.id)
     await create_application()

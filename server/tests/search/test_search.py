@@ -69,6 +69,13 @@ async def test_special_characters_stay_text(
     assert await search_names(manager_client, text) == [expected_name]
 
 
+async def test_two_letters_match_only_the_start_of_a_word(manager_client, create_application):
+    await create_application(name="Cobaltic", sector="AI")
+    await create_application(name="Railfix", description="Maintains trains.")
+
+    assert await search_names(manager_client, "ai") == ["Cobaltic"]
+
+
 async def test_name_match_ranks_above_a_higher_score(manager_client, create_application):
     await create_application(name="Helio", description="Balances the grid.", score_total=90)
     await create_application(name="Voltgrid", score_total=10)

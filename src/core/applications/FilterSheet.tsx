@@ -3,9 +3,10 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
 import {Button, Callout, Chip, Sheet, SwitchRow} from '@shared/components';
+import {ROUNDS} from '@shared/constants/rounds.config';
 import {useTheme} from '@shared/hooks/useTheme';
 
-import {useGetFilterOptionsQuery, type Round} from '../api/generated';
+import {useGetFilterOptionsQuery} from '../api/generated';
 import {useAppDispatch, useAppSelector} from '../store/hooks';
 import {FilterGroup, MultiChoiceFilter} from './FilterGroup';
 import {
@@ -19,7 +20,6 @@ import {
 } from './reviewSlice';
 
 const MIN_SCORES = [undefined, 50, 65, 75, 85];
-const ROUNDS: Round[] = ['pre_seed', 'seed', 'series_a', 'series_b', 'series_c_plus'];
 
 function SortChoices(): ReactElement {
   const {t} = useTranslation('board');

@@ -32,7 +32,10 @@ export function BoardColumns({query, summary, scroll, children}: BoardColumnsPro
   const [cardToMove, setCardToMove] = useState<ApplicationCard | null>(null);
   const formatMeetingTime = useMeetingTimeFormat();
   const nextMeetings = useNextMeetings();
-  const meetingTimes = useMemo(() => mapValues(nextMeetings, meeting => meeting && formatMeetingTime(meeting.startAt)), [formatMeetingTime, nextMeetings]);
+  const meetingTimes = useMemo(
+    () => mapValues(nextMeetings, meeting => meeting && formatMeetingTime(meeting.startAt)),
+    [formatMeetingTime, nextMeetings],
+  );
 
   function measureContainer(): void {
     containerRef.current?.measure((_x, _y, _width, _height, _pageX, pageY) =>

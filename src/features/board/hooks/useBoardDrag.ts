@@ -65,7 +65,13 @@ export function useBoardDrag(scroll: BoardScroll): BoardDrag {
   // A quick drop can arrive before the lift has rendered, with the handlers of that moment.
   const liftedCardRef = useRef<ApplicationCard | null>(null);
   const isDragging = draggedCard !== null;
-  const position = useSharedValue<DragPosition>({startX: 0, fingerX: 0, fingerY: 0, gripX: 0, gripY: 0});
+  const position = useSharedValue<DragPosition>({
+    startX: 0,
+    fingerX: 0,
+    fingerY: 0,
+    gripX: 0,
+    gripY: 0,
+  });
   const targetIndex = useDerivedValue(() =>
     isDragging ? getColumnIndex(position.get().fingerX + scrollX.get(), layout) : null,
   );

@@ -33,7 +33,11 @@ export function getColumnIndex(contentX: number, {columnWidth}: BoardLayout): nu
 }
 
 /** Returns points per millisecond, which grow as `fingerX` nears an edge; negative is leftwards. */
-export function getEdgeScrollSpeed(startX: number, fingerX: number, {viewportWidth}: BoardLayout): number {
+export function getEdgeScrollSpeed(
+  startX: number,
+  fingerX: number,
+  {viewportWidth}: BoardLayout,
+): number {
   'worklet';
   const speed = interpolate(
     fingerX,
