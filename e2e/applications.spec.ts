@@ -16,7 +16,10 @@ async function submitRequestedFile(founder) {
     contentType: 'text/csv',
     sizeBytes: FILE_CONTENT.length,
   });
-  await client.postForm(upload.uploadUrl, {offset: 0, chunk: new Blob([FILE_CONTENT])});
+  const form = new FormData();
+  form.append('offset', '0');
+  form.append('chunk', new Blob([FILE_CONTENT]));
+  await client.post(upload.uploadUrl, form);
   await client.put(`/founder/document-requests/${request.id}/file`, {uploadId: upload.id});
 }
 

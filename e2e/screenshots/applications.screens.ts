@@ -57,6 +57,11 @@ test('application activity', async ({openApp}) => {
 
   await page.getByRole('button', {name: 'More actions'}).click();
   await captureScreen(page.getByRole('button', {name: 'Record a meeting'}), 'application-menu');
+
+  await page.getByRole('button', {name: 'Close'}).click();
+  await page.getByRole('button', {name: 'Comment actions'}).click();
+  await page.getByRole('button', {name: 'Edit comment'}).click();
+  await captureScreen(page.getByRole('button', {name: 'Save'}), 'application-comment-edit');
 });
 
 test('application with a long name and no data', async ({fund, openApp}) => {
@@ -67,4 +72,17 @@ test('application with a long name and no data', async ({fund, openApp}) => {
 
   await page.getByRole('tab', {name: 'Documents'}).click();
   await captureScreen(page.getByText('No documents yet'), 'application-no-documents');
+
+  await page.getByRole('tab', {name: 'Activity'}).click();
+  await page.context().setOffline(true);
+  await page.getByRole('button', {name: 'Like'}).click();
+  await page.getByRole('textbox', {name: /^Comment/}).fill('Ask them for a deck first.');
+  await page.getByRole('button', {name: 'Send comment'}).click();
+  await captureScreen(page.getByText('Waiting to send'), 'application-offline');
+});
+
+test('currency choice', async ({openApp}) => {
+  const page = await openApp(getSeededAccount('manager'), '/settings');
+  await page.getByRole('button', {name: /^Currency/}).click();
+  await captureScreen(page.getByRole('button', {name: /Euro/}), 'settings-currency');
 });
