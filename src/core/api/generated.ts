@@ -11,9 +11,8 @@ export const addTagTypes = [
   'chats',
   'privateDeals',
   'documentRequests',
-  'founderDocumentRequests',
-  'feed',
   'founderApplications',
+  'feed',
   'founderStartups',
   'fund',
   'notifications',
@@ -463,7 +462,7 @@ const injectedRtkApi = api
             applicationId: queryArg.applicationId,
           },
         }),
-        providesTags: ['founderDocumentRequests'],
+        providesTags: ['founderApplications'],
       }),
       uploadRequestedDocument: build.mutation<
         UploadRequestedDocumentApiResponse,
@@ -474,7 +473,7 @@ const injectedRtkApi = api
           method: 'PUT',
           body: queryArg.requestedFileUpload,
         }),
-        invalidatesTags: ['founderDocumentRequests'],
+        invalidatesTags: ['founderApplications'],
       }),
       listFeed: build.query<ListFeedApiResponse, ListFeedApiArg>({
         query: queryArg => ({

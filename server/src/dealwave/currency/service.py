@@ -1,4 +1,4 @@
-"""The daily rate table and conversion with it."""
+"""The daily rate table. The app converts with it, so that conversion also works offline."""
 
 from dataclasses import dataclass
 from datetime import date, timedelta
@@ -21,17 +21,6 @@ class RateTable:
     @property
     def valid_until(self) -> date | None:
         return self.rate_date + MAX_RATE_AGE if self.rate_date else None
-
-    def convert_amount(
-        self, amount: Decimal, *, from_currency: str, to_currency: str
-    ) -> Decimal | None:
-        """Return None when the currencies differ and either has no rate."""
-        if from_currency == to_currency:
-            return amount
-        rates = self.units_per_eur
-        if from_currency not in rates or to_currency not in rates:
-            return None
-        return amount * rates[to_currency] / rates[from_currency]
 
 
 async def load_rates(session: DatabaseSession) -> RateTable:

@@ -89,14 +89,14 @@ async def withdraw_document_request(
     await service.withdraw_document_request(session, user=user, request_id=request_id)
 
 
-@router.get("/founder/document-requests", tags=["founderDocumentRequests"])
+@router.get("/founder/document-requests", tags=["founderApplications"])
 async def list_founder_document_requests(
     query: Annotated[DocumentRequestQuery, Query()], session: RequestSession, user: CurrentUser
 ) -> FounderDocumentRequestPage:
     return await listing.list_founder_requests(session, user=user, query=query)
 
 
-@router.put("/founder/document-requests/{request_id}/file", tags=["founderDocumentRequests"])
+@router.put("/founder/document-requests/{request_id}/file", tags=["founderApplications"])
 async def upload_requested_document(
     request_id: UUID, body: RequestedFileUpload, session: RequestSession, user: CurrentUser
 ) -> FounderDocumentRequest:

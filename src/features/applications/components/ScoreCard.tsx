@@ -1,18 +1,16 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useWindowDimensions, View} from 'react-native';
+import {View} from 'react-native';
 
 import type {ApplicationCard, ApplicationDetail} from '@core/api/generated';
 import {Hint} from '@core/hints/Hint';
-import {AppText, Card, ScoreBars, ScoreRing, Touchable} from '@shared/components';
+import {AppText, Card, Touchable} from '@shared/components';
+import {ScoreOverview} from '@shared/components/ScoreOverview';
 import {useDisclosure} from '@shared/hooks/useDisclosure';
 import {useTheme} from '@shared/hooks/useTheme';
 
 import {describePercentile, describeScoreSource, getRecentScoreChange} from '../services/scoreText';
 import {ScoreSheet} from './ScoreSheet';
-
-/** Below this width, in unscaled points, the ring shrinks so that the bars' labels fit. */
-const MIN_LARGE_RING_WIDTH = 380;
 
 interface ScoreFooterProps {
   detail: ApplicationDetail;
@@ -61,20 +59,9 @@ interface ScoreCardProps {
 
 export function ScoreCard({card, detail}: ScoreCardProps): ReactElement {
   const {tw} = useTheme();
-  const {width, fontScale} = useWindowDimensions();
-  const ringSize = width / fontScale >= MIN_LARGE_RING_WIDTH ? 100 : 76;
   return (
     <Card style={tw`gap-2.5`}>
-      <View style={tw`flex-row items-center gap-4`}>
-        <ScoreRing isAnimated score={card.scoreTotal} size={ringSize} />
-        <View style={tw`flex-1`}>
-          <ScoreBars
-            scores={card.scores}
-            missingCategories={card.missingCategories}
-            columnCount={2}
-          />
-        </View>
-      </View>
+      <ScoreOverview application={card} />
       {detail && <ScoreFooter detail={detail} />}
     </Card>
   );
