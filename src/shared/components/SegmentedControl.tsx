@@ -6,12 +6,16 @@ import {useTheme} from '../hooks/useTheme';
 import {AppText} from './AppText';
 import {Touchable} from './Touchable';
 
+const PAGE_LOOK = {track: 'bg-muted', thumb: 'bg-raised', text: 'secondary', selectedText: 'text'} as const;
+const MEDIA_LOOK = {track: 'bg-black/35', thumb: 'bg-on-fill', text: 'onFill', selectedText: 'overlay'} as const;
+
 interface SegmentedControlProps<Value> {
   options: {value: Value; label: string}[];
   value: Value;
   onChange: (value: Value) => void;
   /** Sizes the segments to their labels, for use in a header. */
   isCompact?: boolean;
+  isOverMedia?: boolean;
 }
 
 export function SegmentedControl<Value extends string | number>({
@@ -19,10 +23,12 @@ export function SegmentedControl<Value extends string | number>({
   value,
   onChange,
   isCompact = false,
+  isOverMedia = false,
 }: SegmentedControlProps<Value>): ReactElement {
   const {tw} = useTheme();
+  const look = isOverMedia ? MEDIA_LOOK : PAGE_LOOK;
   return (
-    <View role="tablist" style={tw`flex-row rounded-full bg-muted p-[3px]`}>
+    <View role="tablist" style={tw.style('flex-row rounded-full p-[3px]', look.track)}>
       {options.map(option => {
         const isSelected = option.value === value;
         return (
@@ -35,12 +41,12 @@ export function SegmentedControl<Value extends string | number>({
             style={[
               tw`min-h-[34px] items-center justify-center rounded-full`,
               isCompact ? tw`px-3.5` : tw`flex-1 px-1`,
-              isSelected && [tw`bg-raised`, ELEVATIONS.low],
+              isSelected && [tw.style(look.thumb), ELEVATIONS.low],
             ]}>
             <AppText
               variant="caption"
               weight="semibold"
-              color={isSelected ? 'text' : 'secondary'}
+              color={isSelected ? look.selectedText : look.text}
               numberOfLines={1}
               adjustsFontSizeToFit>
               {option.label}

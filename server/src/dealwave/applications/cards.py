@@ -15,10 +15,9 @@ from dealwave.applications.schemas import (
     ApplicationListQuery,
     ApplicationPage,
     ApplicationSort,
-    ThesisFit,
 )
 from dealwave.applications.scope import select_visible_applications
-from dealwave.applications.thesis import THESIS_FIT
+from dealwave.applications.thesis import THESIS_FIT, build_thesis_filter
 from dealwave.core.database import DatabaseSession
 from dealwave.core.pagination import Keyset
 from dealwave.core.settings import Settings
@@ -62,7 +61,7 @@ async def load_card(session: DatabaseSession, *, application_id: UUID) -> Applic
 
 def select_filtered_applications(user: User, filters: ApplicationFilter) -> Select[Application]:
     """Select the member's applications that match `filters`, joined with `Fund`."""
-    require_member(user)
+    fund_id = require_member(user)
     statement = select_visible_applications(user).join_from(Application, Fund)
     if filters.stage is not None:
         statement = statement.where(Application.stage == filters.stage)
@@ -75,7 +74,7 @@ def select_filtered_applications(user: User, filters: ApplicationFilter) -> Sele
     if filters.countries:
         statement = statement.where(Application.country.in_(filters.countries))
     if filters.fits_thesis:
-        statement = statement.where(THESIS_FIT.is_not_distinct_from(ThesisFit.FITS.value))
+        statement = statement.where(build_thesis_filter(fund_id))
     if filters.lead_manager_id is not None:
         statement = statement.where(Application.lead_manager_id == filters.lead_manager_id)
     return statement

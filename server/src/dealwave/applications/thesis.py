@@ -1,43 +1,55 @@
-"""Thesis fit as one SQL expression, used both to label cards and to filter them."""
+"""Thesis fit in SQL, used both to label cards and to filter them."""
 
 from typing import Any
+from uuid import UUID
 
-from sqlalchemy import ColumnElement, Text, and_, any_, case, cast, func, or_
-from sqlalchemy.dialects.postgresql import ARRAY
-from sqlalchemy.orm import InstrumentedAttribute
+from sqlalchemy import ColumnElement, Select, and_, any_, case, func, or_, select
 
 from dealwave.accounts.models import Fund
 from dealwave.applications.models import Application
 from dealwave.applications.schemas import ThesisFit
 
-
-def build_list_match(
-    value: InstrumentedAttribute[Any], accepted_values: InstrumentedAttribute[list[str]]
-) -> ColumnElement[bool]:
-    """True for an empty list or a listed value (in any case), and NULL for an unknown value."""
-    lowercase_values = cast(func.lower(cast(accepted_values, Text)), ARRAY(Text))
-    return or_(func.cardinality(accepted_values) == 0, func.lower(value) == any_(lowercase_values))
+HAS_THESIS = or_(
+    func.cardinality(Fund.thesis_sectors + Fund.thesis_rounds + Fund.thesis_countries) > 0,
+    func.coalesce(Fund.min_cheque, Fund.max_cheque).is_not(None),
+)
+SELECT_LOWERCASE_SECTORS = select(func.lower(func.unnest(Fund.thesis_sectors)))
 
 
-def build_thesis_fit() -> ColumnElement[str | None]:
-    """NULL when the fund has no thesis or a fact that the thesis needs is unknown."""
+def build_matches(lowercase_sectors: Select[Any]) -> dict[ThesisFit, ColumnElement[bool]]:
+    """Each is true for an accepted value or an empty part, and NULL for an unknown value."""
     ask = Application.ask_reference_eur
-    matches = {
-        ThesisFit.SECTOR: build_list_match(Application.sector, Fund.thesis_sectors),
-        ThesisFit.ROUND: build_list_match(Application.round, Fund.thesis_rounds),
-        ThesisFit.COUNTRY: build_list_match(Application.country, Fund.thesis_countries),
+    return {
+        ThesisFit.SECTOR: or_(
+            func.cardinality(Fund.thesis_sectors) == 0,
+            func.lower(Application.sector).in_(lowercase_sectors),
+        ),
+        ThesisFit.ROUND: or_(
+            func.cardinality(Fund.thesis_rounds) == 0, Application.round == any_(Fund.thesis_rounds)
+        ),
+        ThesisFit.COUNTRY: or_(
+            func.cardinality(Fund.thesis_countries) == 0,
+            Application.country == any_(Fund.thesis_countries),
+        ),
         ThesisFit.CHEQUE: and_(
             or_(Fund.min_cheque_reference_eur.is_(None), ask >= Fund.min_cheque_reference_eur),
             or_(Fund.max_cheque_reference_eur.is_(None), ask <= Fund.max_cheque_reference_eur),
         ),
     }
-    has_thesis = or_(
-        func.cardinality(Fund.thesis_sectors + Fund.thesis_rounds + Fund.thesis_countries) > 0,
-        func.coalesce(Fund.min_cheque, Fund.max_cheque).is_not(None),
-    )
+
+
+def build_thesis_filter(fund_id: UUID) -> ColumnElement[bool]:
+    """Valid in a statement that joins `Fund`. The sectors are read once, not for every row."""
+    lowercase_sectors = SELECT_LOWERCASE_SECTORS.where(Fund.id == fund_id).correlate(None)
+    return and_(HAS_THESIS, *build_matches(lowercase_sectors).values())
+
+
+def build_thesis_fit() -> ColumnElement[str | None]:
+    """NULL when the fund has no thesis or a fact that the thesis needs is unknown."""
+    matches = build_matches(SELECT_LOWERCASE_SECTORS.correlate(Fund))
     return case(
         *((~match, mismatch.value) for mismatch, match in matches.items()),
-        (and_(has_thesis, *matches.values()), ThesisFit.FITS.value),
+        (and_(HAS_THESIS, *matches.values()), ThesisFit.FITS.value),
     )
 
 
