@@ -13,7 +13,7 @@ export function buildPlanStep(overrides = {}) {
     done: false,
     isSatisfied: false,
     points: 4,
-    isMinimum: false,
+    maxPoints: 4,
     field: 'demoUrl',
     documentKind: null,
     ...overrides,

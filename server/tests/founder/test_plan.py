@@ -36,7 +36,7 @@ async def tick_step(client, application_id, step_id):
 async def test_steps_are_ordered_by_points(founder_client, application):
     detail = await get_detail(founder_client, application.id)
 
-    points = [step["points"] for step in detail["steps"]]
+    points = [step["maxPoints"] for step in detail["steps"]]
 
     assert points == sorted(points, reverse=True)
 
@@ -103,7 +103,11 @@ async def test_adding_slide_gains_promised_points(founder_client, application, r
     assert score_total == compute_promised_total(detail, "deck_competition")
 
 
-async def test_completing_goal_steps_reaches_goal_score(founder_client, application):
+async def test_completing_goal_steps_reaches_goal_score(founder_client, application, run_jobs):
+    await add_document(
+        founder_client, application.id, kind="deck", content=build_pdf(PROBLEM_SLIDE)
+    )
+    await run_jobs()
     goal = (await get_detail(founder_client, application.id))["goal"]
 
     response = await edit_facts(
@@ -118,10 +122,10 @@ async def test_completing_goal_steps_reaches_goal_score(founder_client, applicat
     assert goal == {"stepCount": 4, "scoreTotal": response.json()["scoreTotal"]}
 
 
-async def test_missing_deck_is_one_step_with_minimum_points(founder_client, application):
+async def test_missing_deck_is_one_step_with_range_of_points(founder_client, application):
     [step] = list_deck_steps(await get_detail(founder_client, application.id))
 
-    assert (step["text"], step["isMinimum"]) == ("Upload your pitch deck", True)
+    assert (step["text"], step["points"], step["maxPoints"]) == ("Upload your pitch deck", 4, 17)
 
 
 async def test_unreadable_deck_is_one_step_without_points(founder_client, application, run_jobs):

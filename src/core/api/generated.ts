@@ -2332,7 +2332,7 @@ export type PlanStep = {
   done: boolean;
   isSatisfied: boolean;
   points: number | null;
-  isMinimum: boolean;
+  maxPoints: number | null;
   field: string | null;
   documentKind: DocumentKind | null;
 };

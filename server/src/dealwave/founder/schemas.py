@@ -39,8 +39,8 @@ class PlanStep(Schema):
     done: bool
     is_satisfied: bool
     points: int | None
-    # The evidence earns `points` and, depending on its content, possibly more.
-    is_minimum: bool
+    # Above `points` when the gain depends on the content of the evidence.
+    max_points: int | None
     field: str | None
     document_kind: DocumentKind | None
 

@@ -40,7 +40,7 @@ export function FundCard({application, nextMeeting, showsCompany}: FundCardProps
   return (
     <Card
       onPress={() => navigation.navigate('FounderApplication', {applicationId: id})}
-      style={tw`mb-3 gap-3`}>
+      style={tw`gap-3`}>
       <View style={tw`flex-row items-center gap-3`}>
         <Logo name={fund.name} url={fund.logoUrl} size={46} />
         <View style={tw`flex-1`}>

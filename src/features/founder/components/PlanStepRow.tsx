@@ -17,19 +17,22 @@ interface StepProps {
   step: PlanStep;
 }
 
-function StepReward({step: {isSatisfied, points, isMinimum}}: StepProps): ReactElement {
+function StepReward({step: {isSatisfied, points, maxPoints}}: StepProps): ReactElement {
   const {t} = useTranslation('founder');
   if (isSatisfied) {
     return <Badge label={t('plan.done')} />;
   }
-  if (points === null) {
+  if (points === null || maxPoints === null) {
     return <Icon name="chevron-right" size={18} color="secondary" />;
   }
   if (points === 0) {
     return <Badge tone="success" label={t('plan.fraction')} />;
   }
   return (
-    <Badge tone="success" label={t(isMinimum ? 'plan.minimumPoints' : 'plan.points', {points})} />
+    <Badge
+      tone="success"
+      label={t(points === maxPoints ? 'plan.points' : 'plan.pointRange', {points, maxPoints})}
+    />
   );
 }
 

@@ -2,6 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import {FlashList} from '@shopify/flash-list';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
 
 import type {FounderApplicationSummary} from '@core/api/generated';
 import {QueryView} from '@core/api/QueryView';
@@ -44,13 +45,14 @@ export function FounderApplicationsScreen(): ReactElement {
       />
     );
     if (index > 0) {
-      return card;
+      return <View style={tw`mb-3`}>{card}</View>;
     }
     return (
       <Hint
         id="founderApplications"
         title={t('hints.founderApplications.title')}
-        body={t('hints.founderApplications.body')}>
+        body={t('hints.founderApplications.body')}
+        style={tw`mb-3`}>
         {card}
       </Hint>
     );

@@ -60,7 +60,7 @@ export const founder = {
     doneCount: '{{doneCount}} of {{stepCount}} done',
     done: 'Done',
     points: '+{{points}}',
-    minimumPoints: '+{{points}} or more',
+    pointRange: '+{{points}} to {{maxPoints}}',
     fraction: 'Under 1',
     awaitsEvidence: 'Tap to add the evidence',
     tick: 'Mark as done: {{text}}',
