@@ -483,6 +483,13 @@ def upgrade() -> None:
             "stage != founder_stage AND startup_id IS NOT NULL AND deleted_at IS NULL"
         ),
     )
+    op.create_index(
+        "ix_applications_website",
+        "applications",
+        ["website"],
+        unique=False,
+        postgresql_using="hash",
+    )
     op.create_table(
         "calendar_subscriptions",
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -1445,6 +1452,7 @@ def downgrade() -> None:
     )
     op.drop_table("device_sessions")
     op.drop_table("calendar_subscriptions")
+    op.drop_index("ix_applications_website", table_name="applications", postgresql_using="hash")
     op.drop_index(
         "ix_applications_unrevealed_stage",
         table_name="applications",
