@@ -1,8 +1,9 @@
 import {createEmitter} from '@shared/utils/emitter';
 
-/** `recorder.emitReading` and `recordingSession.emitInterruption` stand in for the device. */
+/** The `emit…` functions stand in for the device's events. */
 export function createFakeAudioServices() {
   const meter = createEmitter();
+  const stalls = createEmitter();
   const interruptions = createEmitter();
   let positionSec = 0;
   meter.addListener(reading => {
@@ -25,6 +26,8 @@ export function createFakeAudioServices() {
       getSegmentLimitSec: jest.fn(() => Infinity),
       addMeterListener: meter.addListener,
       emitReading: meter.emitValue,
+      addStallListener: stalls.addListener,
+      emitStall: stalls.emitValue,
     },
     recordingSession: {
       beginSession: jest.fn(async () => {}),

@@ -1,3 +1,5 @@
+import noop from 'lodash-es/noop';
+
 import type {MeterReading, RecorderService} from '@shared/types/platform/audio';
 import type {LocalFile} from '@shared/types/platform/files';
 import {convertDecibelsToLevel, METER_INTERVAL_SEC} from '@shared/utils/audioLevels';
@@ -100,5 +102,6 @@ export function createRecorder(): RecorderService {
     findSegmentFile: async segmentId => findSegmentFile(segmentId),
     getSegmentLimitSec: () => Infinity,
     addMeterListener: meter.addListener,
+    addStallListener: () => noop,
   };
 }

@@ -1,3 +1,4 @@
+import debounce from 'lodash-es/debounce';
 import {AppState, Platform} from 'react-native';
 import BlobUtil from 'react-native-blob-util';
 import {createSound, OutputFormatAndroidType, type AudioSet} from 'react-native-nitro-sound';
@@ -9,6 +10,7 @@ import {createEmitter} from '@shared/utils/emitter';
 import {convertPathToUri, getPersistentDirectory} from './filePaths';
 
 const IOS_SEGMENT_LIMIT_SEC = 120;
+const STALL_TIMEOUT_MS = 2000;
 
 /** Mono AAC at 64 kbit/s, 58 MB for two hours. ADTS has no index that a kill could leave out. */
 const AUDIO_SETTINGS: AudioSet = {
@@ -28,6 +30,9 @@ function getSegmentPath(segmentId: string): string {
 export function createRecorder(): RecorderService {
   const sound = createSound();
   const meter = createEmitter<MeterReading>();
+  const stalls = createEmitter<void>();
+  // On iOS, unmounting a video player can deactivate the audio session, which sends no event.
+  const restartStallTimer = debounce(() => stalls.emitValue(), STALL_TIMEOUT_MS);
   let positionSec = 0;
   sound.setSubscriptionDuration(METER_INTERVAL_SEC);
 
@@ -40,12 +45,14 @@ export function createRecorder(): RecorderService {
       positionSec = 0;
       sound.addRecordBackListener(({currentPosition, currentMetering = -Infinity}) => {
         positionSec = currentPosition / 1000;
+        restartStallTimer();
         meter.emitValue({positionSec, level: convertDecibelsToLevel(currentMetering)});
       });
     },
 
     async stopSegment() {
       sound.removeRecordBackListener();
+      restartStallTimer.cancel();
       // Android rejects a stop before the first frame, and releases the microphone regardless.
       await sound.stopRecorder().catch(() => undefined);
       return positionSec;
@@ -69,5 +76,6 @@ export function createRecorder(): RecorderService {
     },
 
     addMeterListener: meter.addListener,
+    addStallListener: stalls.addListener,
   };
 }

@@ -56,18 +56,22 @@ def join_segments(storage: MediaStorage, recording: Recording) -> tuple[AudioPro
     return profile, len(unreadable_ids)
 
 
-async def decode_recording(runtime: Runtime, snapshot: Recording) -> None:
-    profile, unreadable_count = await to_thread.run_sync(join_segments, runtime.storage, snapshot)
+def apply_audio_profile(recording: Recording, profile: AudioProfile) -> None:
     boundaries_sec = find_chunk_boundaries(
         profile.loudness, min_sec=MIN_CHUNK_SEC, max_sec=MAX_CHUNK_SEC
     )
+    recording.duration_sec = profile.duration_sec
+    recording.levels = build_waveform(profile.loudness)
+    recording.chunk_ends_sec = [*boundaries_sec, profile.duration_sec]
+
+
+async def decode_recording(runtime: Runtime, snapshot: Recording) -> None:
+    profile, unreadable_count = await to_thread.run_sync(join_segments, runtime.storage, snapshot)
     async with runtime.begin_transaction() as session:
         recording = await lock_unless_superseded(session, snapshot)
         if recording is None:
             return
-        recording.duration_sec = profile.duration_sec
-        recording.levels = build_waveform(profile.loudness)
-        recording.chunk_ends_sec = [*boundaries_sec, profile.duration_sec]
+        apply_audio_profile(recording, profile)
         recording.unreadable_segment_count = unreadable_count
         enqueue_next_step(session, recording)
         publish_recording(session, recording)

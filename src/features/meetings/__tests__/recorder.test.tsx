@@ -51,6 +51,15 @@ describe('starting', () => {
     expect(platform.recorder.startSegment).not.toHaveBeenCalled();
   });
 
+  it('keeps recording after a double tap on Start', async () => {
+    const {platform, pressButton} = await renderRecorder();
+
+    await pressButton('Start recording');
+    await pressButton('Stop and save');
+
+    expect(platform.recorder.stopSegment).not.toHaveBeenCalled();
+  });
+
   it('stays ready to record when the microphone is in use', async () => {
     const {platform, pressButton} = await renderRecorder();
     platform.recorder.startSegment.mockRejectedValue(new Error('audio session setup failed'));
@@ -92,6 +101,14 @@ describe('recording', () => {
     await emitReading(121, level);
 
     expect(platform.recorder.startSegment).toHaveBeenCalledTimes(expectedSegmentCount);
+  });
+
+  it('continues in a new segment when the microphone stalls', async () => {
+    const {platform} = await renderRunningRecorder();
+
+    await act(async () => platform.recorder.emitStall());
+
+    expect(platform.recorder.startSegment).toHaveBeenCalledTimes(2);
   });
 
   it('returns to the recorder from the bar on another screen', async () => {

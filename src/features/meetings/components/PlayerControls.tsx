@@ -4,7 +4,8 @@ import {useTranslation} from 'react-i18next';
 import {ActivityIndicator, View, type GestureResponderEvent} from 'react-native';
 
 import type {RecordingDetail} from '@core/api/generated';
-import {AppText, Icon, Touchable} from '@shared/components';
+import {AppText, Touchable} from '@shared/components';
+import {PlaybackIcon} from '@shared/components/PlaybackIcon';
 import {Waveform} from '@shared/components/Waveform';
 import {useTheme} from '@shared/hooks/useTheme';
 import {formatDuration} from '@shared/utils/dates';
@@ -68,7 +69,7 @@ export function PlayerControls({recording, player}: PlayerControlsProps): ReactE
         {isLoading ? (
           <ActivityIndicator color={colors.onFill} />
         ) : (
-          <Icon name={isPlaying ? 'pause' : 'play'} color="onFill" />
+          <PlaybackIcon name={isPlaying ? 'pause' : 'play'} color="onFill" />
         )}
       </Touchable>
       <SeekBar recording={recording} player={player} />

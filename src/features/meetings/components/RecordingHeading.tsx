@@ -13,6 +13,8 @@ import {joinDetails} from '@shared/utils/text';
 import type {ListedRecording} from '../services/pendingRecordings';
 import {RecordingStateBadge} from './RecordingStateBadge';
 
+const LONG_TITLE_LENGTH = 14;
+
 export function RecordingHeading({recording}: {recording: ListedRecording}): ReactElement {
   const {tw} = useTheme();
   const formatClock = useClockFormat();
@@ -23,7 +25,11 @@ export function RecordingHeading({recording}: {recording: ListedRecording}): Rea
   return (
     <View>
       <View style={tw`flex-row items-center gap-3`}>
-        <AppText role="heading" variant="title" numberOfLines={3} style={tw`flex-1`}>
+        <AppText
+          role="heading"
+          variant={title.length > LONG_TITLE_LENGTH ? 'heading' : 'title'}
+          numberOfLines={3}
+          style={tw`flex-1`}>
           {title}
         </AppText>
         <RecordingStateBadge state={state} />

@@ -1,5 +1,5 @@
 import {useIsFocused} from '@react-navigation/native';
-import type {ReactElement} from 'react';
+import {useEffect, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, StatusBar, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
@@ -18,6 +18,7 @@ import {RecorderControls} from '../components/RecorderControls';
 import {RecorderPanel} from '../components/RecorderPanel';
 import {useRecorderActions} from '../hooks/useRecorderActions';
 import {useRecordingSubject} from '../hooks/useRecordingSubject';
+import {useSavedRecordingId} from '../hooks/useSavedRecordingId';
 import {
   discardRecording,
   pauseRecording,
@@ -36,6 +37,13 @@ function RecorderContent({navigation, route}: ScreenProps<'Recorder'>): ReactEle
   const requestPermission = useMicrophonePermission();
   const {subject, linkApplication} = useRecordingSubject(route.params);
   const {saveSession, confirmDiscard} = useRecorderActions();
+  const savedRecordingId = useSavedRecordingId();
+
+  useEffect(() => {
+    if (savedRecordingId) {
+      navigation.replace('Recording', {recordingId: savedRecordingId});
+    }
+  }, [navigation, savedRecordingId]);
 
   async function handleRecord(): Promise<void> {
     if (await requestPermission()) {
@@ -44,9 +52,11 @@ function RecorderContent({navigation, route}: ScreenProps<'Recorder'>): ReactEle
     }
   }
 
-  async function handleSave(): Promise<void> {
-    if (session && (await saveSession())) {
-      navigation.replace('Recording', {recordingId: session.id});
+  function handleSave(): void {
+    // Stop replaces Start, so a double tap would otherwise end the recording at once.
+    const hasJustStarted = session?.status === 'recording' && session.elapsedSec === 0;
+    if (!hasJustStarted) {
+      saveSession();
     }
   }
 

@@ -40,7 +40,7 @@ function handleReading({positionSec, level}: MeterReading): AppThunk {
       dispatch(advanceClock(session, elapsedSec));
     }
     if (positionSec >= platform.recorder.getSegmentLimitSec() && level <= QUIET_LEVEL) {
-      dispatch(rotateSegment(session.segmentIds.at(-1)));
+      dispatch(rotateSegment());
     }
   };
 }
@@ -55,6 +55,7 @@ export function monitorRecorder(): AppThunk<() => void> {
     }
     const removeListeners = [
       recorder.addMeterListener(reading => dispatch(handleReading(reading))),
+      recorder.addStallListener(() => dispatch(rotateSegment())),
       recordingSession.addInterruptionListener(() => dispatch(pauseRecording('interrupted'))),
     ];
     return () => {

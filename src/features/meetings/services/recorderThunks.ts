@@ -98,8 +98,7 @@ export function pauseRecording(status: 'paused' | 'interrupted'): AppThunk<Promi
   });
 }
 
-/** Continues in a new segment, unless `segmentId` has been closed already. */
-export function rotateSegment(segmentId: string | undefined): AppThunk<Promise<void>> {
+function replaceSegment(segmentId: string | undefined): AppThunk<Promise<void>> {
   return runTransition(session => async dispatch => {
     if (session.status === 'recording' && session.segmentIds.at(-1) === segmentId) {
       await dispatch(closeSegment(session, 'recording'));
@@ -108,6 +107,12 @@ export function rotateSegment(segmentId: string | undefined): AppThunk<Promise<v
       );
     }
   });
+}
+
+/** Continues in a new segment. Several requests during one segment rotate it once. */
+export function rotateSegment(): AppThunk<Promise<void>> {
+  return (dispatch, getState) =>
+    dispatch(replaceSegment(selectRecorderSession(getState())?.segmentIds.at(-1)));
 }
 
 /** Stops and hands the audio to the uploader. Resolves to whether there was any audio. */

@@ -81,7 +81,7 @@ export const meetings = {
     preparing: 'Preparing the audio',
     transcribing: 'Writing the transcript',
     summarizing: 'Writing the summary',
-    processingMessage: 'You can leave this screen. We let you know when it is ready.',
+    processingMessage: 'You can leave this screen. We will let you know when it is ready.',
     failedTitle: 'Processing did not finish',
     untranscribedTitle: 'No transcript yet',
     untranscribedMessage: 'The audio is saved. A transcript and a summary use AI features.',

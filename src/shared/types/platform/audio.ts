@@ -24,6 +24,8 @@ export interface RecorderService {
   getSegmentLimitSec(): number;
   /** Reports about ten times a second, also in the background, where timers do not run. */
   addMeterListener(listener: (reading: MeterReading) => void): () => void;
+  /** Reports that the current segment has stopped receiving audio without an interruption. */
+  addStallListener(listener: () => void): () => void;
 }
 
 /** Keeps the microphone available while the app is in the background. */
