@@ -4,7 +4,8 @@ import {ActivityIndicator, View} from 'react-native';
 
 import type {MessageVoice} from '@core/api/generated';
 import {useVoiceNotePlayback} from '@core/audio/useVoiceNotePlayback';
-import {AppText, Icon, Touchable} from '@shared/components';
+import {AppText, Touchable} from '@shared/components';
+import {PlaybackIcon} from '@shared/components/PlaybackIcon';
 import {Waveform} from '@shared/components/Waveform';
 import {useTheme} from '@shared/hooks/useTheme';
 import {formatDuration} from '@shared/utils/dates';
@@ -50,7 +51,7 @@ export function VoiceNoteContent({voice, isOwn}: VoiceNoteContentProps): ReactEl
         {status === 'loading' ? (
           <ActivityIndicator color={colors[icon]} />
         ) : (
-          <Icon name={action} size={17} color={icon} />
+          <PlaybackIcon name={action} size={17} color={icon} />
         )}
       </View>
       <Waveform

@@ -1,5 +1,7 @@
+import {skipToken} from '@reduxjs/toolkit/query';
 import {useState} from 'react';
 
+import {api} from '@core/api/generated';
 import {selectRecorderSession} from '@core/audio/selectors';
 import {useAppSelector} from '@core/store/hooks';
 
@@ -8,9 +10,14 @@ import {selectPendingRecordings} from '../services/pendingRecordings';
 /** The id of the recorder's session once it has been saved, by a tap or by the time limit. */
 export function useSavedRecordingId(): string | undefined {
   const sessionId = useAppSelector(state => selectRecorderSession(state)?.id);
-  const [lastSessionId, setLastSessionId] = useState(sessionId);
-  if (sessionId !== undefined && sessionId !== lastSessionId) {
-    setLastSessionId(sessionId);
+  const [recordingId, setRecordingId] = useState(sessionId);
+  if (sessionId !== undefined && sessionId !== recordingId) {
+    setRecordingId(sessionId);
   }
-  return useAppSelector(selectPendingRecordings).find(({id}) => id === lastSessionId)?.id;
+  const isUploading = useAppSelector(selectPendingRecordings).some(({id}) => id === recordingId);
+  // A short recording can finish its upload before the next render.
+  const {currentData: storedRecording} = api.endpoints.getRecording.useQueryState(
+    recordingId ? {recordingId} : skipToken,
+  );
+  return isUploading ? recordingId : storedRecording?.id;
 }
