@@ -14,6 +14,7 @@ import {joinDetails} from '@shared/utils/text';
 
 import {CLOCK_INTERVAL_MS} from '../calendar.config';
 import {useAttendees} from '../hooks/useAttendees';
+import {useIsNarrow} from '../hooks/useIsNarrow';
 import {useSyncState} from '../hooks/useSyncState';
 import {hasEnded, overlapsEarlierMeeting} from '../services/meetingDays';
 import {
@@ -41,6 +42,7 @@ export function MeetingRow({meeting, day, dayMeetings}: MeetingRowProps): ReactE
   const navigation = useNavigation();
   const formatClock = useClockFormat();
   const currentTime = useCurrentTime(CLOCK_INTERVAL_MS);
+  const isNarrow = useIsNarrow();
   const attendees = useAttendees(meeting.attendeeIds);
   const syncState = useSyncState(meeting);
   const {application, recurrence, startAt} = meeting;
@@ -57,6 +59,11 @@ export function MeetingRow({meeting, day, dayMeetings}: MeetingRowProps): ReactE
     !isSameDay(startAt, day) && t('marks.sinceYesterday'),
     application?.name ?? context,
     isImminent && countdown,
+  );
+  const tile = application ? (
+    <Logo name={application.name} url={application.logoUrl} size={36} />
+  ) : (
+    <IconTile icon="users" />
   );
 
   function renderMark(): ReactElement {
@@ -85,11 +92,7 @@ export function MeetingRow({meeting, day, dayMeetings}: MeetingRowProps): ReactE
             {formatClock(getEndTime(meeting))}
           </AppText>
         </View>
-        {application ? (
-          <Logo name={application.name} url={application.logoUrl} size={36} />
-        ) : (
-          <IconTile icon="users" />
-        )}
+        {isNarrow ? <View style={tw`w-px self-stretch bg-border`} /> : tile}
         <View style={tw`flex-1`}>
           <AppText weight="semibold" color={isPast ? 'secondary' : 'text'} numberOfLines={2}>
             {getShortTitle(meeting)}
