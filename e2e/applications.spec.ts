@@ -39,7 +39,7 @@ test('a requested document is emailed, uploaded and accepted', async ({fund, ope
 
   await page.getByRole('button', {name: 'Accept', exact: true}).click();
 
-  await expect(page.getByRole('button', {name: /Shares.csv/})).toContainText('Accepted');
+  await expect(page.getByRole('button', {name: /^Shares\.csv/})).toContainText('Accepted');
 });
 
 test("a founder's upload raises the score on the open screen", async ({fund, openApp}) => {
