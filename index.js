@@ -7,12 +7,13 @@ import {getApiUrl} from '@core/platform/apiUrl';
 import {App} from './App';
 import {name as appName} from './app.json';
 
+const apiUrl = getApiUrl();
 const platform = createNativePlatform();
 
 function PhoneApp() {
   return (
     <SafeAreaProvider>
-      <App apiUrl={getApiUrl()} platform={platform} />
+      <App apiUrl={apiUrl} platform={platform} />
     </SafeAreaProvider>
   );
 }

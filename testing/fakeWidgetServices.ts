@@ -1,5 +1,15 @@
-import type {WidgetServices} from '@shared/types/platform/widgets';
-
-export function createFakeWidgetServices(): WidgetServices {
-  return {};
+/** `widgets.readSnapshot` returns what a home-screen widget would read. */
+export function createFakeWidgetServices() {
+  let storedSnapshot = null;
+  return {
+    widgets: {
+      writeSnapshot: jest.fn(snapshot => {
+        storedSnapshot = snapshot;
+      }),
+      clearSnapshot: () => {
+        storedSnapshot = null;
+      },
+      readSnapshot: () => storedSnapshot,
+    },
+  };
 }
