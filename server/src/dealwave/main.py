@@ -1,5 +1,6 @@
 """The API. In production: `uvicorn dealwave.main:create_production_app --factory`."""
 
+import gc
 from collections.abc import AsyncIterator
 from contextlib import aclosing, asynccontextmanager
 from importlib.metadata import version
@@ -52,4 +53,7 @@ def create_app(settings: Settings, integrations: Integrations) -> FastAPI:
 
 def create_production_app() -> FastAPI:
     configure_logging()
-    return create_app(load_settings(), Integrations())
+    app = create_app(load_settings(), Integrations())
+    # Full garbage collections otherwise rescan every imported module, pausing all requests.
+    gc.freeze()
+    return app
