@@ -66,7 +66,7 @@ def draw_deck(startup: SeedStartup) -> bytes:
         "Use of funds": startup.use_of_funds,
         "Contact": startup.founder_email,
     }
-    return draw_slides(slides, startup.color)
+    return draw_slides(slides | dict.fromkeys(startup.omitted_slides), startup.color)
 
 
 async def store_logo(session: DatabaseSession, *, icon: str, color: str) -> StoredFile:

@@ -55,6 +55,7 @@ class SeedStartup(ApplicationFacts):
 
     icon: str | None = None
     color: str = "#1B5BF5"
+    omitted_slides: tuple[str, ...] = ()
     documents: tuple[DocumentKind, ...] = ()
     applications: tuple[SeedApplication, ...]
 

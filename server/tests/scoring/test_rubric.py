@@ -57,6 +57,13 @@ def test_revenue_points_follow_round_and_currency(
     assert result.scores[Category.TRACTION] == expected_points
 
 
+@pytest.mark.parametrize(
+    ("answer", "expected_points"), [("Hail costs 5%", 10), ("x" * 80, 14), ("x" * 79 + "5", 20)]
+)
+def test_problem_needs_length_and_a_figure(answer, expected_points):
+    assert score_facts(problem=answer).scores[Category.APPLICATION] == expected_points
+
+
 def test_short_runway_is_a_risk():
     assert "7 months of runway" in score_facts(runway_months=7).risks
 
