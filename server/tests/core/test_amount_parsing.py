@@ -16,6 +16,7 @@ from dealwave.core.amount_parsing import AmbiguousNumberError, ParsedAmount, par
         ("1'250'000", "1250000", None),
         (".5m", "500000", None),
         ("0.500", "0.5", None),
+        ("1.5E+06", "1500000", None),
         ("-4", "-4", None),
         ("€2,5 Mio", "2500000", "EUR"),
         ("2,5 Mio. EUR", "2500000", "EUR"),

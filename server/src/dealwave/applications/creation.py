@@ -11,7 +11,7 @@ from dealwave.accounts.models import Startup, User
 from dealwave.accounts.service import add_founder, select_members
 from dealwave.applications.assessment import apply_score, rescore_application
 from dealwave.applications.editing import attach_document
-from dealwave.applications.models import Application, ApplicationSource, Stage
+from dealwave.applications.models import Application, ApplicationSource, PassReason, Stage
 from dealwave.applications.schemas import Assessment, ExtraField
 from dealwave.core.clock import get_current_time
 from dealwave.core.database import DatabaseSession
@@ -36,6 +36,7 @@ class NewApplication:
     contact_name: str | None = None
     logo_id: UUID | None = None
     stage: Stage = Stage.NEW
+    pass_reason: PassReason | None = None
     lead_manager_id: UUID | None = None
     created_at: datetime = field(default_factory=get_current_time)
     extra_fields: Sequence[ExtraField] = ()
@@ -57,6 +58,7 @@ def build_application(fund_id: UUID, request: NewApplication) -> Application:
         contact_name=request.contact_name,
         logo_id=request.logo_id,
         stage=request.stage,
+        pass_reason=request.pass_reason,
         lead_manager_id=request.lead_manager_id,
         created_at=request.created_at,
         stage_changed_at=request.created_at,

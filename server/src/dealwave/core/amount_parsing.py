@@ -12,7 +12,7 @@ DecimalMark = Literal[".", ","]
 
 MAX_TEXT_LENGTH = 60
 MULTIPLIER_WORDS = {
-    10**3: ("k", "thousand", "tsd"),
+    10**3: ("k", "thousand", "thousands", "tsd"),
     10**5: ("lakh", "lakhs", "lac"),
     10**6: ("m", "mm", "mn", "mil", "mio", "mln", "million", "millions", "millionen"),
     10**7: ("cr", "crore", "crores"),
@@ -43,6 +43,8 @@ CURRENCY_BY_WORD = {code.lower(): code for code in REFERENCE_RATES} | {
 
 DIGITS = re.compile(r"(?:(?<![a-z])[.,])?[0-9]+(?:[.,'’ ][0-9]+)*")
 WORD = re.compile(r"(?:a|au|c|ca|r|s|us)\$|[^\W\d]+|[^\s.]")
+# Spreadsheets save a large number in a narrow column as "1.5E+06".
+SCIENTIFIC_NUMBER = re.compile(r"-?[0-9]+(?:[.,][0-9]+)?e[+-]?[0-9]{1,2}")
 # Groups of three, or the Indian grouping of two before the last three.
 GROUPED_INTEGER = re.compile(r"[0-9]*|[1-9][0-9]{0,2}(?:[.,'’ ][0-9]{2,3})*[.,'’ ][0-9]{3}")
 
@@ -78,7 +80,11 @@ def parse_digits(digits: str, decimal_mark: DecimalMark | None) -> Decimal | Non
 
 
 def parse_amount(
-    text: str, *, decimal_mark: DecimalMark | None = None, default_currency: str | None = None
+    text: str,
+    *,
+    decimal_mark: DecimalMark | None = None,
+    default_currency: str | None = None,
+    default_multiplier: int = 1,
 ) -> ParsedAmount:
     """Raise `ValueError` with user-facing text when `text` is not one clear number.
 
@@ -87,6 +93,9 @@ def parse_amount(
     """
     unclear_message = f"“{text[:MAX_TEXT_LENGTH]}” is not one number. Write it like 750000 or 1.5M."
     normalized = unicodedata.normalize("NFKC", text).casefold().replace("−", "-").strip()
+    if SCIENTIFIC_NUMBER.fullmatch(normalized):
+        value = Decimal(normalized.replace(",", "."))
+        return ParsedAmount(value * default_multiplier, default_currency)
     digit_groups = DIGITS.findall(normalized) if len(normalized) <= MAX_TEXT_LENGTH else []
     if len(digit_groups) != 1:
         raise ValueError(unclear_message)
@@ -111,6 +120,6 @@ def parse_amount(
     number = parse_digits(digits, decimal_mark)
     if number is None:
         raise ValueError(unclear_message)
-    multiplier = multipliers[0] if multipliers else 1
+    multiplier = multipliers[0] if multipliers else default_multiplier
     currency = currencies.pop() if currencies else default_currency
     return ParsedAmount(sign * number * multiplier, currency)

@@ -1,0 +1,38 @@
+"""Cleaning and comparing the text of cells."""
+
+import re
+import unicodedata
+
+CONTROL_CHARACTERS = re.compile(r"[\x00-\x08\x0b-\x1f\x7f\u200b\ufeff\ufffe\uffff]")
+LATIN_ACCENTS = re.compile(r"[\u0300-\u036f]")
+PUNCTUATION = re.compile(r"[!-/:-@\[-`{-~\u2010-\u205e\u2212]")
+# A leading apostrophe is matched too, so that escaping is reversible.
+FORMULA_START = re.compile(r"'*[=+\-@\t\r]")
+MISSING_VALUE_KEYS = {
+    "", "n a", "na", "nan", "none", "null", "tbd", "tbc", "unknown", "undisclosed",
+    "not disclosed", "not available", "not applicable", "k a",
+}  # fmt: skip
+
+
+def clean_text(text: str) -> str:
+    text = text.replace("\r\n", "\n").replace("\r", "\n")
+    return unicodedata.normalize("NFC", CONTROL_CHARACTERS.sub("", text)).strip()
+
+
+def build_key(text: str) -> str:
+    """Return the words of `text` without case, accents and punctuation."""
+    unaccented = LATIN_ACCENTS.sub("", unicodedata.normalize("NFKD", text).casefold())
+    return " ".join(PUNCTUATION.sub(" ", unaccented).split())
+
+
+def is_missing_value(text: str) -> bool:
+    return build_key(text) in MISSING_VALUE_KEYS
+
+
+def escape_formula(text: str) -> str:
+    """Prefix an apostrophe where a spreadsheet would evaluate a CSV cell."""
+    return f"'{text}" if FORMULA_START.match(text) else text
+
+
+def unescape_formula(text: str) -> str:
+    return text[1:] if text.startswith("'") and FORMULA_START.match(text) else text
