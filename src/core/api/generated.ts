@@ -15,6 +15,7 @@ export const addTagTypes = [
   'feed',
   'founderStartups',
   'fund',
+  'imports',
   'notifications',
   'pitchOptions',
   'pitches',
@@ -475,6 +476,14 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ['founderApplications'],
       }),
+      createExport: build.mutation<CreateExportApiResponse, CreateExportApiArg>({
+        query: queryArg => ({url: `/exports`, method: 'POST', body: queryArg.exportCreate}),
+        invalidatesTags: [],
+      }),
+      getExport: build.query<GetExportApiResponse, GetExportApiArg>({
+        query: queryArg => ({url: `/exports/${encodeURIComponent(String(queryArg.exportId))}`}),
+        providesTags: [],
+      }),
       listFeed: build.query<ListFeedApiResponse, ListFeedApiArg>({
         query: queryArg => ({
           url: `/feed`,
@@ -606,6 +615,78 @@ const injectedRtkApi = api
       getHealth: build.query<GetHealthApiResponse, GetHealthApiArg>({
         query: () => ({url: `/health`}),
         providesTags: [],
+      }),
+      listImports: build.query<ListImportsApiResponse, ListImportsApiArg>({
+        query: queryArg => ({
+          url: `/imports`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ['imports'],
+      }),
+      createImport: build.mutation<CreateImportApiResponse, CreateImportApiArg>({
+        query: queryArg => ({url: `/imports`, method: 'POST', body: queryArg.importCreate}),
+        invalidatesTags: ['imports'],
+      }),
+      getImport: build.query<GetImportApiResponse, GetImportApiArg>({
+        query: queryArg => ({url: `/imports/${encodeURIComponent(String(queryArg.importId))}`}),
+        providesTags: [],
+      }),
+      discardImport: build.mutation<DiscardImportApiResponse, DiscardImportApiArg>({
+        query: queryArg => ({
+          url: `/imports/${encodeURIComponent(String(queryArg.importId))}`,
+          method: 'DELETE',
+        }),
+        invalidatesTags: ['imports'],
+      }),
+      getImportMapping: build.query<GetImportMappingApiResponse, GetImportMappingApiArg>({
+        query: queryArg => ({
+          url: `/imports/${encodeURIComponent(String(queryArg.importId))}/mapping`,
+        }),
+        providesTags: [],
+      }),
+      selectImportSheet: build.mutation<SelectImportSheetApiResponse, SelectImportSheetApiArg>({
+        query: queryArg => ({
+          url: `/imports/${encodeURIComponent(String(queryArg.importId))}/sheet`,
+          method: 'PUT',
+          body: queryArg.importSheetUpdate,
+        }),
+        invalidatesTags: ['imports'],
+      }),
+      previewImport: build.mutation<PreviewImportApiResponse, PreviewImportApiArg>({
+        query: queryArg => ({
+          url: `/imports/${encodeURIComponent(String(queryArg.importId))}/preview`,
+          method: 'POST',
+          body: queryArg.importOptions,
+        }),
+        invalidatesTags: ['imports'],
+      }),
+      startImport: build.mutation<StartImportApiResponse, StartImportApiArg>({
+        query: queryArg => ({
+          url: `/imports/${encodeURIComponent(String(queryArg.importId))}/start`,
+          method: 'POST',
+        }),
+        invalidatesTags: ['imports'],
+      }),
+      undoImport: build.mutation<UndoImportApiResponse, UndoImportApiArg>({
+        query: queryArg => ({
+          url: `/imports/${encodeURIComponent(String(queryArg.importId))}/undo`,
+          method: 'POST',
+        }),
+        invalidatesTags: ['imports'],
+      }),
+      listImportRows: build.query<ListImportRowsApiResponse, ListImportRowsApiArg>({
+        query: queryArg => ({
+          url: `/imports/${encodeURIComponent(String(queryArg.importId))}/rows`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+            filter: queryArg.filter,
+          },
+        }),
+        providesTags: ['imports'],
       }),
       createUpload: build.mutation<CreateUploadApiResponse, CreateUploadApiArg>({
         query: queryArg => ({url: `/uploads`, method: 'POST', body: queryArg.uploadCreate}),
@@ -1233,6 +1314,14 @@ export type UploadRequestedDocumentApiArg = {
   requestId: string;
   requestedFileUpload: RequestedFileUpload;
 };
+export type CreateExportApiResponse = /** status 200 Successful Response */ ExportStatus;
+export type CreateExportApiArg = {
+  exportCreate: ExportCreate;
+};
+export type GetExportApiResponse = /** status 200 Successful Response */ ExportStatus;
+export type GetExportApiArg = {
+  exportId: string;
+};
 export type ListFeedApiResponse = /** status 200 Successful Response */ FeedPage;
 export type ListFeedApiArg = {
   cursor?: string | null;
@@ -1308,6 +1397,52 @@ export type UpdateFundApiArg = {
 };
 export type GetHealthApiResponse = /** status 200 Successful Response */ Health;
 export type GetHealthApiArg = void;
+export type ListImportsApiResponse = /** status 200 Successful Response */ ImportPage;
+export type ListImportsApiArg = {
+  cursor?: string | null;
+  limit?: number;
+};
+export type CreateImportApiResponse = /** status 200 Successful Response */ ImportDetail;
+export type CreateImportApiArg = {
+  importCreate: ImportCreate;
+};
+export type GetImportApiResponse = /** status 200 Successful Response */ ImportDetail;
+export type GetImportApiArg = {
+  importId: string;
+};
+export type DiscardImportApiResponse = unknown;
+export type DiscardImportApiArg = {
+  importId: string;
+};
+export type GetImportMappingApiResponse = /** status 200 Successful Response */ ImportMapping;
+export type GetImportMappingApiArg = {
+  importId: string;
+};
+export type SelectImportSheetApiResponse = /** status 200 Successful Response */ ImportDetail;
+export type SelectImportSheetApiArg = {
+  importId: string;
+  importSheetUpdate: ImportSheetUpdate;
+};
+export type PreviewImportApiResponse = /** status 200 Successful Response */ ImportDetail;
+export type PreviewImportApiArg = {
+  importId: string;
+  importOptions: ImportOptions;
+};
+export type StartImportApiResponse = /** status 200 Successful Response */ ImportDetail;
+export type StartImportApiArg = {
+  importId: string;
+};
+export type UndoImportApiResponse = /** status 200 Successful Response */ ImportDetail;
+export type UndoImportApiArg = {
+  importId: string;
+};
+export type ListImportRowsApiResponse = /** status 200 Successful Response */ RowReportPage;
+export type ListImportRowsApiArg = {
+  importId: string;
+  cursor?: string | null;
+  limit?: number;
+  filter?: 'all' | 'problems' | 'duplicates';
+};
 export type CreateUploadApiResponse = /** status 200 Successful Response */ UploadStatus;
 export type CreateUploadApiArg = {
   uploadCreate: UploadCreate;
@@ -2253,6 +2388,16 @@ export type FounderDocumentRequestPage = {
 export type RequestedFileUpload = {
   uploadId: string;
 };
+export type ExportState = 'pending' | 'ready' | 'failed';
+export type ExportStatus = {
+  id: string;
+  state: ExportState;
+  file: FileLink | null;
+};
+export type ExportFormat = 'csv' | 'xlsx';
+export type ExportCreate = {
+  format: ExportFormat;
+};
 export type PitchPlayback = {
   playlistUrl: string;
   posterUrl: string;
@@ -2446,6 +2591,169 @@ export type FundProfileUpdate = {
 };
 export type Health = {
   status: 'ok';
+};
+export type ImportState =
+  | 'analyzing'
+  | 'analyzed'
+  | 'previewing'
+  | 'previewed'
+  | 'importing'
+  | 'imported'
+  | 'undoing'
+  | 'undone'
+  | 'failed';
+export type ImportFailure = {
+  code: string;
+  details: {
+    [key: string]: string;
+  };
+};
+export type ImportSummary = {
+  id: string;
+  createdAt: string;
+  fileName: string;
+  sheetName: string | null;
+  state: ImportState;
+  failure: ImportFailure | null;
+  rowCount: number;
+  processedCount: number;
+  createdCount: number;
+  duplicateCount: number;
+  skippedCount: number;
+  problemRowCount: number;
+  removedCount: number;
+};
+export type ImportPage = {
+  items: ImportSummary[];
+  nextCursor: string | null;
+};
+export type PreviewApplication = {
+  id: string;
+  name: string;
+  sector: string | null;
+  round: Round | null;
+  stage: Stage;
+  askAmount: number | null;
+  currency: string;
+  scoreTotal: number;
+  createdAt: string;
+};
+export type RowOutcome = 'created' | 'duplicate' | 'skipped';
+export type CellProblem = {
+  column: string;
+  value: string;
+  message: string;
+};
+export type RowReport = {
+  rowNumber: number;
+  name: string;
+  outcome: RowOutcome;
+  applicationId: string | null;
+  problems: CellProblem[];
+};
+export type ImportPreview = {
+  createdCount: number;
+  duplicateCount: number;
+  skippedCount: number;
+  problemRowCount: number;
+  applications: PreviewApplication[];
+  problemRows: RowReport[];
+};
+export type ImportDetail = {
+  id: string;
+  createdAt: string;
+  fileName: string;
+  sheetName: string | null;
+  state: ImportState;
+  failure: ImportFailure | null;
+  rowCount: number;
+  processedCount: number;
+  createdCount: number;
+  duplicateCount: number;
+  skippedCount: number;
+  problemRowCount: number;
+  removedCount: number;
+  preview: ImportPreview | null;
+};
+export type ImportCreate = {
+  uploadId: string;
+};
+export type ColumnValue = {
+  text: string;
+  rowCount: number;
+  stage: Stage | null;
+  leadManagerId: string | null;
+};
+export type ColumnAnalysis = {
+  label: string;
+  examples: string[];
+  values: ColumnValue[];
+  ambiguousDate: string | null;
+  ambiguousNumber: string | null;
+};
+export type TableAnalysis = {
+  columns: ColumnAnalysis[];
+  sheetNames: string[];
+};
+export type ImportField =
+  | 'name'
+  | 'website'
+  | 'stage'
+  | 'lead_manager_id'
+  | 'created_at'
+  | 'sector'
+  | 'round'
+  | 'ask_amount'
+  | 'round_size'
+  | 'currency'
+  | 'country'
+  | 'city'
+  | 'location'
+  | 'contact_name'
+  | 'contact_email'
+  | 'description'
+  | 'problem'
+  | 'market'
+  | 'business_model'
+  | 'advantage'
+  | 'use_of_funds'
+  | 'monthly_revenue'
+  | 'monthly_growth_percent'
+  | 'customer_count'
+  | 'runway_months'
+  | 'product_stage'
+  | 'demo_url'
+  | 'team'
+  | 'metrics'
+  | 'pass_reason'
+  | 'extra'
+  | 'ignored';
+export type ColumnOptions = {
+  field: ImportField;
+  dateOrder: ('day_first' | 'month_first') | null;
+  decimalMark: ('.' | ',') | null;
+};
+export type ImportOptions = {
+  columns: ColumnOptions[];
+  stageByValue: {
+    [key: string]: Stage;
+  };
+  leadByValue: {
+    [key: string]: string | null;
+  };
+  defaultCurrency: string;
+  defaultStage: Stage;
+};
+export type ImportMapping = {
+  analysis: TableAnalysis;
+  options: ImportOptions;
+};
+export type ImportSheetUpdate = {
+  sheetName: string;
+};
+export type RowReportPage = {
+  items: RowReport[];
+  nextCursor: string | null;
 };
 export type UploadStatus = {
   id: string;
@@ -3011,6 +3319,9 @@ export const {
   useListFounderDocumentRequestsQuery,
   useLazyListFounderDocumentRequestsQuery,
   useUploadRequestedDocumentMutation,
+  useCreateExportMutation,
+  useGetExportQuery,
+  useLazyGetExportQuery,
   useListFeedQuery,
   useLazyListFeedQuery,
   useCreateNewsPostMutation,
@@ -3035,6 +3346,20 @@ export const {
   useUpdateFundMutation,
   useGetHealthQuery,
   useLazyGetHealthQuery,
+  useListImportsQuery,
+  useLazyListImportsQuery,
+  useCreateImportMutation,
+  useGetImportQuery,
+  useLazyGetImportQuery,
+  useDiscardImportMutation,
+  useGetImportMappingQuery,
+  useLazyGetImportMappingQuery,
+  useSelectImportSheetMutation,
+  usePreviewImportMutation,
+  useStartImportMutation,
+  useUndoImportMutation,
+  useListImportRowsQuery,
+  useLazyListImportRowsQuery,
   useCreateUploadMutation,
   useAppendUploadChunkMutation,
   useCancelUploadMutation,

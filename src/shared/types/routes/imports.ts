@@ -1,3 +1,4 @@
 export type ImportsRoutes = {
   ImportExport: undefined;
+  Import: {importId: string};
 };

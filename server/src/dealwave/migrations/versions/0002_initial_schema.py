@@ -141,6 +141,67 @@ def upgrade() -> None:
         op.f("ix_pitch_credits_startup_id"), "pitch_credits", ["startup_id"], unique=False
     )
     op.create_table(
+        "spreadsheet_imports",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("fund_id", sa.Uuid(), nullable=False),
+        sa.Column("file_id", sa.Uuid(), nullable=False),
+        sa.Column("file_name", sa.Text(), nullable=False),
+        sa.Column("sheet_name", sa.Text(), nullable=True),
+        sa.Column(
+            "state",
+            sa.Enum(
+                "analyzing",
+                "analyzed",
+                "previewing",
+                "previewed",
+                "importing",
+                "imported",
+                "undoing",
+                "undone",
+                "failed",
+                name="importstate",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("revision", sa.Integer(), nullable=False),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("progressed_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column(
+            "analysis", postgresql.JSONB(none_as_null=True, astext_type=sa.Text()), nullable=True
+        ),
+        sa.Column(
+            "options", postgresql.JSONB(none_as_null=True, astext_type=sa.Text()), nullable=True
+        ),
+        sa.Column(
+            "preview", postgresql.JSONB(none_as_null=True, astext_type=sa.Text()), nullable=True
+        ),
+        sa.Column(
+            "failure", postgresql.JSONB(none_as_null=True, astext_type=sa.Text()), nullable=True
+        ),
+        sa.Column("row_count", sa.Integer(), nullable=False),
+        sa.Column("created_count", sa.Integer(), nullable=False),
+        sa.Column("duplicate_count", sa.Integer(), nullable=False),
+        sa.Column("skipped_count", sa.Integer(), nullable=False),
+        sa.Column("problem_row_count", sa.Integer(), nullable=False),
+        sa.Column("removed_count", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["fund_id"], ["funds.id"], name=op.f("fk_spreadsheet_imports_fund_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_spreadsheet_imports")),
+    )
+    op.create_index(
+        op.f("ix_spreadsheet_imports_fund_id_created_at_id"),
+        "spreadsheet_imports",
+        ["fund_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_spreadsheet_imports_state"), "spreadsheet_imports", ["state"], unique=False
+    )
+    op.create_table(
         "startup_founders",
         sa.Column("startup_id", sa.Uuid(), nullable=False),
         sa.Column("email", sa.Text(), nullable=False),
@@ -552,6 +613,30 @@ def upgrade() -> None:
         op.f("ix_form_draft_files_draft_id"), "form_draft_files", ["draft_id"], unique=False
     )
     op.create_table(
+        "import_rows",
+        sa.Column("import_id", sa.Uuid(), nullable=False),
+        sa.Column("row_number", sa.Integer(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column(
+            "outcome",
+            sa.Enum(
+                "created", "duplicate", "skipped", name="rowoutcome", native_enum=False, length=32
+            ),
+            nullable=False,
+        ),
+        sa.Column("application_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "problems", postgresql.JSONB(none_as_null=True, astext_type=sa.Text()), nullable=False
+        ),
+        sa.ForeignKeyConstraint(
+            ["import_id"],
+            ["spreadsheet_imports.id"],
+            name=op.f("fk_import_rows_import_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("import_id", "row_number", name=op.f("pk_import_rows")),
+    )
+    op.create_table(
         "member_working_hours",
         sa.Column("user_id", sa.Uuid(), nullable=False),
         sa.Column("weekdays", postgresql.ARRAY(sa.Integer()), nullable=False),
@@ -583,6 +668,41 @@ def upgrade() -> None:
         "news_posts",
         ["fund_id", "created_at"],
         unique=False,
+    )
+    op.create_table(
+        "spreadsheet_exports",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "format",
+            sa.Enum("csv", "xlsx", name="exportformat", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column(
+            "state",
+            sa.Enum("pending", "ready", "failed", name="exportstate", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("file_id", sa.Uuid(), nullable=True),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("progressed_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["file_id"],
+            ["stored_files.id"],
+            name=op.f("fk_spreadsheet_exports_file_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_spreadsheet_exports_user_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_spreadsheet_exports")),
+    )
+    op.create_index(
+        op.f("ix_spreadsheet_exports_file_id"), "spreadsheet_exports", ["file_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_spreadsheet_exports_state"), "spreadsheet_exports", ["state"], unique=False
     )
     op.create_table(
         "application_documents",
@@ -1441,9 +1561,13 @@ def downgrade() -> None:
         op.f("ix_application_documents_application_id"), table_name="application_documents"
     )
     op.drop_table("application_documents")
+    op.drop_index(op.f("ix_spreadsheet_exports_state"), table_name="spreadsheet_exports")
+    op.drop_index(op.f("ix_spreadsheet_exports_file_id"), table_name="spreadsheet_exports")
+    op.drop_table("spreadsheet_exports")
     op.drop_index(op.f("ix_news_posts_fund_id_created_at"), table_name="news_posts")
     op.drop_table("news_posts")
     op.drop_table("member_working_hours")
+    op.drop_table("import_rows")
     op.drop_index(op.f("ix_form_draft_files_draft_id"), table_name="form_draft_files")
     op.drop_table("form_draft_files")
     op.drop_index(op.f("ix_device_sessions_user_id"), table_name="device_sessions")
@@ -1502,6 +1626,11 @@ def downgrade() -> None:
     op.drop_table("users")
     op.drop_index(op.f("ix_startup_founders_email"), table_name="startup_founders")
     op.drop_table("startup_founders")
+    op.drop_index(op.f("ix_spreadsheet_imports_state"), table_name="spreadsheet_imports")
+    op.drop_index(
+        op.f("ix_spreadsheet_imports_fund_id_created_at_id"), table_name="spreadsheet_imports"
+    )
+    op.drop_table("spreadsheet_imports")
     op.drop_index(op.f("ix_pitch_credits_startup_id"), table_name="pitch_credits")
     op.drop_table("pitch_credits")
     op.drop_table("form_drafts")

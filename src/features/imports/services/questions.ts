@@ -1,0 +1,83 @@
+import {format} from 'date-fns/format';
+import isMatch from 'lodash-es/isMatch';
+
+import type {ColumnOptions, ImportField, ImportMapping} from '@core/api/generated';
+import {i18n} from '@shared/i18n';
+
+const DECIMAL_FIELDS: ImportField[] = [
+  'ask_amount',
+  'round_size',
+  'monthly_revenue',
+  'monthly_growth_percent',
+];
+
+interface Reading {
+  title: string;
+  subtitle: string;
+  changes: Partial<ColumnOptions>;
+}
+
+export interface FormatQuestion {
+  columnIndex: number;
+  label: string;
+  example: string;
+  readings: (Reading & {isSelected: boolean})[];
+}
+
+function formatDay(day: number, month: number): string {
+  return format(new Date(0, month - 1, day), 'd MMMM');
+}
+
+function listDateReadings(example: string): Reading[] {
+  const [first = 1, second = 1] =
+    /(\d+)[./ -] ?(\d+)[./ -]/.exec(example)?.slice(1).map(Number) ?? [];
+  return [
+    {
+      title: formatDay(first, second),
+      subtitle: i18n.t('imports:questions.day_first'),
+      changes: {dateOrder: 'day_first'},
+    },
+    {
+      title: formatDay(second, first),
+      subtitle: i18n.t('imports:questions.month_first'),
+      changes: {dateOrder: 'month_first'},
+    },
+  ];
+}
+
+function listNumberReadings(digits: string): Reading[] {
+  const mark = digits.includes(',') ? ',' : '.';
+  const integerPart = Number.parseInt(digits, 10);
+  return [
+    {
+      title: digits.replace(mark, ''),
+      subtitle: i18n.t('imports:questions.thousands'),
+      changes: {decimalMark: mark === ',' ? '.' : ','},
+    },
+    {
+      title: i18n.t('imports:questions.between', {lower: integerPart, upper: integerPart + 1}),
+      subtitle: i18n.t('imports:questions.decimal'),
+      changes: {decimalMark: mark},
+    },
+  ];
+}
+
+/** Returns a question for each mapped column whose values have two readings. */
+export function listFormatQuestions({analysis, options}: ImportMapping): FormatQuestion[] {
+  return analysis.columns.flatMap(({label, ambiguousDate, ambiguousNumber}, columnIndex) => {
+    const column = options.columns[columnIndex];
+    const isDate = column?.field === 'created_at';
+    const example = isDate ? ambiguousDate : ambiguousNumber;
+    if (!column || !example || !(isDate || DECIMAL_FIELDS.includes(column.field))) {
+      return [];
+    }
+    const readings = (isDate ? listDateReadings(example) : listNumberReadings(example)).map(
+      reading => ({...reading, isSelected: isMatch(column, reading.changes)}),
+    );
+    return [{columnIndex, label, example, readings}];
+  });
+}
+
+export function isAnswered(question: FormatQuestion): boolean {
+  return question.readings.some(reading => reading.isSelected);
+}
