@@ -63,13 +63,13 @@ export function PassedCard({
         <View style={tw`flex-1 flex-row gap-1.5`}>
           {!isImported && (
             <Chip
-              icon={card.passReason ? 'tag' : 'plus'}
+              icon={card.passReason ? undefined : 'plus'}
               label={
                 card.passReason ? t(`common:passReasons.${card.passReason}`) : t('passed.addReason')
               }
               accessibilityHint={t('passed.reasonTitle')}
               onPress={onEditReason}
-              style={tw`shrink`}
+              style={tw`shrink px-2.5`}
             />
           )}
           {!card.isPrivate && (
@@ -77,7 +77,7 @@ export function PassedCard({
               icon={card.hasPassNote ? 'mail-check' : 'mail'}
               label={t(card.hasPassNote ? 'passed.noteSent' : 'passed.writeNote')}
               onPress={() => navigation.navigate('PassNote', {applicationId: card.id})}
-              style={tw`shrink`}
+              style={tw`shrink px-2.5`}
             />
           )}
         </View>
