@@ -1,0 +1,7 @@
+from typing import Literal
+
+from dealwave.core.events import Event
+
+
+class AiSummaryUpdatedEvent(Event):
+    type: Literal["summary.updated"] = "summary.updated"
