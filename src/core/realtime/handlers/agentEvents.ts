@@ -1,4 +1,20 @@
-import type {RealtimeEvent} from '../../api/generated';
+import {storeRun} from '../../agent/agentApi';
+import {api, type RealtimeEvent} from '../../api/generated';
 import type {AppStore} from '../../store/types';
 
-export function handleAgentEvent(_event: RealtimeEvent, _store: AppStore): void {}
+export function handleAgentEvent(event: RealtimeEvent, {dispatch}: AppStore): void {
+  switch (event.type) {
+    case 'agent.thread.updated':
+      dispatch(storeRun(event.run));
+      break;
+    case 'agent.run.done':
+    case 'agent.action.updated':
+      dispatch(storeRun(event.run));
+      // A fetch that is in flight could still bring an older version of the run.
+      dispatch(api.util.invalidateTags(['agentRuns', 'agentConversations']));
+      break;
+    case 'summary.updated':
+      dispatch(api.util.invalidateTags(['aiSummaries']));
+      break;
+  }
+}

@@ -1,4 +1,4 @@
-import {useEffect, useState} from 'react';
+import {useLayoutEffect, useState} from 'react';
 
 import {useUpdateProfileMutation} from '@core/api/generated';
 import {consentRequests, type ConsentResolver} from '@core/consent/consentRequests';
@@ -15,7 +15,8 @@ export function useConsentRequest(): ConsentRequest {
   const [resolvers, setResolvers] = useState<ConsentResolver[]>([]);
   const [updateProfile, {isLoading, error, reset}] = useUpdateProfileMutation();
 
-  useEffect(
+  // A layout effect, so that it listens before a screen's mount effect can ask.
+  useLayoutEffect(
     () => consentRequests.addListener(resolve => setResolvers(pending => [...pending, resolve])),
     [],
   );

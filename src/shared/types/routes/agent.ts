@@ -1,3 +1,4 @@
 export type AgentRoutes = {
   AgentHistory: undefined;
+  AgentConversation: {conversationId: string};
 };
