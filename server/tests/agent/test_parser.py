@@ -1,6 +1,5 @@
 """The rule planner's grammar. `benchmarks/agent_quality` holds many more phrasings."""
 
-from contextlib import suppress
 from datetime import date
 
 import pytest
@@ -24,7 +23,18 @@ FRAGMENTS = [
 
 
 def list_conditions(call):
-    return [tuple(item.model_dump(exclude_defaults=True).values()) for item in call.selection.conditions]
+    return [
+        tuple(item.model_dump(exclude_defaults=True).values()) for item in call.selection.conditions
+    ]
+
+
+def parse_or_suggest(prompt):
+    try:
+        return PARSER.parse_prompt(prompt)
+    except IncompleteRequestError as error:
+        return error.reply
+    except NotUnderstoodError as error:
+        return list_suggestions(PARSER, prompt, error, similar_name=None)
 
 
 def parse_call(prompt, parser=PARSER):
@@ -108,7 +118,9 @@ def test_unusable_part_is_reported(prompt, expected_part):
     assert f"“{expected_part}”" in quote_parts(prompt, raised.value.tokens)
 
 
-@pytest.mark.parametrize("prompt", ["move it to pipeline", "move Voltgrid", "delete Voltgrid", "hi"])
+@pytest.mark.parametrize(
+    "prompt", ["move it to pipeline", "move Voltgrid", "delete Voltgrid", "hi"]
+)
 def test_incomplete_request_gets_a_reply(prompt):
     with pytest.raises(IncompleteRequestError):
         PARSER.parse_prompt(prompt)
@@ -121,8 +133,4 @@ def test_every_offered_example_is_understood():
 @settings(deadline=None, derandomize=True, max_examples=300)
 @given(strategies.lists(strategies.sampled_from(FRAGMENTS), min_size=1, max_size=6).map(" ".join))
 def test_any_word_sequence_gets_calls_or_suggestions(prompt):
-    with suppress(IncompleteRequestError):
-        try:
-            assert PARSER.parse_prompt(prompt)
-        except NotUnderstoodError as error:
-            assert list_suggestions(PARSER, prompt, error, similar_name=None)
+    assert parse_or_suggest(prompt)

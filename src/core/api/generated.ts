@@ -3,6 +3,8 @@ export const addTagTypes = [
   'profile',
   'devices',
   'activity',
+  'agentConversations',
+  'agentRuns',
   'applicationLists',
   'applicationDetails',
   'boardSummary',
@@ -23,6 +25,7 @@ export const addTagTypes = [
   'recordings',
   'workingHours',
   'founderSchedule',
+  'aiSummaries',
 ] as const;
 const injectedRtkApi = api
   .enhanceEndpoints({
@@ -86,6 +89,76 @@ const injectedRtkApi = api
           },
         }),
         providesTags: ['activity'],
+      }),
+      createAgentRun: build.mutation<CreateAgentRunApiResponse, CreateAgentRunApiArg>({
+        query: queryArg => ({url: `/agent/runs`, method: 'POST', body: queryArg.agentRunCreate}),
+        invalidatesTags: ['agentConversations'],
+      }),
+      listAgentRuns: build.query<ListAgentRunsApiResponse, ListAgentRunsApiArg>({
+        query: queryArg => ({
+          url: `/agent/runs`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+            conversationId: queryArg.conversationId,
+          },
+        }),
+        providesTags: ['agentRuns'],
+      }),
+      cancelActiveAgentRuns: build.mutation<
+        CancelActiveAgentRunsApiResponse,
+        CancelActiveAgentRunsApiArg
+      >({
+        query: () => ({url: `/agent/runs/active`, method: 'DELETE'}),
+        invalidatesTags: ['agentRuns'],
+      }),
+      getAgentRun: build.query<GetAgentRunApiResponse, GetAgentRunApiArg>({
+        query: queryArg => ({url: `/agent/runs/${encodeURIComponent(String(queryArg.runId))}`}),
+        providesTags: ['agentRuns'],
+      }),
+      cancelAgentRun: build.mutation<CancelAgentRunApiResponse, CancelAgentRunApiArg>({
+        query: queryArg => ({
+          url: `/agent/runs/${encodeURIComponent(String(queryArg.runId))}/cancel`,
+          method: 'POST',
+        }),
+        invalidatesTags: [],
+      }),
+      confirmAgentAction: build.mutation<ConfirmAgentActionApiResponse, ConfirmAgentActionApiArg>({
+        query: queryArg => ({
+          url: `/agent/actions/${encodeURIComponent(String(queryArg.actionId))}/confirm`,
+          method: 'POST',
+        }),
+        invalidatesTags: ['agentRuns'],
+      }),
+      rejectAgentAction: build.mutation<RejectAgentActionApiResponse, RejectAgentActionApiArg>({
+        query: queryArg => ({
+          url: `/agent/actions/${encodeURIComponent(String(queryArg.actionId))}/reject`,
+          method: 'POST',
+        }),
+        invalidatesTags: ['agentRuns'],
+      }),
+      listAgentConversations: build.query<
+        ListAgentConversationsApiResponse,
+        ListAgentConversationsApiArg
+      >({
+        query: queryArg => ({
+          url: `/agent/conversations`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ['agentConversations'],
+      }),
+      deleteAgentConversation: build.mutation<
+        DeleteAgentConversationApiResponse,
+        DeleteAgentConversationApiArg
+      >({
+        query: queryArg => ({
+          url: `/agent/conversations/${encodeURIComponent(String(queryArg.conversationId))}`,
+          method: 'DELETE',
+        }),
+        invalidatesTags: ['agentConversations', 'agentRuns'],
       }),
       getAnalytics: build.query<GetAnalyticsApiResponse, GetAnalyticsApiArg>({
         query: queryArg => ({
@@ -1018,6 +1091,19 @@ const injectedRtkApi = api
         }),
         providesTags: ['applicationLists'],
       }),
+      getAiSummaryStatus: build.query<GetAiSummaryStatusApiResponse, GetAiSummaryStatusApiArg>({
+        query: queryArg => ({
+          url: `/applications/${encodeURIComponent(String(queryArg.applicationId))}/ai-summary`,
+        }),
+        providesTags: ['aiSummaries'],
+      }),
+      requestAiSummary: build.mutation<RequestAiSummaryApiResponse, RequestAiSummaryApiArg>({
+        query: queryArg => ({
+          url: `/applications/${encodeURIComponent(String(queryArg.applicationId))}/ai-summary`,
+          method: 'POST',
+        }),
+        invalidatesTags: ['aiSummaries'],
+      }),
       inviteMember: build.mutation<InviteMemberApiResponse, InviteMemberApiArg>({
         query: queryArg => ({url: `/members`, method: 'POST', body: queryArg.memberInvitation}),
         invalidatesTags: ['fund'],
@@ -1085,6 +1171,44 @@ export type ListActivityApiArg = {
   applicationId: string;
   cursor?: string | null;
   limit?: number;
+};
+export type CreateAgentRunApiResponse = /** status 201 Successful Response */ AgentRun;
+export type CreateAgentRunApiArg = {
+  agentRunCreate: AgentRunCreate;
+};
+export type ListAgentRunsApiResponse = /** status 200 Successful Response */ AgentRunPage;
+export type ListAgentRunsApiArg = {
+  cursor?: string | null;
+  limit?: number;
+  conversationId?: string | null;
+};
+export type CancelActiveAgentRunsApiResponse = unknown;
+export type CancelActiveAgentRunsApiArg = void;
+export type GetAgentRunApiResponse = /** status 200 Successful Response */ AgentRun;
+export type GetAgentRunApiArg = {
+  runId: string;
+};
+export type CancelAgentRunApiResponse = /** status 200 Successful Response */ AgentRun;
+export type CancelAgentRunApiArg = {
+  runId: string;
+};
+export type ConfirmAgentActionApiResponse = /** status 200 Successful Response */ ProposedAction;
+export type ConfirmAgentActionApiArg = {
+  actionId: string;
+};
+export type RejectAgentActionApiResponse = /** status 200 Successful Response */ ProposedAction;
+export type RejectAgentActionApiArg = {
+  actionId: string;
+};
+export type ListAgentConversationsApiResponse =
+  /** status 200 Successful Response */ AgentConversationPage;
+export type ListAgentConversationsApiArg = {
+  cursor?: string | null;
+  limit?: number;
+};
+export type DeleteAgentConversationApiResponse = unknown;
+export type DeleteAgentConversationApiArg = {
+  conversationId: string;
 };
 export type GetAnalyticsApiResponse = /** status 200 Successful Response */ Analytics;
 export type GetAnalyticsApiArg = {
@@ -1636,6 +1760,14 @@ export type SearchApplicationsApiResponse = /** status 200 Successful Response *
 export type SearchApplicationsApiArg = {
   text: string;
 };
+export type GetAiSummaryStatusApiResponse = /** status 200 Successful Response */ AiSummaryStatus;
+export type GetAiSummaryStatusApiArg = {
+  applicationId: string;
+};
+export type RequestAiSummaryApiResponse = /** status 202 Successful Response */ AiSummaryStatus;
+export type RequestAiSummaryApiArg = {
+  applicationId: string;
+};
 export type InviteMemberApiResponse = /** status 200 Successful Response */ Member;
 export type InviteMemberApiArg = {
   memberInvitation: MemberInvitation;
@@ -1794,6 +1926,88 @@ export type ActivityPage = {
   )[];
   nextCursor: string | null;
   totalCount: number;
+};
+export type RunState = 'planning' | 'running' | 'done' | 'failed' | 'cancelled';
+export type AgentStep = {
+  text: string;
+  done: boolean;
+};
+export type AgentThread = {
+  id: string;
+  runId: string;
+  title: string;
+  steps: AgentStep[];
+  progress: number;
+};
+export type ActionKind = 'move_stage' | 'set_lead' | 'request_document';
+export type MoveStagePayload = {
+  applicationId: string;
+  applicationName: string;
+  kind: 'move_stage';
+  expectedStage: Stage;
+  stage: Stage;
+};
+export type SetLeadPayload = {
+  applicationId: string;
+  applicationName: string;
+  kind: 'set_lead';
+  expectedLeadId: string | null;
+  leadManagerId: string | null;
+};
+export type RequestDocumentPayload = {
+  applicationId: string;
+  applicationName: string;
+  kind: 'request_document';
+  documentName: string;
+};
+export type ActionStatus = 'pending' | 'confirmed' | 'rejected';
+export type ProposedAction = {
+  id: string;
+  runId: string;
+  kind: ActionKind;
+  payload: MoveStagePayload | SetLeadPayload | RequestDocumentPayload;
+  status: ActionStatus;
+  logoUrl: string | null;
+  expiresAt: string;
+  isExpired: boolean;
+};
+export type AgentRun = {
+  id: string;
+  version: number;
+  userId: string;
+  conversationId: string;
+  prompt: string;
+  isVoice: boolean;
+  state: RunState;
+  threads: AgentThread[];
+  answerMarkdown: string | null;
+  suggestions: string[];
+  errorCode: string | null;
+  createdAt: string;
+  actions: ProposedAction[];
+};
+export type AgentRunCreate = {
+  id?: string;
+  conversationId?: string;
+  prompt?: string | null;
+  voiceUploadId?: string | null;
+  replacesRunId?: string | null;
+};
+export type AgentRunPage = {
+  items: AgentRun[];
+  nextCursor: string | null;
+};
+export type AgentConversation = {
+  id: string;
+  title: string | null;
+  runCount: number;
+  pendingActionCount: number;
+  isActive: boolean;
+  updatedAt: string;
+};
+export type AgentConversationPage = {
+  items: AgentConversation[];
+  nextCursor: string | null;
 };
 export type FunnelStep = {
   stage: Stage;
@@ -3001,6 +3215,21 @@ export type PlatformApplication = {
 export type AccessChangedEvent = {
   type: 'access.changed';
 };
+export type AgentActionUpdatedEvent = {
+  type: 'agent.action.updated';
+  run: AgentRun;
+};
+export type AgentRunDoneEvent = {
+  type: 'agent.run.done';
+  run: AgentRun;
+};
+export type AgentThreadUpdatedEvent = {
+  type: 'agent.thread.updated';
+  run: AgentRun;
+};
+export type AiSummaryUpdatedEvent = {
+  type: 'summary.updated';
+};
 export type ApplicationUpdatedEvent = {
   type: 'application.updated';
   application: ApplicationCard;
@@ -3084,6 +3313,10 @@ export type RecordingStateEvent = {
 };
 export type RealtimeEvent =
   | AccessChangedEvent
+  | AgentActionUpdatedEvent
+  | AgentRunDoneEvent
+  | AgentThreadUpdatedEvent
+  | AiSummaryUpdatedEvent
   | ApplicationUpdatedEvent
   | ApplicationsInvalidatedEvent
   | ConnectionReadyEvent
@@ -3228,6 +3461,11 @@ export type SearchResults = {
   hasMore: boolean;
   isApproximate: boolean;
 };
+export type AiSummaryStatus = {
+  isAvailable: boolean;
+  isPending: boolean;
+  errorCode: string | null;
+};
 export type MemberInvitation = {
   email: string;
   role: 'manager' | 'director' | 'admin';
@@ -3250,6 +3488,18 @@ export const {
   useUpdateProfileMutation,
   useListActivityQuery,
   useLazyListActivityQuery,
+  useCreateAgentRunMutation,
+  useListAgentRunsQuery,
+  useLazyListAgentRunsQuery,
+  useCancelActiveAgentRunsMutation,
+  useGetAgentRunQuery,
+  useLazyGetAgentRunQuery,
+  useCancelAgentRunMutation,
+  useConfirmAgentActionMutation,
+  useRejectAgentActionMutation,
+  useListAgentConversationsQuery,
+  useLazyListAgentConversationsQuery,
+  useDeleteAgentConversationMutation,
   useGetAnalyticsQuery,
   useLazyGetAnalyticsQuery,
   useListApplicationsQuery,
@@ -3427,6 +3677,9 @@ export const {
   usePickProposedTimeMutation,
   useSearchApplicationsQuery,
   useLazySearchApplicationsQuery,
+  useGetAiSummaryStatusQuery,
+  useLazyGetAiSummaryStatusQuery,
+  useRequestAiSummaryMutation,
   useInviteMemberMutation,
   useResendInvitationMutation,
   useUpdateMemberMutation,

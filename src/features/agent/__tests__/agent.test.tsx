@@ -83,7 +83,9 @@ it('shows the newest progress when events arrive out of order', async () => {
   await emitEvent(buildEvent(1));
   await emitEvent(buildEvent(0));
 
-  expect(screen.getByRole('progressbar', {name: 'New applications'})).toHaveAccessibilityValue({now: 50});
+  expect(screen.getByRole('progressbar', {name: 'New applications'})).toHaveAccessibilityValue({
+    now: 50,
+  });
 });
 
 it('stops a run', async () => {

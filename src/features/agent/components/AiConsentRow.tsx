@@ -29,6 +29,7 @@ export function AiConsentRow(): ReactElement {
   return (
     <SwitchRow
       icon="sparkles"
+      tone="accent"
       title={t('consent.setting')}
       subtitle={t('consent.settingDetail', {context})}
       isOn={hasConsent}

@@ -1,7 +1,11 @@
 import {useLinkTo} from '@react-navigation/native';
 import {Fragment, memo, type PropsWithChildren, type ReactElement} from 'react';
 import {View} from 'react-native';
-import Markdown, {MarkdownIt, type RenderFunction, type RenderRules} from 'react-native-markdown-display';
+import Markdown, {
+  MarkdownIt,
+  type RenderFunction,
+  type RenderRules,
+} from 'react-native-markdown-display';
 
 import {AppText, Icon, Touchable} from '@shared/components';
 import {useTheme} from '@shared/hooks/useTheme';
@@ -91,5 +95,7 @@ interface AnswerMarkdownProps {
 
 // Memoised because the library gives every node a new key on each parse.
 export const AnswerMarkdown = memo(({markdown}: AnswerMarkdownProps): ReactElement => (
-  <Markdown markdownit={PARSER} rules={RENDER_RULES}>{markdown}</Markdown>
+  <Markdown markdownit={PARSER} rules={RENDER_RULES}>
+    {markdown}
+  </Markdown>
 ));

@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 
 import type {ApplicationCard} from '@core/api/generated';
 import {CardBadges} from '@core/applications/CardBadges';
+import {AiSummaryButton} from '@features/agent';
 import {AppText} from '@shared/components';
 import {FindingList} from '@shared/components/FindingList';
 
@@ -21,6 +22,7 @@ export function SummaryCard({card}: SummaryCardProps): ReactElement {
       <CardBadges card={card} />
       <AppText selectable>{card.summary}</AppText>
       <FindingList strengths={card.strengths} risks={card.risks} />
+      <AiSummaryButton applicationId={card.id} />
     </TitledCard>
   );
 }

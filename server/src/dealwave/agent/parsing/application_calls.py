@@ -13,7 +13,13 @@ from dealwave.agent.plans.calls import (
     Statistic,
     ToolCall,
 )
-from dealwave.agent.plans.fields import CATEGORY_FIELDS, SCORE_FIELDS, DateField, NumberField, TextField
+from dealwave.agent.plans.fields import (
+    CATEGORY_FIELDS,
+    SCORE_FIELDS,
+    DateField,
+    NumberField,
+    TextField,
+)
 from dealwave.agent.plans.selection import NumberCondition, Selection, list_text_values
 from dealwave.agent.vocabulary.kinds import Kind
 from dealwave.scoring.criterion import Category

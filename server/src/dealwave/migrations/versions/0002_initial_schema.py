@@ -249,6 +249,26 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_users_fund_id"), "users", ["fund_id"], unique=False)
     op.create_table(
+        "agent_conversations",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"],
+            ["users.id"],
+            name=op.f("fk_agent_conversations_user_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_agent_conversations")),
+    )
+    op.create_index(
+        op.f("ix_agent_conversations_user_id_updated_at_id"),
+        "agent_conversations",
+        ["user_id", "updated_at", "id"],
+        unique=False,
+    )
+    op.create_table(
         "applications",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
@@ -703,6 +723,76 @@ def upgrade() -> None:
     )
     op.create_index(
         op.f("ix_spreadsheet_exports_state"), "spreadsheet_exports", ["state"], unique=False
+    )
+    op.create_table(
+        "agent_runs",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("version", sa.Integer(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("conversation_id", sa.Uuid(), nullable=False),
+        sa.Column("prompt", sa.Text(), nullable=False),
+        sa.Column("is_voice", sa.Boolean(), nullable=False),
+        sa.Column("voice_file_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "state",
+            sa.Enum(
+                "planning",
+                "running",
+                "done",
+                "failed",
+                "cancelled",
+                name="runstate",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "threads", postgresql.JSONB(none_as_null=True, astext_type=sa.Text()), nullable=False
+        ),
+        sa.Column("answer_markdown", sa.Text(), nullable=True),
+        sa.Column("suggestions", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column(
+            "call_records",
+            postgresql.JSONB(none_as_null=True, astext_type=sa.Text()),
+            nullable=False,
+        ),
+        sa.Column("error_code", sa.Text(), nullable=True),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("heartbeat_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["conversation_id"],
+            ["agent_conversations.id"],
+            name=op.f("fk_agent_runs_conversation_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_agent_runs_user_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["voice_file_id"],
+            ["stored_files.id"],
+            name=op.f("fk_agent_runs_voice_file_id"),
+            ondelete="SET NULL",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_agent_runs")),
+    )
+    op.create_index(
+        op.f("ix_agent_runs_conversation_id_created_at_id"),
+        "agent_runs",
+        ["conversation_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_agent_runs_user_id"),
+        "agent_runs",
+        ["user_id"],
+        unique=False,
+        postgresql_where=sa.text("state IN ('planning', 'running')"),
+    )
+    op.create_index(
+        op.f("ix_agent_runs_voice_file_id"), "agent_runs", ["voice_file_id"], unique=False
     )
     op.create_table(
         "application_documents",
@@ -1256,6 +1346,27 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "summary_requests",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("application_id", sa.Uuid(), nullable=False),
+        sa.Column("requester_id", sa.Uuid(), nullable=False),
+        sa.Column("error_code", sa.Text(), nullable=True),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("attempted_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["application_id"],
+            ["applications.id"],
+            name=op.f("fk_summary_requests_application_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["requester_id"], ["users.id"], name=op.f("fk_summary_requests_requester_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_summary_requests")),
+        sa.UniqueConstraint("application_id", name=op.f("uq_summary_requests_application_id")),
+    )
+    op.create_table(
         "unread_messages",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
@@ -1282,6 +1393,51 @@ def upgrade() -> None:
     op.create_index(
         op.f("ix_unread_messages_user_id"), "unread_messages", ["user_id"], unique=False
     )
+    op.create_table(
+        "agent_actions",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("run_id", sa.Uuid(), nullable=False),
+        sa.Column("application_id", sa.Uuid(), nullable=False),
+        sa.Column("position", sa.Integer(), nullable=False),
+        sa.Column(
+            "payload", postgresql.JSONB(none_as_null=True, astext_type=sa.Text()), nullable=False
+        ),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "pending",
+                "confirmed",
+                "rejected",
+                name="actionstatus",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("decided_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["application_id"],
+            ["applications.id"],
+            name=op.f("fk_agent_actions_application_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["run_id"], ["agent_runs.id"], name=op.f("fk_agent_actions_run_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_agent_actions")),
+    )
+    op.create_index(
+        op.f("ix_agent_actions_application_id"), "agent_actions", ["application_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_agent_actions_created_at"),
+        "agent_actions",
+        ["created_at"],
+        unique=False,
+        postgresql_where=sa.text("status = 'pending'"),
+    )
+    op.create_index(op.f("ix_agent_actions_run_id"), "agent_actions", ["run_id"], unique=False)
     op.create_table(
         "meeting_changes",
         sa.Column("meeting_id", sa.Uuid(), nullable=False),
@@ -1510,11 +1666,20 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_meeting_proposals_application_id"), table_name="meeting_proposals")
     op.drop_table("meeting_proposals")
     op.drop_table("meeting_changes")
+    op.drop_index(op.f("ix_agent_actions_run_id"), table_name="agent_actions")
+    op.drop_index(
+        op.f("ix_agent_actions_created_at"),
+        table_name="agent_actions",
+        postgresql_where=sa.text("status = 'pending'"),
+    )
+    op.drop_index(op.f("ix_agent_actions_application_id"), table_name="agent_actions")
+    op.drop_table("agent_actions")
     op.drop_index(op.f("ix_unread_messages_user_id"), table_name="unread_messages")
     op.drop_index(
         op.f("ix_unread_messages_application_id_user_id_sequence"), table_name="unread_messages"
     )
     op.drop_table("unread_messages")
+    op.drop_table("summary_requests")
     op.drop_index(op.f("ix_stage_changes_fund_id_created_at"), table_name="stage_changes")
     op.drop_index(op.f("ix_stage_changes_application_id"), table_name="stage_changes")
     op.drop_table("stage_changes")
@@ -1561,6 +1726,14 @@ def downgrade() -> None:
         op.f("ix_application_documents_application_id"), table_name="application_documents"
     )
     op.drop_table("application_documents")
+    op.drop_index(op.f("ix_agent_runs_voice_file_id"), table_name="agent_runs")
+    op.drop_index(
+        op.f("ix_agent_runs_user_id"),
+        table_name="agent_runs",
+        postgresql_where=sa.text("state IN ('planning', 'running')"),
+    )
+    op.drop_index(op.f("ix_agent_runs_conversation_id_created_at_id"), table_name="agent_runs")
+    op.drop_table("agent_runs")
     op.drop_index(op.f("ix_spreadsheet_exports_state"), table_name="spreadsheet_exports")
     op.drop_index(op.f("ix_spreadsheet_exports_file_id"), table_name="spreadsheet_exports")
     op.drop_table("spreadsheet_exports")
@@ -1622,6 +1795,10 @@ def downgrade() -> None:
         postgresql_where=sa.text("deleted_at IS NULL"),
     )
     op.drop_table("applications")
+    op.drop_index(
+        op.f("ix_agent_conversations_user_id_updated_at_id"), table_name="agent_conversations"
+    )
+    op.drop_table("agent_conversations")
     op.drop_index(op.f("ix_users_fund_id"), table_name="users")
     op.drop_table("users")
     op.drop_index(op.f("ix_startup_founders_email"), table_name="startup_founders")
