@@ -30,7 +30,6 @@ INVITATION_LIMIT = RateLimitItemPerDay(20, namespace="too_many_co_founder_invita
 
 
 def select_visible_startups(user: User) -> Select[Startup]:
-    require_founder(user)
     return select(Startup).where(Startup.id.in_(select_startup_ids(user.email)))
 
 
@@ -52,6 +51,7 @@ def build_co_founder(settings: Settings, founder: StartupFounder, user: User | N
 
 
 async def list_startup_teams(session: DatabaseSession, *, user: User) -> StartupTeamPage:
+    require_founder(user)
     startups = await session.scalars(select_visible_startups(user).order_by(Startup.created_at))
     teams = {
         startup.id: StartupTeam(id=startup.id, name=startup.name, fund_names=[], founders=[])
