@@ -17,13 +17,25 @@ def select_members(fund_id: UUID) -> Select[User]:
     return select(User).where(User.fund_id == fund_id, User.removed_at.is_(None))
 
 
-def select_founder_users(startup_id: UUID) -> Select[User]:
-    """Select the startup's founders who have a user row."""
-    return (
-        select(User)
+async def find_member(session: DatabaseSession, fund_id: UUID, member_id: UUID) -> User | None:
+    statement = select_members(fund_id).where(User.id == member_id)
+    return (await session.scalars(statement)).one_or_none()
+
+
+async def list_founder_user_ids(session: DatabaseSession, *, startup_id: UUID) -> Sequence[UUID]:
+    """Omit the founders who have no user row yet."""
+    statement = (
+        select(User.id)
         .join(StartupFounder, StartupFounder.email == User.email)
         .where(StartupFounder.startup_id == startup_id, User.role == Role.FOUNDER)
     )
+    return (await session.scalars(statement)).all()
+
+
+async def list_founder_emails(session: DatabaseSession, *, startup_id: UUID) -> Sequence[str]:
+    """Include the founders who have never signed in."""
+    statement = select(StartupFounder.email).filter_by(startup_id=startup_id)
+    return (await session.scalars(statement)).all()
 
 
 def select_startup_ids(email: str | None) -> Select[UUID]:

@@ -5,17 +5,19 @@ from uuid import UUID
 
 from sqlalchemy import select
 
-from dealwave.accounts.models import Fund, StartupFounder, User
-from dealwave.accounts.service import select_founder_users
+from dealwave.accounts.models import Fund
+from dealwave.accounts.service import (
+    list_founder_emails,
+    list_founder_user_ids,
+)
 from dealwave.applications.models import Application
 from dealwave.chats.models import ChatThread, Message, MessageKind, UnreadMessage
 from dealwave.chats.participants import list_notified_member_ids
 from dealwave.core.database import DatabaseSession
 from dealwave.mail.service import EmailContent, build_download_link, enqueue_email
 from dealwave.notifications.models import NotificationKind
-from dealwave.notifications.service import NotificationContent, notify_users
+from dealwave.notifications.service import NotificationContent, notify_users, truncate_text
 
-MAX_EXCERPT_LENGTH = 200
 SIGN_IN_EMAIL_INTERVAL = timedelta(hours=1)
 
 
@@ -24,9 +26,7 @@ def build_excerpt(message: Message) -> str:
         return "Sent a voice note"
     if message.kind is MessageKind.FILE:
         return "Sent a photo" if message.image_aspect_ratio else f"Sent {message.body}"
-    if len(message.body) > MAX_EXCERPT_LENGTH:
-        return f"{message.body[:MAX_EXCERPT_LENGTH]}…"
-    return message.body
+    return truncate_text(message.body)
 
 
 def add_unread_row(session: DatabaseSession, message: Message, *, user_id: UUID | None) -> None:
@@ -73,8 +73,7 @@ async def email_founders_without_account(
         paragraphs=[build_excerpt(message), "Sign in to Dealwave with this address to reply."],
         link=build_download_link(session.settings),
     )
-    emails = await session.scalars(select(StartupFounder.email).filter_by(startup_id=startup_id))
-    for email in emails:
+    for email in await list_founder_emails(session, startup_id=startup_id):
         enqueue_email(session, content, recipient=email)
 
 
@@ -82,8 +81,7 @@ async def deliver_to_founders(
     session: DatabaseSession, message: Message, *, startup_id: UUID, fund_id: UUID
 ) -> None:
     fund = await session.get_one(Fund, fund_id)
-    statement = select_founder_users(startup_id).with_only_columns(User.id)
-    if founder_ids := set(await session.scalars(statement)):
+    if founder_ids := set(await list_founder_user_ids(session, startup_id=startup_id)):
         await notify_recipients(session, message, user_ids=founder_ids, thread_title=fund.name)
     else:
         add_unread_row(session, message, user_id=None)

@@ -18,10 +18,9 @@ from dealwave.core.database import DatabaseSession
 from dealwave.core.errors import ConflictError, ForbiddenError, NotFoundError
 from dealwave.core.pagination import Keyset
 from dealwave.notifications.models import NotificationKind
-from dealwave.notifications.service import NotificationContent, notify_users
+from dealwave.notifications.service import NotificationContent, notify_users, truncate_text
 
 COMMENT_KEYSET = Keyset([Comment.created_at, Comment.id])
-MAX_EXCERPT_LENGTH = 200
 
 
 async def list_comments(
@@ -45,11 +44,10 @@ async def record_mentions(
     members = await session.scalars(select_members(application.fund_id))
     member_ids_by_mention = find_mentions(comment.text, members)
     comment.mentions = list(member_ids_by_mention)
-    excerpt = comment.text[:MAX_EXCERPT_LENGTH]
     content = NotificationContent(
         kind=NotificationKind.MENTION,
         title=f"{author.name} mentioned you on {application.name}",
-        body=excerpt if excerpt == comment.text else f"{excerpt}…",
+        body=truncate_text(comment.text),
         link_path=f"applications/{application.id}?section=activity",
         deduplication_key=f"mention:{comment.id}",
         application_id=application.id,

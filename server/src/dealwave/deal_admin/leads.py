@@ -3,7 +3,7 @@
 from uuid import UUID
 
 from dealwave.accounts.models import User
-from dealwave.accounts.service import select_members
+from dealwave.accounts.service import find_member
 from dealwave.applications.cards import load_card
 from dealwave.applications.models import Application
 from dealwave.applications.publishing import publish_application
@@ -17,7 +17,7 @@ from dealwave.notifications.service import NotificationContent, notify_users
 
 
 async def validate_lead(session: DatabaseSession, *, fund_id: UUID, lead_manager_id: UUID) -> None:
-    if await session.scalar(select_members(fund_id).where(User.id == lead_manager_id)) is None:
+    if await find_member(session, fund_id, lead_manager_id) is None:
         raise FieldError({"leadManagerId": "Choose a current member of your fund."})
 
 

@@ -2,10 +2,8 @@
 
 from uuid import UUID
 
-from sqlalchemy import select
-
-from dealwave.accounts.models import Fund, StartupFounder, User
-from dealwave.accounts.service import select_founder_users, select_members
+from dealwave.accounts.models import Fund, User
+from dealwave.accounts.service import list_founder_emails, list_founder_user_ids, select_members
 from dealwave.applications.models import Application
 from dealwave.core.database import DatabaseSession
 from dealwave.documents.models import DocumentRequest
@@ -35,8 +33,7 @@ async def notify_founders_of_request(
     title = f"{fund.name} {action} “{request.name}”"
     details = describe_request(request)
 
-    select_emails = select(StartupFounder.email).filter_by(startup_id=startup_id)
-    for email in await session.scalars(select_emails):
+    for email in await list_founder_emails(session, startup_id=startup_id):
         paragraphs = [
             f"{member.name} of {fund.name} {action} “{request.name}” from {application.name}.",
             *details,
@@ -54,7 +51,7 @@ async def notify_founders_of_request(
         application_id=application.id,
         email_policy=EmailPolicy.NONE,
     )
-    founder_ids = await session.scalars(select_founder_users(startup_id).with_only_columns(User.id))
+    founder_ids = await list_founder_user_ids(session, startup_id=startup_id)
     await notify_users(session, content, user_ids=founder_ids)
 
 

@@ -4,8 +4,8 @@ from datetime import timedelta
 
 from sqlalchemy import Select, case, select
 
-from dealwave.accounts.models import Fund, User
-from dealwave.accounts.service import select_founder_users
+from dealwave.accounts.models import Fund
+from dealwave.accounts.service import list_founder_user_ids
 from dealwave.applications.models import Application, Stage
 from dealwave.applications.publishing import publish_application, publish_to_founders
 from dealwave.core.clock import get_current_time
@@ -81,7 +81,5 @@ async def reveal_stage(session: DatabaseSession, application: Application) -> No
         application.pass_note = None
         await publish_application(session, application)
     fund = await session.get_one(Fund, application.fund_id)
-    founder_ids = await session.scalars(
-        select_founder_users(application.startup_id).with_only_columns(User.id)
-    )
+    founder_ids = await list_founder_user_ids(session, startup_id=application.startup_id)
     await notify_users(session, build_status_notification(application, fund), user_ids=founder_ids)

@@ -7,10 +7,9 @@ from sqlalchemy import select
 
 from dealwave.accounts.models import Fund, Startup
 from dealwave.accounts.service import select_startup_ids
-from dealwave.applications.models import Application, Stage
+from dealwave.applications.models import Application
 from dealwave.core.database import DatabaseSession
-
-CLOSED_STAGES = (Stage.PORTFOLIO, Stage.PASSED)
+from dealwave.founder.scope import DECIDED_STAGES
 
 
 @dataclass(frozen=True)
@@ -62,7 +61,7 @@ async def list_choices(
         choices += [
             build_update_choice(application)
             for application in applications
-            if application.founder_stage not in CLOSED_STAGES
+            if application.founder_stage not in DECIDED_STAGES
         ]
         choices.append(build_new_application_choice(startup, has_applied=bool(applications)))
     return [*choices, NEW_COMPANY]

@@ -11,8 +11,9 @@ from dealwave.applications.models import Application, ApplicationSource
 from dealwave.applications.scope import lock_application
 from dealwave.core.clock import get_current_time
 from dealwave.core.database import DatabaseSession
+from dealwave.founder.scope import DECIDED_STAGES
 from dealwave.intake.answers import ValidAnswers
-from dealwave.intake.choices import CLOSED_STAGES, SubmissionChoice
+from dealwave.intake.choices import SubmissionChoice
 from dealwave.intake.drafts import LOGO_FIELD
 from dealwave.intake.models import FormDraft
 from dealwave.mail.service import EmailContent, build_download_link, enqueue_email
@@ -46,7 +47,7 @@ async def find_open_application(
     if choice.application_id is None:
         return None
     application = await lock_application(session, application_id=choice.application_id)
-    return application if application and application.stage not in CLOSED_STAGES else None
+    return application if application and application.stage not in DECIDED_STAGES else None
 
 
 async def update_from_draft(

@@ -12,6 +12,8 @@ from dealwave.notifications.events import NotificationCreatedEvent
 from dealwave.notifications.models import EmailPolicy, Notification, NotificationKind
 from dealwave.notifications.schemas import NotificationItem
 
+MAX_EXCERPT_LENGTH = 200
+
 
 @dataclass(frozen=True, kw_only=True)
 class NotificationContent:
@@ -24,6 +26,11 @@ class NotificationContent:
     deduplication_key: str
     application_id: UUID | None = None
     email_policy: EmailPolicy = EmailPolicy.WHEN_UNREAD
+
+
+def truncate_text(text: str) -> str:
+    """Shorten a user's text to the excerpt that a notification quotes."""
+    return text if len(text) <= MAX_EXCERPT_LENGTH else f"{text[:MAX_EXCERPT_LENGTH]}…"
 
 
 async def notify_users(

@@ -2,10 +2,8 @@
 
 from uuid import UUID
 
-from sqlalchemy import select
-
-from dealwave.accounts.models import Fund, StartupFounder, User
-from dealwave.accounts.service import select_founder_users
+from dealwave.accounts.models import Fund, User
+from dealwave.accounts.service import list_founder_emails, list_founder_user_ids
 from dealwave.applications.cards import load_card
 from dealwave.applications.models import Application, Stage
 from dealwave.applications.publishing import publish_application
@@ -61,14 +59,11 @@ async def send_pass_note(
     application.pass_note = text
     fund = await session.get_one(Fund, application.fund_id)
     email = build_note_email(application, fund, user, text)
-    recipients = select(StartupFounder.email).filter_by(startup_id=startup_id)
-    for recipient in await session.scalars(recipients):
+    for recipient in await list_founder_emails(session, startup_id=startup_id):
         enqueue_email(session, email, recipient=recipient)
     # `reveal_stage` notifies only founders who do not know of the pass yet.
     if application.founder_stage is Stage.PASSED:
-        user_ids = await session.scalars(
-            select_founder_users(startup_id).with_only_columns(User.id)
-        )
+        user_ids = await list_founder_user_ids(session, startup_id=startup_id)
         await notify_users(session, build_note_notification(application, fund), user_ids=user_ids)
     await reveal_stage(session, application)
     return await publish_application(session, application)

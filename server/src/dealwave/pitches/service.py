@@ -10,13 +10,13 @@ from dealwave.accounts.models import Startup, User
 from dealwave.accounts.permissions import require_founder
 from dealwave.accounts.service import select_startup_ids
 from dealwave.applications.models import Application
-from dealwave.applications.scope import get_application
 from dealwave.core.database import DatabaseSession
 from dealwave.core.errors import FieldError, NotFoundError, ServiceError
 from dealwave.core.events import publish_event
 from dealwave.core.jobs import enqueue_job
 from dealwave.core.pagination import Keyset, PageQuery
 from dealwave.core.settings import Settings
+from dealwave.founder.scope import get_own_application
 from dealwave.media.models import FilePurpose, StoredFile
 from dealwave.media.service import claim_upload, copy_file
 from dealwave.pitches.attempts import CREDIT_COUNT, USED_ATTEMPT_COUNT, classify_next_attempt
@@ -111,8 +111,9 @@ async def request_pitch(
     session: DatabaseSession, *, user: User, request: PitchCreate
 ) -> PitchVideo:
     """Queue an attempt, or return the startup's attempt that is already pending."""
-    application = await get_application(session, user=user, application_id=request.application_id)
-    require_founder(user)
+    application = await get_own_application(
+        session, user=user, application_id=request.application_id
+    )
     await require_ai_consent(session, user_id=user.id)
     # The lock serialises simultaneous requests, so that the second sees the pitch of the first.
     startup = await session.get_one(

@@ -7,7 +7,7 @@ from sqlalchemy import update
 from dealwave.accounts.events import FundUpdatedEvent
 from dealwave.accounts.models import Fund, Role, User
 from dealwave.accounts.permissions import require_admin, require_member
-from dealwave.accounts.service import publish_access_change, select_members
+from dealwave.accounts.service import find_member, publish_access_change, select_members
 from dealwave.applications.events import ApplicationsInvalidatedEvent
 from dealwave.applications.models import Application
 from dealwave.auth.sessions import deactivate_user
@@ -17,11 +17,6 @@ from dealwave.core.events import publish_event
 from dealwave.funds.members import add_member, send_invitation
 from dealwave.funds.schemas import MemberInvitation
 from dealwave.team.schemas import MemberUpdate
-
-
-async def find_member(session: DatabaseSession, fund_id: UUID, member_id: UUID) -> User | None:
-    statement = select_members(fund_id).where(User.id == member_id)
-    return (await session.scalars(statement)).one_or_none()
 
 
 async def get_managed_member(session: DatabaseSession, *, user: User, member_id: UUID) -> User:
