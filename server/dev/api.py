@@ -38,6 +38,7 @@ def main(reload: bool = False) -> None:
     uvicorn.run(
         "dev.api:create_dev_app",
         factory=True,
+        host=environment.api_host,
         port=environment.api_port,
         reload=reload,
         reload_dirs=["src", "dev"] if reload else None,

@@ -21,6 +21,7 @@ class DevEnvironment(BaseSettings):
     # Appended to the database name, so that each test suite has its own database.
     database_suffix: str = ""
     redis_url: str = "redis://localhost:6379/0"
+    api_host: str = "127.0.0.1"
     api_port: int = 8000
     preview_port: int = 5173
     smtp_catcher_port: int = 1025
