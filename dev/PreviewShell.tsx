@@ -10,6 +10,7 @@ import accounts from './accounts.json';
 import {API_URL, INBOX_URL} from './addresses';
 import {sendCannedPush} from './FakePush';
 import {tokenStorage} from './standIns/tokenStorage';
+import {WidgetPreview} from './WidgetPreview';
 
 /** The phone frame with the account switcher and other development controls beside it. */
 export function PreviewShell(): ReactElement {
@@ -26,7 +27,12 @@ export function PreviewShell(): ReactElement {
 
   return (
     <div className="shell">
-      <iframe title="Dealwave" src={frameUrl} allow="microphone; autoplay; clipboard-write" />
+      <iframe
+        name="phone"
+        title="Dealwave"
+        src={frameUrl}
+        allow="microphone; autoplay; clipboard-write"
+      />
       <aside>
         <h2>Sign in as</h2>
         {accounts.map(({email, password, name, role, tenantName}) => (
@@ -48,6 +54,7 @@ export function PreviewShell(): ReactElement {
           Send a push message
         </button>
       </aside>
+      <WidgetPreview />
     </div>
   );
 }

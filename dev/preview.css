@@ -102,7 +102,7 @@ body,
 }
 
 .shell button,
-.shell a {
+.shell aside a {
   padding: 8px 12px;
   border: 0;
   border-radius: 12px;

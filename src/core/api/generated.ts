@@ -1133,6 +1133,10 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ['fund'],
       }),
+      getTodayCounts: build.query<GetTodayCountsApiResponse, GetTodayCountsApiArg>({
+        query: () => ({url: `/today-counts`}),
+        providesTags: ['applicationLists', 'boardSummary', 'documentRequests'],
+      }),
     }),
     overrideExisting: false,
   });
@@ -1786,6 +1790,8 @@ export type RemoveMemberApiArg = {
   memberId: string;
   successorId?: string | null;
 };
+export type GetTodayCountsApiResponse = /** status 200 Successful Response */ TodayCounts;
+export type GetTodayCountsApiArg = void;
 export type ErrorResponse = {
   code: string;
   message: string;
@@ -3475,6 +3481,11 @@ export type MemberUpdate = {
   role: 'manager' | 'director' | 'admin';
   isAdmin?: boolean;
 };
+export type TodayCounts = {
+  arrivalCount: number;
+  dayEndsAt: string;
+  documentCount: number;
+};
 export const {
   useUpdatePhotoMutation,
   useSendPasswordCodeMutation,
@@ -3684,4 +3695,6 @@ export const {
   useResendInvitationMutation,
   useUpdateMemberMutation,
   useRemoveMemberMutation,
+  useGetTodayCountsQuery,
+  useLazyGetTodayCountsQuery,
 } = injectedRtkApi;

@@ -17,9 +17,10 @@ export function startSession(tokens: SessionTokens): AppThunk<Promise<void>> {
 
 /** Clears the cached server data and keeps the offline queue for the user's next sign-in. */
 export function endSession(): AppThunk {
-  return dispatch => {
+  return (dispatch, _getState, {platform}) => {
     dispatch(sessionEnded());
     dispatch(api.util.resetApiState());
+    platform.widgets.clearSnapshot();
   };
 }
 

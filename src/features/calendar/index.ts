@@ -10,8 +10,10 @@ export {ApplicationMeetings} from './components/ApplicationMeetings';
 export {FounderMeetings} from './components/FounderMeetings';
 export {NextMeetingCard} from './components/NextMeetingCard';
 export {useMeetingTimeFormat} from './hooks/useMeetingTimeFormat';
+export {useMonthMeetings} from './hooks/useMonthMeetings';
 export {useNextMeetings} from './hooks/useNextMeetings';
 export {useTodayMeetings} from './hooks/useOwnMeetings';
+export {getShortTitle} from './services/meetingText';
 
 export const calendarFeature: FeatureDefinition = {
   screens: [

@@ -1,3 +1,5 @@
 import type {FeatureDefinition} from '@shared/types/feature';
 
-export const widgetsFeature: FeatureDefinition = {};
+import {WidgetSync} from './components/WidgetSync';
+
+export const widgetsFeature: FeatureDefinition = {Overlay: WidgetSync};
