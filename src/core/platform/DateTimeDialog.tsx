@@ -1,5 +1,5 @@
-import DateTimePicker from '@react-native-community/datetimepicker';
-import {useState, type ReactElement} from 'react';
+import DateTimePicker, {DateTimePickerAndroid} from '@react-native-community/datetimepicker';
+import {useEffect, useEffectEvent, useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Platform} from 'react-native';
 
@@ -8,7 +8,36 @@ import {usePlatform} from '@shared/hooks/usePlatform';
 import {useTheme} from '@shared/hooks/useTheme';
 import type {DateTimeDialogProps} from '@shared/types/platform';
 
-export function DateTimeDialog({
+/** Imperative, because the library's component resets the user's selection on every render. */
+function AndroidDialog({onConfirm, onCancel, ...pickerProps}: DateTimeDialogProps): null {
+  const {mode, value, minimumDate, maximumDate} = pickerProps;
+  const {device} = usePlatform();
+  const handleConfirm = useEffectEvent(onConfirm);
+  const handleCancel = useEffectEvent(onCancel);
+  const openDialog = useEffectEvent(() =>
+    DateTimePickerAndroid.open({
+      mode,
+      value,
+      minimumDate,
+      maximumDate,
+      is24Hour: device.uses24HourClock(),
+      onValueChange: (_event, pickedValue) => handleConfirm(pickedValue),
+      onDismiss: () => handleCancel(),
+      onError: () => handleCancel(),
+    }),
+  );
+
+  useEffect(() => {
+    openDialog();
+    return () => {
+      DateTimePickerAndroid.dismiss(mode);
+    };
+  }, [mode]);
+
+  return null;
+}
+
+function IosDialog({
   title,
   value,
   onConfirm,
@@ -17,23 +46,10 @@ export function DateTimeDialog({
 }: DateTimeDialogProps): ReactElement {
   const {t} = useTranslation();
   const {scheme, tw} = useTheme();
-  const {device} = usePlatform();
   const [selectedValue, setSelectedValue] = useState(value);
 
-  // Android shows its own dialog; on iOS the picker is an inline view.
-  if (Platform.OS === 'android') {
-    return (
-      <DateTimePicker
-        {...pickerProps}
-        value={value}
-        is24Hour={device.uses24HourClock()}
-        onValueChange={(_event, pickedValue) => onConfirm(pickedValue)}
-        onDismiss={onCancel}
-      />
-    );
-  }
   return (
-    <Sheet isOpen title={title} onClose={onCancel}>
+    <Sheet isOpen isContentDraggable={false} title={title} onClose={onCancel}>
       <DateTimePicker
         {...pickerProps}
         value={selectedValue}
@@ -45,4 +61,8 @@ export function DateTimeDialog({
       <Button label={t('actions.done')} onPress={() => onConfirm(selectedValue)} />
     </Sheet>
   );
+}
+
+export function DateTimeDialog(props: DateTimeDialogProps): ReactElement {
+  return Platform.OS === 'android' ? <AndroidDialog {...props} /> : <IosDialog {...props} />;
 }

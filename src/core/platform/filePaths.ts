@@ -6,6 +6,12 @@ export function getPersistentDirectory(): string {
   return `${BlobUtil.fs.dirs.DocumentDir}/${PERSISTENT_DIRECTORY_NAME}`;
 }
 
+export async function ensurePersistentDirectory(): Promise<void> {
+  if (!(await BlobUtil.fs.isDir(getPersistentDirectory()))) {
+    await BlobUtil.fs.mkdir(getPersistentDirectory());
+  }
+}
+
 /** Converts a `file://` URI to a path that is valid in this launch of the app. */
 export function convertUriToPath(uri: string): string {
   const path = decodeURIComponent(uri.replace(/^file:(\/\/)?/, ''));

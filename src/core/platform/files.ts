@@ -3,7 +3,19 @@ import BlobUtil from 'react-native-blob-util';
 import type {FileService} from '@shared/types/platform/files';
 import {createId} from '@shared/utils/ids';
 
-import {convertPathToUri, convertUriToPath, getPersistentDirectory} from './filePaths';
+import {
+  convertPathToUri,
+  convertUriToPath,
+  ensurePersistentDirectory,
+  getPersistentDirectory,
+} from './filePaths';
+
+async function deletePath(path: string): Promise<void> {
+  // Android rejects `unlink` for a file that the system has already purged.
+  if (await BlobUtil.fs.exists(path)) {
+    await BlobUtil.fs.unlink(path);
+  }
+}
 
 export const files: FileService = {
   async appendChunk(form, file, {start, end}) {
@@ -14,7 +26,7 @@ export const files: FileService = {
       name: 'chunk',
       type: 'application/octet-stream',
     });
-    return () => BlobUtil.fs.unlink(chunkPath);
+    return () => deletePath(chunkPath);
   },
 
   async persistFile(file) {
@@ -23,14 +35,12 @@ export const files: FileService = {
     if (sourcePath.startsWith(directory)) {
       return file;
     }
-    if (!(await BlobUtil.fs.isDir(directory))) {
-      await BlobUtil.fs.mkdir(directory);
-    }
+    await ensurePersistentDirectory();
     const extension = /\.\w+$/.exec(file.name)?.[0] ?? '';
     const persistentPath = `${directory}/${createId()}${extension}`;
     await BlobUtil.fs.mv(sourcePath, persistentPath);
     return {...file, uri: convertPathToUri(persistentPath)};
   },
 
-  deleteFile: file => BlobUtil.fs.unlink(convertUriToPath(file.uri)),
+  deleteFile: file => deletePath(convertUriToPath(file.uri)),
 };

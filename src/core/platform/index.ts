@@ -9,7 +9,7 @@ import {haptics} from './haptics';
 import {pickers} from './pickers';
 import {sharing} from './sharing';
 import {createSocketPush} from './socketPush';
-import {tokenStorage} from './tokenStorage';
+import {createTokenStorage} from './tokenStorage';
 import {WebPage} from './WebPage';
 import {createWidgetServices} from './widgetServices';
 
@@ -18,7 +18,7 @@ export function createNativePlatform(): PlatformServices {
     ...createAudioServices(),
     ...createWidgetServices(),
     push: createSocketPush(),
-    tokenStorage,
+    tokenStorage: createTokenStorage(),
     device,
     haptics,
     files,

@@ -1,10 +1,22 @@
 import {errorCodes, isErrorWithCode, keepLocalCopy, pick} from '@react-native-documents/picker';
+import {Platform} from 'react-native';
 import BlobUtil from 'react-native-blob-util';
-import {launchImageLibrary} from 'react-native-image-picker';
+import {launchImageLibrary, type Asset, type ImageLibraryOptions} from 'react-native-image-picker';
 
 import type {LocalFile, PickerService} from '@shared/types/platform/files';
 
 import {convertUriToPath} from './filePaths';
+
+const MAX_IMAGE_SIDE_PX = 2560;
+
+/** A `quality` below 1 re-encodes HEIC as JPEG; the size keeps a photo within the image limit. */
+const IMAGE_OPTIONS: ImageLibraryOptions = {
+  mediaType: 'photo',
+  assetRepresentationMode: 'compatible',
+  quality: 0.9,
+  maxWidth: MAX_IMAGE_SIDE_PX,
+  maxHeight: MAX_IMAGE_SIDE_PX,
+};
 
 async function describeLocalFile(
   uri: string,
@@ -18,6 +30,14 @@ async function describeLocalFile(
     contentType: contentType ?? 'application/octet-stream',
     sizeBytes: Number(size),
   };
+}
+
+/** iOS reports a JPEG as `image/jpg`, and Android keeps the name and type of a re-encoded original. */
+function describeImage(uri: string, {fileName = 'image', type}: Asset): Promise<LocalFile> {
+  const keepsFormat = type === 'image/png' || (type === 'image/gif' && Platform.OS === 'ios');
+  return keepsFormat
+    ? describeLocalFile(uri, fileName, type)
+    : describeLocalFile(uri, fileName.replace(/(\.\w+)?$/, '.jpg'), 'image/jpeg');
 }
 
 async function pickAndCopyDocument(): Promise<LocalFile> {
@@ -46,17 +66,11 @@ export const pickers: PickerService = {
   },
 
   async pickImage() {
-    // The compatible mode makes iOS convert a HEIC photo to JPEG.
-    const {assets, errorCode} = await launchImageLibrary({
-      mediaType: 'photo',
-      assetRepresentationMode: 'compatible',
-    });
+    const {assets, errorCode} = await launchImageLibrary(IMAGE_OPTIONS);
     if (errorCode) {
       throw new Error(`launchImageLibrary failed with errorCode '${errorCode}'`);
     }
     const [asset] = assets ?? [];
-    return asset?.uri
-      ? describeLocalFile(asset.uri, asset.fileName ?? 'image.jpg', asset.type)
-      : null;
+    return asset?.uri ? describeImage(asset.uri, asset) : null;
   },
 };

@@ -7,7 +7,7 @@ import type {MeterReading, RecorderService} from '@shared/types/platform/audio';
 import {convertDecibelsToLevel, METER_INTERVAL_SEC} from '@shared/utils/audioLevels';
 import {createEmitter} from '@shared/utils/emitter';
 
-import {convertPathToUri, getPersistentDirectory} from './filePaths';
+import {convertPathToUri, ensurePersistentDirectory, getPersistentDirectory} from './filePaths';
 
 const IOS_SEGMENT_LIMIT_SEC = 120;
 const STALL_TIMEOUT_MS = 2000;
@@ -38,9 +38,7 @@ export function createRecorder(): RecorderService {
 
   return {
     async startSegment(segmentId) {
-      if (!(await BlobUtil.fs.isDir(getPersistentDirectory()))) {
-        await BlobUtil.fs.mkdir(getPersistentDirectory());
-      }
+      await ensurePersistentDirectory();
       await sound.startRecorder(getSegmentPath(segmentId), AUDIO_SETTINGS, true);
       positionSec = 0;
       sound.addRecordBackListener(({currentPosition, currentMetering = -Infinity}) => {

@@ -1,4 +1,4 @@
-import {viewDocument} from '@react-native-documents/viewer';
+import {errorCodes, isErrorWithCode, viewDocument} from '@react-native-documents/viewer';
 import BlobUtil from 'react-native-blob-util';
 import Share from 'react-native-share';
 
@@ -18,13 +18,26 @@ async function downloadFile({url, name}: RemoteFile): Promise<string> {
   return convertPathToUri(path);
 }
 
+async function shareLocalFile(uri: string, contentType: string): Promise<void> {
+  await Share.open({url: uri, type: contentType, failOnCancel: false});
+}
+
 export const sharing: SharingService = {
   async openFile(file) {
-    await viewDocument({uri: await downloadFile(file), mimeType: file.contentType});
+    const uri = await downloadFile(file);
+    try {
+      await viewDocument({uri, mimeType: file.contentType});
+    } catch (error) {
+      if (!isErrorWithCode(error) || error.code !== errorCodes.UNABLE_TO_OPEN_FILE_TYPE) {
+        throw error;
+      }
+      // No installed app shows this type, but the user can still save or forward the file.
+      await shareLocalFile(uri, file.contentType);
+    }
   },
 
   async shareFile(file) {
-    await Share.open({url: await downloadFile(file), type: file.contentType, failOnCancel: false});
+    await shareLocalFile(await downloadFile(file), file.contentType);
   },
 
   async shareText(text) {

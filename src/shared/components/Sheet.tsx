@@ -1,18 +1,27 @@
 import {
   BottomSheetBackdrop,
   BottomSheetModal,
-  BottomSheetScrollView,
   type BottomSheetBackdropProps,
 } from '@gorhom/bottom-sheet';
-import {createContext, useEffect, useRef, type ReactElement, type ReactNode} from 'react';
+import {NavigationContext} from '@react-navigation/native';
+import {
+  createContext,
+  useContext,
+  useEffect,
+  useRef,
+  type PropsWithChildren,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Keyboard, View} from 'react-native';
+import {Keyboard, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {useHardwareBack} from '../hooks/useHardwareBack';
 import {ColorSchemeContext, useTheme} from '../hooks/useTheme';
 import {AppText} from './AppText';
 import {IconButton} from './IconButton';
+import {SheetScrollView} from './SheetScrollView';
 
 export const InsideSheetContext = createContext(false);
 
@@ -20,6 +29,8 @@ export interface SheetProps {
   isOpen: boolean;
   onClose: () => void;
   title?: string;
+  /** Set to false for content with its own vertical gesture, such as a picker wheel. */
+  isContentDraggable?: boolean;
   children: ReactNode;
 }
 
@@ -27,13 +38,36 @@ function SheetBackdrop(props: BottomSheetBackdropProps): ReactElement {
   return <BottomSheetBackdrop {...props} appearsOnIndex={0} disappearsOnIndex={-1} />;
 }
 
-function PresentedSheet({onClose, title, children}: SheetProps): ReactElement {
+/** VoiceOver skips only the siblings of a modal view, so this must be the sheet's outermost one. */
+function SheetContainer({children}: PropsWithChildren): ReactElement {
+  return (
+    <View
+      accessibilityViewIsModal
+      collapsable={false}
+      pointerEvents="box-none"
+      style={StyleSheet.absoluteFill}>
+      {children}
+    </View>
+  );
+}
+
+function PresentedSheet({
+  onClose,
+  title,
+  isContentDraggable = true,
+  children,
+}: SheetProps): ReactElement {
   const {t} = useTranslation();
   const {scheme, tw} = useTheme();
   const insets = useSafeAreaInsets();
   const sheetRef = useRef<BottomSheetModal>(null);
 
+  const navigation = useContext(NavigationContext);
+  const topInset = insets.top + 8;
   useHardwareBack(onClose);
+
+  // A sheet is drawn above the navigator, so it would cover a screen that a link opens.
+  useEffect(() => navigation?.addListener('blur', onClose), [navigation, onClose]);
   useEffect(() => {
     Keyboard.dismiss();
     sheetRef.current?.present();
@@ -52,16 +86,17 @@ function PresentedSheet({onClose, title, children}: SheetProps): ReactElement {
       accessible={false}
       stackBehavior="push"
       keyboardBlurBehavior="restore"
-      topInset={insets.top + 8}
+      topInset={topInset}
+      enableContentPanningGesture={isContentDraggable}
+      containerComponent={SheetContainer}
       backdropComponent={SheetBackdrop}
       backgroundStyle={tw`rounded-b-none rounded-t-[28px] bg-surface`}
       handleIndicatorStyle={tw`w-9 bg-border`}
       onDismiss={handleDismiss}>
-      <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+      <SheetScrollView topInset={topInset}>
         <ColorSchemeContext value={scheme}>
           <View
             role="dialog"
-            aria-modal
             aria-label={title}
             onAccessibilityEscape={onClose}
             style={[tw`gap-3 px-5 pt-1`, {paddingBottom: insets.bottom + 16}]}>
@@ -76,7 +111,7 @@ function PresentedSheet({onClose, title, children}: SheetProps): ReactElement {
             <InsideSheetContext value>{children}</InsideSheetContext>
           </View>
         </ColorSchemeContext>
-      </BottomSheetScrollView>
+      </SheetScrollView>
     </BottomSheetModal>
   );
 }

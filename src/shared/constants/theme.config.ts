@@ -105,6 +105,9 @@ export const TEXT_VARIANTS = {
   label: {fontSize: 12, lineHeight: 16, letterSpacing: 0, fontFamily: FONT_FAMILIES.regular},
 } as const;
 
+/** Kept free between a focused field and the keyboard, for its error and its button or footer. */
+export const KEYBOARD_CLEARANCE = 120;
+
 export const MAX_FONT_SCALE = 1.6;
 
 export const ELEVATIONS = {
