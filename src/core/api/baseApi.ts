@@ -41,7 +41,7 @@ export const baseApi = createApi({
   refetchOnReconnect: true,
   extractRehydrationInfo(action) {
     if (action.type === REHYDRATE && action.key === CACHE_PERSIST_KEY) {
-      // The payload is this API's own state, as `cacheTransform` wrote it.
+      // The payload is this API's own state, as `createCacheStorage` wrote it.
       return (action.payload as {api?: never} | undefined)?.api;
     }
   },

@@ -1,4 +1,9 @@
-import axios, {isAxiosError, type AxiosInstance} from 'axios';
+import axios, {
+  isAxiosError,
+  type AxiosInstance,
+  type AxiosResponse,
+  type InternalAxiosRequestConfig,
+} from 'axios';
 
 import type {TokenManager} from '../session/tokenManager';
 
@@ -13,10 +18,25 @@ export function createHttpClient(apiUrl: string): AxiosInstance {
   });
 }
 
-/** Returns a client that adds the bearer token and retries a 401 once, after a refresh. */
+function getBearerToken({headers}: InternalAxiosRequestConfig): string | undefined {
+  return headers.Authorization?.toString().replace('Bearer ', '');
+}
+
+/**
+ * Returns a client that adds the bearer token and retries a 401 once, after a refresh. A request
+ * that outlives its session is rejected, so it is neither cached for nor repeated as the next user.
+ */
 export function createAuthorizedClient(apiUrl: string, tokenManager: TokenManager): AxiosInstance {
   const client = createHttpClient(apiUrl);
   const retryClient = createHttpClient(apiUrl);
+
+  function acceptResponse(response: AxiosResponse): AxiosResponse {
+    const accessToken = getBearerToken(response.config);
+    if (accessToken) {
+      tokenManager.assertCurrentSession(accessToken);
+    }
+    return response;
+  }
 
   client.interceptors.request.use(config => {
     const accessToken = tokenManager.getAccessToken();
@@ -26,15 +46,16 @@ export function createAuthorizedClient(apiUrl: string, tokenManager: TokenManage
     return config;
   });
 
-  client.interceptors.response.use(undefined, async (error: unknown) => {
+  client.interceptors.response.use(acceptResponse, async (error: unknown) => {
     const config = isAxiosError(error) && error.status === 401 ? error.config : undefined;
-    if (!config?.headers.Authorization) {
+    const rejectedToken = config && getBearerToken(config);
+    if (!rejectedToken) {
       throw error;
     }
-    const rejectedToken = String(config.headers.Authorization).replace('Bearer ', '');
+    tokenManager.assertCurrentSession(rejectedToken);
     const accessToken = await tokenManager.refreshAccessToken(rejectedToken);
     config.headers.setAuthorization(`Bearer ${accessToken}`);
-    return retryClient.request(config);
+    return acceptResponse(await retryClient.request(config));
   });
 
   return client;

@@ -13,6 +13,10 @@ export function monitorConnection(dispatch: Dispatch): () => void {
   });
   const appStateSubscription = AppState.addEventListener('change', appState => {
     dispatch(foregroundChanged(appState !== 'background'));
+    // iOS reports no network change that happened while the app was suspended.
+    if (appState === 'active') {
+      NetInfo.refresh();
+    }
   });
   return () => {
     unsubscribeFromNetwork();

@@ -19,6 +19,8 @@ export function openSocket(
   function closeSocket(): void {
     clearTimeout(timer);
     if (socket) {
+      // Android ignores `close` during the handshake and still reports the socket as open.
+      socket.onopen = null;
       socket.onclose = null;
       socket.onmessage = null;
       socket.close();

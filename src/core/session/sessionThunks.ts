@@ -24,6 +24,18 @@ export function endSession(): AppThunk {
   };
 }
 
+/** Drops everything that the server can send again. The user stays signed in and keeps unsent work. */
+export function resetServerData(): AppThunk {
+  return (dispatch, getState) => {
+    const user = selectUser(getState());
+    dispatch(endSession());
+    if (user) {
+      dispatch(sessionStarted(user));
+      dispatch(api.endpoints.getProfile.initiate(undefined, {subscribe: false}));
+    }
+  };
+}
+
 /** Reconciles the persisted user with the keychain at launch; works offline when both exist. */
 export function restoreSession(): AppThunk<Promise<void>> {
   return async (dispatch, getState, {httpClient, tokenManager}) => {
@@ -44,7 +56,8 @@ export function clearDevice(userId: string): AppThunk<Promise<void>> {
   return async (dispatch, getState, {platform, tokenManager}) => {
     const unsentFiles = selectUnsentFiles(getState(), userId);
     dispatch(unsentWorkDiscarded(userId));
-    await tokenManager.setTokens(null);
+    // A keychain failure must not leave the user's data on screen.
+    await Promise.allSettled([tokenManager.setTokens(null)]);
     dispatch(endSession());
     await Promise.allSettled(unsentFiles.map(file => platform.files.deleteFile(file)));
   };

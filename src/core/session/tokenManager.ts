@@ -11,6 +11,8 @@ export interface TokenManager {
   restoreTokens(): Promise<boolean>;
   setTokens(tokens: SessionTokens | null): Promise<void>;
   getAccessToken(): string | undefined;
+  /** Throws a 401 `ApiError` when `accessToken` belongs to a session that has since ended. */
+  assertCurrentSession(accessToken: string): void;
   /** Resolves to a token newer than `rejectedToken`. Concurrent callers share one request. */
   refreshAccessToken(rejectedToken: string): Promise<string>;
 }
@@ -27,9 +29,10 @@ export function createTokenManager({
   onSessionRejected,
 }: TokenManagerOptions): TokenManager {
   let tokens: SessionTokens | null = null;
+  const rotatedAccessTokens = new Set<string>();
   let pendingRefresh: Promise<void> | null = null;
 
-  async function setTokens(nextTokens: SessionTokens | null): Promise<void> {
+  async function storeTokens(nextTokens: SessionTokens | null): Promise<void> {
     tokens = nextTokens;
     await (nextTokens ? tokenStorage.saveTokens(nextTokens) : tokenStorage.clearTokens());
   }
@@ -52,15 +55,27 @@ export function createTokenManager({
     if (hasSessionChanged) {
       throw SIGNED_OUT_ERROR;
     }
-    await setTokens(nextTokens);
+    rotatedAccessTokens.add(expiredTokens.accessToken);
+    await storeTokens(nextTokens);
     if (nextTokens === null) {
       onSessionRejected();
     }
   }
 
   return {
-    setTokens,
+    setTokens(nextTokens) {
+      rotatedAccessTokens.clear();
+      return storeTokens(nextTokens);
+    },
+
     getAccessToken: () => tokens?.accessToken,
+
+    assertCurrentSession(accessToken) {
+      const isKnown = tokens?.accessToken === accessToken || rotatedAccessTokens.has(accessToken);
+      if (tokens === null || !isKnown) {
+        throw SIGNED_OUT_ERROR;
+      }
+    },
 
     async restoreTokens() {
       tokens = await tokenStorage.loadTokens();

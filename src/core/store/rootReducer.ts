@@ -13,8 +13,8 @@ import {preferencesSlice} from '../preferences/preferencesSlice';
 import {sessionSlice} from '../session/sessionSlice';
 import {toastSlice} from '../toasts/toastSlice';
 import {uploadsSlice} from '../uploads/uploadsSlice';
+import {createCacheStorage} from './cacheStorage';
 import {guardAgainstFailedRead} from './guardedStorage';
-import {cacheTransform} from './offlineCache';
 
 /** Raise it, and add a `migrate` step, when the shape of a persisted slice changes. */
 const PERSISTED_STATE_VERSION = 1;
@@ -43,14 +43,13 @@ export function createRootReducer(storage: Storage) {
     recorder: persistDurably('recorder', recorderSlice.reducer),
   });
 
-  return persistReducer<ReturnType<typeof reducer>>(
-    {
-      ...baseConfig,
-      key: CACHE_PERSIST_KEY,
-      storage,
-      whitelist: ['api', 'session', 'receivedCards', 'review'],
-      transforms: [cacheTransform],
-    },
-    reducer,
-  );
+  const cacheConfig = {
+    ...baseConfig,
+    key: CACHE_PERSIST_KEY,
+    storage: createCacheStorage(storage),
+    serialize: false,
+    deserialize: false,
+    whitelist: ['api', 'session', 'receivedCards', 'review'],
+  };
+  return persistReducer<ReturnType<typeof reducer>>(cacheConfig, reducer);
 }

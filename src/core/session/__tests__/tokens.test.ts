@@ -64,3 +64,28 @@ it.each([
 
   expect(selectUser(store.getState())).not.toBeNull();
 });
+
+describe('a request that outlives its session', () => {
+  /** Another user signs in before the server answers with `reply`. */
+  async function sendOutlivingRequest(reply) {
+    const {services} = await startRuntime();
+    const requests = stubApi('GET /health', async () => {
+      await services.tokenManager.setTokens({accessToken: 'other', refreshToken: 'other'});
+      return reply;
+    });
+    const [result] = await Promise.allSettled([services.httpClient.get('/health')]);
+    return {requests, result};
+  }
+
+  it('does not deliver its response', async () => {
+    const {result} = await sendOutlivingRequest({status: 'ok'});
+
+    expect(result.reason).toMatchObject({status: 401});
+  });
+
+  it('is not repeated as the next user', async () => {
+    const {requests} = await sendOutlivingRequest(buildErrorResponse(401, 'unauthorized'));
+
+    expect(requests).toHaveLength(1);
+  });
+});
