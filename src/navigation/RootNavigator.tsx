@@ -8,6 +8,7 @@ import {useAppSelector} from '@core/store/hooks';
 import {usePlatform} from '@shared/hooks/usePlatform';
 import {useTheme} from '@shared/hooks/useTheme';
 
+import {ErrorBoundary} from './ErrorBoundary';
 import {SignedInNavigator} from './SignedInNavigator';
 import {SignedOutNavigator} from './SignedOutNavigator';
 import {useLinking} from './useLinking';
@@ -25,16 +26,18 @@ export function RootNavigator(): ReactElement {
 
   // The key restarts navigation for each user, which makes it read the pending deep link.
   return (
-    <NavigationContainer
-      key={user?.id}
-      linking={linking}
-      theme={theme}
-      onReady={device.hideSplashScreen}>
-      <CurrentUserContext value={user}>
-        <BottomSheetModalProvider>
-          {user ? <SignedInNavigator /> : <SignedOutNavigator />}
-        </BottomSheetModalProvider>
-      </CurrentUserContext>
-    </NavigationContainer>
+    <ErrorBoundary>
+      <NavigationContainer
+        key={user?.id}
+        linking={linking}
+        theme={theme}
+        onReady={device.hideSplashScreen}>
+        <CurrentUserContext value={user}>
+          <BottomSheetModalProvider>
+            {user ? <SignedInNavigator /> : <SignedOutNavigator />}
+          </BottomSheetModalProvider>
+        </CurrentUserContext>
+      </NavigationContainer>
+    </ErrorBoundary>
   );
 }

@@ -63,6 +63,7 @@ export const common = {
   score: {label: 'Score {{score}} of 100', notProvided: 'Not provided'},
   dates: {justNow: 'just now', today: 'Today', yesterday: 'Yesterday', tomorrow: 'Tomorrow'},
   loading: 'Loading',
+  unreadCount: '{{count}} unread',
   noMatches: 'Nothing matches your search.',
   searchForMore: 'Search to see more.',
   unavailable: 'Not available',
@@ -75,6 +76,7 @@ export const common = {
   validation: {
     required: 'Fill in this field.',
     email: 'Enter an email address, such as name@company.com.',
+    logo: 'Choose a PNG or JPG of {{limitMb}} MB or less.',
     maxLength: 'Use at most {{limit}} characters.',
   },
   offline: {
@@ -99,6 +101,12 @@ export const common = {
     describeReason: 'Save why you passed on {{name}}',
   },
   describeHintDismissal: 'Remember a dismissed hint',
+  crash: {
+    title: 'Dealwave ran into a problem',
+    message:
+      'Start again to reload your data. Your drafts, recordings and unsent changes are kept.',
+    action: 'Start again',
+  },
   linkNotFound: {
     title: 'This link does not open here',
     message: 'It may be meant for a different account, or it may be out of date.',
