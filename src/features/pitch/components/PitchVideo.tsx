@@ -27,7 +27,7 @@ interface PitchVideoProps {
   children?: ReactElement;
 }
 
-/** Loops a pitch, and pauses it while its screen or the app is not in front. */
+/** Loops a pitch while its screen and the app are in front. */
 export function PitchVideo({
   playback,
   size,
@@ -42,15 +42,16 @@ export function PitchVideo({
   const resolveMediaUrl = useMediaUrl();
   const isFocused = useIsFocused();
   const isForeground = useAppSelector(selectIsForeground);
-  // On iOS, a player that takes over the audio session ends a recording.
   const isRecordingMeeting = useAppSelector(selectIsRecordingMeeting);
-  const isSilent = isMuted || isRecordingMeeting;
+  // On iOS, even a paused player resets the audio session to playback, which ends any recording.
+  const isPlayerMounted = hasPlayer && isFocused && !isRecordingMeeting;
   const [status, setStatus] = useState<'loading' | 'loaded' | 'failed'>('loading');
   const posterSource = {uri: resolveMediaUrl(playback.posterUrl)};
   const width = Math.max(size.width, size.height * VIDEO_ASPECT_RATIO);
-  const shouldPlay = !isPaused && isFocused && isForeground;
+  const messageStyle = tw`absolute max-w-[86%] gap-3 rounded-[18px] bg-overlay p-4`;
+  const shouldPlay = isPlayerMounted && !isPaused && isForeground;
 
-  if (!hasPlayer && status !== 'loading') {
+  if (!isPlayerMounted && status !== 'loading') {
     setStatus('loading');
   }
 
@@ -58,18 +59,17 @@ export function PitchVideo({
     <View style={[tw`items-center justify-center overflow-hidden bg-overlay`, size]}>
       <View style={{width, height: width / VIDEO_ASPECT_RATIO}}>
         <Image source={posterSource} style={tw`absolute inset-0`} />
-        {hasPlayer && status !== 'failed' && (
+        {isPlayerMounted && status !== 'failed' && (
           <Video
             source={{uri: resolveMediaUrl(playback.playlistUrl)}}
             poster={{source: posterSource}}
             repeat
-            muted={isSilent}
+            muted={isMuted}
             paused={!shouldPlay || status === 'loading'}
             resizeMode="cover"
             ignoreSilentSwitch="ignore"
-            mixWithOthers={isSilent ? 'mix' : 'duck'}
-            disableFocus={isSilent}
-            disableAudioSessionManagement={isRecordingMeeting}
+            mixWithOthers={isMuted ? 'mix' : 'duck'}
+            disableFocus={isMuted}
             onLoad={() => setStatus('loaded')}
             onError={() => setStatus('failed')}
             onProgress={({currentTime}) => onPositionChange(currentTime)}
@@ -81,8 +81,13 @@ export function PitchVideo({
       {shouldPlay && status === 'loading' && (
         <ActivityIndicator color={colors.onFill} style={tw`absolute`} />
       )}
+      {isRecordingMeeting && (
+        <AppText weight="medium" color="onFill" style={[messageStyle, tw`text-center`]}>
+          {t('video.blockedByRecording')}
+        </AppText>
+      )}
       {status === 'failed' && (
-        <View role="alert" style={tw`absolute max-w-[86%] gap-3 rounded-[18px] bg-overlay p-4`}>
+        <View role="alert" style={messageStyle}>
           <AppText weight="medium" color="onFill" style={tw`text-center`}>
             {t('video.failed')}
           </AppText>
