@@ -1,19 +1,17 @@
 import type {BottomTabBarProps} from '@react-navigation/bottom-tabs';
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
 import {selectDiscoverMode} from '@core/preferences/preferencesSlice';
 import {useCurrentUser} from '@core/session/useCurrentUser';
 import {useAppSelector} from '@core/store/hooks';
-import {AppText, Icon, Touchable} from '@shared/components';
 import {ColorSchemeContext, useTheme} from '@shared/hooks/useTheme';
 
 import {listTabs} from './features';
+import {TabButton} from './TabButton';
 import {WaveIndicator} from './WaveIndicator';
 
 function TabRow({state, navigation, insets}: BottomTabBarProps): ReactElement {
-  const {t} = useTranslation();
   const {tw} = useTheme();
   const tabs = listTabs(useCurrentUser());
 
@@ -33,35 +31,14 @@ function TabRow({state, navigation, insets}: BottomTabBarProps): ReactElement {
         {paddingBottom: Math.max(insets.bottom - 6, 4)},
       ]}>
       <WaveIndicator selectedIndex={state.index} tabCount={tabs.length} />
-      {tabs.map(({name, icon, Badge}, index) => {
-        const isSelected = index === state.index;
-        const color = isSelected ? 'primary' : 'secondary';
-        return (
-          <Touchable
-            key={name}
-            role="tab"
-            aria-label={t(`tabs.${name}`)}
-            aria-selected={isSelected}
-            onPress={() => selectTab(name, index)}
-            style={tw`flex-1 items-center gap-0.5 pb-1.5 pt-3`}>
-            <View>
-              <Icon name={icon} size={23} color={color} />
-              <View style={tw`absolute -top-1.5 left-3.5 w-10 items-start`}>
-                {Badge && <Badge />}
-              </View>
-            </View>
-            <AppText
-              variant="label"
-              weight={isSelected ? 'semibold' : 'medium'}
-              color={color}
-              numberOfLines={1}
-              maxFontSizeMultiplier={1.2}
-              style={tw`text-[11px]`}>
-              {t(`tabs.${name}`)}
-            </AppText>
-          </Touchable>
-        );
-      })}
+      {tabs.map((tab, index) => (
+        <TabButton
+          key={tab.name}
+          tab={tab}
+          isSelected={index === state.index}
+          onPress={() => selectTab(tab.name, index)}
+        />
+      ))}
     </View>
   );
 }

@@ -5,8 +5,15 @@ import {Button, EmptyView, ListSkeleton} from '@shared/components';
 
 import {getErrorMessage, isConnectionError, isRefusal, toApiError} from './errors';
 
+export interface QueryState<Data> {
+  currentData?: Data;
+  error?: unknown;
+  isFetching: boolean;
+  refetch: () => unknown;
+}
+
 interface QueryViewProps<Data> {
-  query: {currentData?: Data; error?: unknown; isFetching: boolean; refetch: () => unknown};
+  query: QueryState<Data>;
   skeleton?: ReactNode;
   children: (data: Data) => ReactNode;
 }

@@ -33,7 +33,8 @@ export function isConnectionError({code}: ApiError): boolean {
 }
 
 /** True when the server refused the request itself, so that repeating it cannot succeed. */
-export function isRefusal({status}: ApiError): boolean {
+export function isRefusal(error: unknown): boolean {
+  const {status} = toApiError(error);
   return status !== null && status >= 400 && status < 500 && ![401, 408, 429].includes(status);
 }
 

@@ -20,6 +20,8 @@ interface HintProps {
   body: string;
   /** The control that the hint points at. */
   children: ReactNode;
+  /** Lets one of several like controls, such as the first row of a list, carry the hint. */
+  isEnabled?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -33,21 +35,30 @@ function selectIsHintSeen(state: RootState, hintId: string): boolean {
 }
 
 /** A first-open coach mark, shown until the user dismisses it on any device. */
-export function Hint({id, title, body, children, style}: HintProps): ReactElement {
+export function Hint({
+  id,
+  title,
+  body,
+  children,
+  isEnabled = true,
+  style,
+}: HintProps): ReactElement {
   const anchorRef = useRef<View>(null);
   const setActiveHint = useRequiredContext(ActiveHintContext, 'ActiveHintContext');
   const isFocused = useIsFocused();
   const isSeen = useAppSelector(state => selectIsHintSeen(state, id));
 
   useEffect(() => {
-    if (isSeen || !isFocused) {
+    if (isSeen || !isFocused || !isEnabled) {
       return;
     }
     let isActive = true;
     const timer = setInterval(() => {
       anchorRef.current?.measure((_left, _top, width, height, x, y) => {
         if (isActive) {
-          setActiveHint({id, title, body, anchor: {x, y, width, height}});
+          const hint = {id, title, body, anchor: {x, y, width, height}};
+          // A screen's second hint waits until its first is dismissed.
+          setActiveHint(activeHint => (activeHint && activeHint.id !== id ? activeHint : hint));
         }
       });
     }, MEASURE_INTERVAL_MS);
@@ -56,7 +67,7 @@ export function Hint({id, title, body, children, style}: HintProps): ReactElemen
       clearInterval(timer);
       setActiveHint(activeHint => (activeHint?.id === id ? null : activeHint));
     };
-  }, [body, id, isFocused, isSeen, setActiveHint, title]);
+  }, [body, id, isEnabled, isFocused, isSeen, setActiveHint, title]);
 
   return (
     <View ref={anchorRef} collapsable={false} style={style}>

@@ -7,6 +7,7 @@ import {useSafeAreaFrame} from 'react-native-safe-area-context';
 
 import {AppText, Touchable} from '@shared/components';
 import {ELEVATIONS} from '@shared/constants/theme.config';
+import {useAnnouncement} from '@shared/hooks/useAnnouncement';
 import {useTheme} from '@shared/hooks/useTheme';
 
 import {enqueueOperation} from '../offlineQueue/queueThunks';
@@ -33,6 +34,7 @@ export function HintBubble({hint: {id, title, body, anchor}}: HintBubbleProps): 
   const {tw} = useTheme();
   const dispatch = useAppDispatch();
   const frame = useSafeAreaFrame();
+  useAnnouncement(`${title}. ${body}`);
 
   const anchorCenterX = anchor.x + anchor.width / 2;
   const left = clamp(

@@ -2,7 +2,8 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
-import {AppText, Button, Card, NoticeBar, Sheet, Touchable, useConfirm} from '@shared/components';
+import {useConfirmedRemoval} from '@core/toasts/useConfirmedRemoval';
+import {AppText, Button, Card, NoticeBar, Sheet, Touchable} from '@shared/components';
 import {useDisclosure} from '@shared/hooks/useDisclosure';
 import {useTheme} from '@shared/hooks/useTheme';
 
@@ -20,19 +21,16 @@ function FailedChange({operation}: FailedChangeProps): ReactElement {
   const {t} = useTranslation();
   const {tw} = useTheme();
   const dispatch = useAppDispatch();
-  const requestConfirmation = useConfirm();
+  const confirmRemoval = useConfirmedRemoval();
   const description = getDefinition(operation).describeChange(operation.payload);
 
-  async function discardChange(): Promise<void> {
-    const isConfirmed = await requestConfirmation({
+  function discardChange(): Promise<void> {
+    return confirmRemoval({
       title: t('unsent.discardTitle'),
       message: description,
       confirmLabel: t('actions.discard'),
-      isDestructive: true,
+      onConfirm: () => dispatch(dropOperation(operation)),
     });
-    if (isConfirmed) {
-      dispatch(dropOperation(operation));
-    }
   }
 
   return (
@@ -59,16 +57,17 @@ function FailedChange({operation}: FailedChangeProps): ReactElement {
   );
 }
 
-export function FailedChangesBanner(): ReactElement | null {
+interface FailedChangesNoticeProps {
+  failedOperations: QueuedOperation[];
+}
+
+function FailedChangesNotice({failedOperations}: FailedChangesNoticeProps): ReactElement {
   const {t} = useTranslation();
   const sheet = useDisclosure();
-  const failedOperations = useAppSelector(selectOperations).filter(({hasFailed}) => hasFailed);
-  if (failedOperations.length === 0) {
-    return null;
-  }
+
   return (
     <>
-      <Touchable onPress={sheet.onOpen}>
+      <Touchable hitSlop={4} onPress={sheet.onOpen}>
         <NoticeBar icon="circle-alert" tone="danger">
           {t('unsent.banner', {count: failedOperations.length})}
           <AppText variant="caption" weight="semibold" color="danger">
@@ -84,4 +83,12 @@ export function FailedChangesBanner(): ReactElement | null {
       </Sheet>
     </>
   );
+}
+
+/** Unmounts the notice with the last failure, so that the next one does not reopen its sheet. */
+export function FailedChangesBanner(): ReactElement | null {
+  const failedOperations = useAppSelector(selectOperations).filter(({hasFailed}) => hasFailed);
+  return failedOperations.length > 0 ? (
+    <FailedChangesNotice failedOperations={failedOperations} />
+  ) : null;
 }

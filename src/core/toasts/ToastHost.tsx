@@ -1,10 +1,10 @@
 import {useEffect, type ReactElement} from 'react';
-import {AccessibilityInfo} from 'react-native';
 import Animated, {FadeIn} from 'react-native-reanimated';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {AppText, Icon} from '@shared/components';
 import {ELEVATIONS} from '@shared/constants/theme.config';
+import {useAnnouncement} from '@shared/hooks/useAnnouncement';
 import {useTheme} from '@shared/hooks/useTheme';
 
 import {useAppDispatch, useAppSelector} from '../store/hooks';
@@ -21,12 +21,12 @@ export function ToastHost(): ReactElement | null {
   const {top} = useSafeAreaInsets();
   const dispatch = useAppDispatch();
   const toast = useAppSelector(selectToast);
+  useAnnouncement(toast?.message);
 
   useEffect(() => {
     if (!toast) {
       return;
     }
-    AccessibilityInfo.announceForAccessibility(toast.message);
     const timer = setTimeout(() => dispatch(toastHidden()), TOAST_STYLES[toast.tone].timeoutMs);
     return () => clearTimeout(timer);
   }, [dispatch, toast]);

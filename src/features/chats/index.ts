@@ -1,14 +1,12 @@
 import type {FeatureDefinition} from '@shared/types/feature';
 
-import {ChatsTabBadge} from './components/ChatsTabBadge';
+import {useUnreadMessageCount} from './hooks/useUnreadMessageCount';
 import {NewChatScreen} from './screens/NewChatScreen';
 import {ThreadListScreen} from './screens/ThreadListScreen';
 import {ThreadScreen} from './screens/ThreadScreen';
 
-export {useUnreadMessageCount} from './hooks/useUnreadMessageCount';
-
 export const chatsFeature: FeatureDefinition = {
-  tabs: [{name: 'Chats', component: ThreadListScreen, Badge: ChatsTabBadge}],
+  tabs: [{name: 'Chats', component: ThreadListScreen, useUnreadCount: useUnreadMessageCount}],
   screens: [
     {name: 'Chat', component: ThreadScreen, audience: 'everyone', path: 'chats/:applicationId'},
     {

@@ -8,7 +8,6 @@ import {ShareFormLinkScreen} from './screens/ShareFormLinkScreen';
 export {FactsEditor} from './components/FactsEditor';
 export {FactsSummary} from './components/FactsSummary';
 export {FormLoader} from './components/FormLoader';
-export {SubmitBar} from './components/SubmitBar';
 export {buildFormValues} from './services/factsForm';
 
 export const dealsFeature: FeatureDefinition = {

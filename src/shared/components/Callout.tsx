@@ -2,6 +2,7 @@ import type {ReactElement, ReactNode} from 'react';
 import {View} from 'react-native';
 
 import {TONES, type Tone} from '../constants/theme.config';
+import {useAnnouncement} from '../hooks/useAnnouncement';
 import {useTheme} from '../hooks/useTheme';
 import {AppText} from './AppText';
 import {Icon, type IconName} from './Icon';
@@ -24,6 +25,7 @@ export function Callout({
 }: CalloutProps): ReactElement {
   const {colors, tw} = useTheme();
   const {foreground, background} = TONES[tone];
+  useAnnouncement(tone === 'danger' ? message : undefined);
   return (
     <View
       role={tone === 'danger' ? 'alert' : undefined}

@@ -5,21 +5,11 @@ import {
   type PropsWithChildren,
   type ReactElement,
 } from 'react';
-import {useTranslation} from 'react-i18next';
-import {Modal, View} from 'react-native';
+import {Keyboard, View} from 'react-native';
 
 import {useRequiredContext} from '../hooks/useRequiredContext';
 import {useTheme} from '../hooks/useTheme';
-import {AppText} from './AppText';
-import {Button} from './Button';
-
-interface Confirmation {
-  title: string;
-  message: string;
-  confirmLabel: string;
-  cancelLabel?: string;
-  isDestructive?: boolean;
-}
+import {ConfirmationDialog, type Confirmation} from './ConfirmationDialog';
 
 interface PendingConfirmation extends Confirmation {
   resolve: (isConfirmed: boolean) => void;
@@ -35,13 +25,12 @@ export function useConfirm(): RequestConfirmation {
 }
 
 export function ConfirmProvider({children}: PropsWithChildren): ReactElement {
-  const {t} = useTranslation();
   const {tw} = useTheme();
   const [pending, setPending] = useState<PendingConfirmation | null>(null);
-  const requestConfirmation = useCallback<RequestConfirmation>(
-    confirmation => new Promise(resolve => setPending({...confirmation, resolve})),
-    [],
-  );
+  const requestConfirmation = useCallback<RequestConfirmation>(confirmation => {
+    Keyboard.dismiss();
+    return new Promise(resolve => setPending({...confirmation, resolve}));
+  }, []);
 
   function closeDialog(isConfirmed: boolean): void {
     pending?.resolve(isConfirmed);
@@ -50,35 +39,13 @@ export function ConfirmProvider({children}: PropsWithChildren): ReactElement {
 
   return (
     <ConfirmContext value={requestConfirmation}>
-      {children}
-      {pending && (
-        <Modal
-          transparent
-          statusBarTranslucent
-          animationType="fade"
-          onRequestClose={() => closeDialog(false)}>
-          <View style={tw`flex-1 justify-center bg-scrim px-8`}>
-            <View role="alertdialog" style={tw`gap-2 rounded-[28px] bg-surface p-6`}>
-              <AppText role="heading" variant="heading">
-                {pending.title}
-              </AppText>
-              <AppText color="secondary" style={tw`mb-3`}>
-                {pending.message}
-              </AppText>
-              <Button
-                label={pending.confirmLabel}
-                variant={pending.isDestructive ? 'destructive' : 'primary'}
-                onPress={() => closeDialog(true)}
-              />
-              <Button
-                label={pending.cancelLabel ?? t('actions.cancel')}
-                variant="secondary"
-                onPress={() => closeDialog(false)}
-              />
-            </View>
-          </View>
-        </Modal>
-      )}
+      <View
+        collapsable={false}
+        importantForAccessibility={pending ? 'no-hide-descendants' : 'auto'}
+        style={tw`flex-1`}>
+        {children}
+      </View>
+      {pending && <ConfirmationDialog confirmation={pending} onClose={closeDialog} />}
     </ConfirmContext>
   );
 }

@@ -11,7 +11,7 @@ import {
 
 import {FONT_FAMILIES, MAX_FONT_SCALE} from '../constants/theme.config';
 import {useTheme} from '../hooks/useTheme';
-import {AppText} from './AppText';
+import {FieldFrame} from './FieldFrame';
 import {Icon, type IconName} from './Icon';
 import {InsideSheetContext} from './Sheet';
 
@@ -52,15 +52,13 @@ export function TextField({
   const [isFocused, setIsFocused] = useState(false);
   // A sheet moves above the keyboard only for its own input component.
   const Input = useContext(InsideSheetContext) ? BottomSheetTextInput : TextInput;
-  const note = error ?? helpText;
 
   return (
-    <View style={[tw`gap-1.5`, style]}>
-      {!isLabelHidden && (
-        <AppText aria-hidden variant="caption" weight="semibold">
-          {label}
-        </AppText>
-      )}
+    <FieldFrame
+      label={isLabelHidden ? undefined : label}
+      error={error}
+      helpText={helpText}
+      style={style}>
       <View
         style={[
           tw`flex-row items-center gap-2.5 rounded-[14px] border-[1.5px] border-border bg-surface px-3.5`,
@@ -93,14 +91,6 @@ export function TextField({
         />
         {trailing}
       </View>
-      {note !== undefined && (
-        <AppText
-          role={error ? 'alert' : undefined}
-          variant="caption"
-          color={error ? 'danger' : 'secondary'}>
-          {note}
-        </AppText>
-      )}
-    </View>
+    </FieldFrame>
   );
 }

@@ -22,8 +22,8 @@ export type StackScreenDefinition = {
 export interface TabDefinition {
   name: keyof TabRoutes;
   component: ComponentType;
-  /** Drawn over the top right corner of the tab's icon. */
-  Badge?: ComponentType;
+  /** A hook for the unread count that is drawn over the tab's icon. */
+  useUnreadCount?: () => number;
 }
 
 /** What a feature contributes to the signed-in app; exported from its `index.ts`. */

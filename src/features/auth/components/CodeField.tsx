@@ -3,7 +3,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {TextInput, View} from 'react-native';
 
-import {AppText} from '@shared/components';
+import {AppText, FieldFrame} from '@shared/components';
 import {useTheme} from '@shared/hooks/useTheme';
 
 export const CODE_LENGTH = 6;
@@ -19,7 +19,7 @@ export function CodeField({code, error, onChange}: CodeFieldProps): ReactElement
   const {t} = useTranslation('auth');
   const {tw} = useTheme();
   return (
-    <View style={tw`gap-2`}>
+    <FieldFrame error={error}>
       <View style={tw`flex-row gap-2`}>
         {range(CODE_LENGTH).map(index => (
           <View
@@ -45,11 +45,6 @@ export function CodeField({code, error, onChange}: CodeFieldProps): ReactElement
           style={tw`absolute inset-0 text-transparent opacity-2`}
         />
       </View>
-      {error !== undefined && (
-        <AppText role="alert" variant="caption" color="danger">
-          {error}
-        </AppText>
-      )}
-    </View>
+    </FieldFrame>
   );
 }

@@ -4,7 +4,7 @@ import {useTranslation} from 'react-i18next';
 
 import {getErrorMessage, toApiError} from '@core/api/errors';
 import {applyFormError} from '@core/api/formErrors';
-import {Button, FormError, FormTextField, IconButton} from '@shared/components';
+import {Button, FormTextField, IconButton, SubmitBar} from '@shared/components';
 import {useTheme} from '@shared/hooks/useTheme';
 import {EMAIL_INPUT_PROPS, FORM_RULES} from '@shared/utils/formRules';
 
@@ -26,7 +26,6 @@ export function SignInForm({onCodeSent}: SignInFormProps): ReactElement {
   const [usesPassword, setUsesPassword] = useState(false);
   const [isPasswordShown, setIsPasswordShown] = useState(false);
   const form = useForm({defaultValues: {email: '', password: ''}, shouldUnregister: true});
-  const {errors, isSubmitting} = form.formState;
 
   const submitForm = form.handleSubmit(async values => {
     const email = values.email.trim();
@@ -84,11 +83,10 @@ export function SignInForm({onCodeSent}: SignInFormProps): ReactElement {
           }
         />
       )}
-      <FormError message={errors.root?.message} />
-      <Button
+      <SubmitBar
+        control={form.control}
         label={t(usesPassword ? 'signIn' : 'sendCode')}
-        isLoading={isSubmitting}
-        onPress={submitForm}
+        onSubmit={submitForm}
       />
       <Button
         variant="plain"

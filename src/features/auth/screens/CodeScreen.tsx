@@ -1,7 +1,7 @@
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import {getErrorMessage, isRefusal, toApiError} from '@core/api/errors';
+import {getErrorMessage, isRefusal} from '@core/api/errors';
 import {AppText, Button, IconTile, Screen, ScrollContent} from '@shared/components';
 import {useTheme} from '@shared/hooks/useTheme';
 import type {ScreenProps} from '@shared/types/routes';
@@ -25,7 +25,7 @@ export function CodeScreen({route}: ScreenProps<'SignInCode'>): ReactElement {
       await signInWithCode(email, completeCode);
     } catch (error) {
       setErrorMessage(getErrorMessage(error));
-      setCode(isRefusal(toApiError(error)) ? '' : completeCode);
+      setCode(isRefusal(error) ? '' : completeCode);
       setIsSubmitting(false);
     }
   }

@@ -4,6 +4,7 @@ import {View} from 'react-native';
 import {KeyboardAwareScrollView} from 'react-native-keyboard-controller';
 
 import {AppText} from '@shared/components';
+import {KEYBOARD_CLEARANCE} from '@shared/constants/theme.config';
 import {useBottomInset} from '@shared/hooks/useBottomInset';
 import {useTheme} from '@shared/hooks/useTheme';
 import type {ScreenProps} from '@shared/types/routes';
@@ -12,15 +13,13 @@ import {BrandMark} from '../components/BrandMark';
 import {SignInForm} from '../components/SignInForm';
 import {WaveArtwork} from '../components/WaveArtwork';
 
-const SUBMIT_BUTTON_CLEARANCE = 110;
-
 export function SignInScreen({navigation}: ScreenProps<'SignIn'>): ReactElement {
   const {t} = useTranslation('auth');
   const {tw} = useTheme();
   const paddingBottom = useBottomInset() + 8;
   return (
     <KeyboardAwareScrollView
-      bottomOffset={SUBMIT_BUTTON_CLEARANCE}
+      bottomOffset={KEYBOARD_CLEARANCE}
       bounces={false}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={tw`grow`}>

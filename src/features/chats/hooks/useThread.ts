@@ -1,15 +1,12 @@
 import {useState} from 'react';
 
-import {isRefusal, toApiError} from '@core/api/errors';
+import {isRefusal} from '@core/api/errors';
 import {useGetChatThreadQuery, type ThreadDetail} from '@core/api/generated';
 import {flattenPages} from '@core/api/paging';
+import type {QueryState} from '@core/api/QueryView';
 import {chatApi} from '@core/chats/chatApi';
 
-interface Thread {
-  currentData: ThreadDetail | undefined;
-  error: unknown;
-  isFetching: boolean;
-  refetch: () => unknown;
+interface Thread extends QueryState<ThreadDetail> {
   /** The first message that was unread when the screen opened. */
   initialUnreadSequence: number | undefined;
 }
@@ -37,7 +34,7 @@ export function useThread(applicationId: string): Thread {
     participantNames: [],
     firstUnreadSequence: null,
   };
-  const isUnavailable = error !== undefined && isRefusal(toApiError(error));
+  const isUnavailable = isRefusal(error);
   return {
     currentData: isUnavailable ? undefined : (currentData ?? listedThread),
     error,

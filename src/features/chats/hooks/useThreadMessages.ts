@@ -1,6 +1,7 @@
 import uniqBy from 'lodash-es/uniqBy';
 import {useEffect, useMemo} from 'react';
 
+import type {QueryState} from '@core/api/QueryView';
 import {chatApi, updateHistory} from '@core/chats/chatApi';
 import {useAppDispatch} from '@core/store/hooks';
 
@@ -16,11 +17,7 @@ export interface OlderMessages {
   loadPage: (limit?: number) => void;
 }
 
-interface ThreadMessages {
-  currentData: ThreadMessage[] | undefined;
-  error: unknown;
-  isFetching: boolean;
-  refetch: () => unknown;
+interface ThreadMessages extends QueryState<ThreadMessage[]> {
   olderMessages: OlderMessages;
 }
 

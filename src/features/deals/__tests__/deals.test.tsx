@@ -164,3 +164,13 @@ it('saves the thesis with the cheque range as typed', async () => {
     expect(requests[0].body).toMatchObject({sectors: ['Climate'], maxCheque: '1.5M'}),
   );
 });
+
+it('saves a typed sector whose input still has the focus', async () => {
+  const requests = stubApi('PUT /fund', null);
+  const {user} = await renderApp({path: 'fund-profile', profile: buildUser({role: 'director'})});
+  await user.type(await screen.findByLabelText('Another sector'), 'Space', {skipBlur: true});
+
+  await pressButton(user, 'Save');
+
+  await waitFor(() => expect(requests[0].body.sectors).toEqual(['Space']));
+});

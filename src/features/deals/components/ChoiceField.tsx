@@ -2,9 +2,10 @@ import type {ReactElement} from 'react';
 import {useController} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 
+import {FieldFrame} from '@shared/components';
+
 import {useFactChoices} from '../hooks/useFactChoices';
 import {ChipGroup} from './ChipGroup';
-import {FieldFrame} from './FieldFrame';
 
 type ChoiceName = 'round' | 'productStage';
 

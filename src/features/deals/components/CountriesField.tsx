@@ -3,13 +3,12 @@ import type {ReactElement} from 'react';
 import {useController} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 
-import {Chip, OptionSheet} from '@shared/components';
+import {Chip, FieldFrame, OptionSheet} from '@shared/components';
 import {useDisclosure} from '@shared/hooks/useDisclosure';
 
 import {getChoiceLabel, useFactChoices} from '../hooks/useFactChoices';
 import type {FundProfileValues} from '../hooks/useFundProfileForm';
 import {ChipGroup} from './ChipGroup';
-import {FieldFrame} from './FieldFrame';
 
 export function CountriesField(): ReactElement {
   const {t} = useTranslation('deals');

@@ -3,7 +3,7 @@ import {FormProvider} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 
 import {Hint} from '@core/hints/Hint';
-import {Button, Screen, ScrollContent, SegmentedControl} from '@shared/components';
+import {Button, Screen, ScrollContent, SegmentedControl, SubmitBar} from '@shared/components';
 import {useTheme} from '@shared/hooks/useTheme';
 
 import {useFactsEditor, type FactsEditorOptions} from '../hooks/useFactsEditor';
@@ -13,7 +13,6 @@ import {CompanyFields, type CompanyFieldsProps} from './CompanyFields';
 import {FocusedFieldContext} from './FactField';
 import {NumberFields} from './NumberFields';
 import {StoryFields} from './StoryFields';
-import {SubmitBar} from './SubmitBar';
 import {TeamFields} from './TeamFields';
 
 interface FactsEditorProps<Values, Result>

@@ -1,14 +1,14 @@
 import type {ComponentProps, ReactElement} from 'react';
 import {View} from 'react-native';
 
-import {QueryView} from '@core/api/QueryView';
+import {QueryView, type QueryState} from '@core/api/QueryView';
 import {Screen, Skeleton} from '@shared/components';
 import {useTheme} from '@shared/hooks/useTheme';
 
 const FIELD_HEIGHTS = [50, 50, 98, 50, 50];
 
 interface FormLoaderProps<Data> extends Pick<ComponentProps<typeof Screen>, 'title' | 'header'> {
-  query: ComponentProps<typeof QueryView<Data>>['query'];
+  query: QueryState<Data>;
   /** Renders the whole screen. */
   children: (data: Data) => ReactElement;
 }

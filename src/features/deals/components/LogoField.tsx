@@ -3,38 +3,22 @@ import {useController} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
-import {useToast} from '@core/toasts/useToast';
-import {useFileActions} from '@core/uploads/useFileActions';
-import {AppText, IconButton, IconTile, Logo, Touchable} from '@shared/components';
+import {useLogoPicker} from '@core/uploads/useLogoPicker';
+import {AppText, FieldFrame, IconButton, IconTile, Logo, Touchable} from '@shared/components';
 import {LIMITS} from '@shared/constants/limits.config';
 import {useTheme} from '@shared/hooks/useTheme';
-import {isValidLogo} from '@shared/utils/logos';
 
 import type {LogoValue} from '../hooks/useLogoUpload';
-import {FieldFrame} from './FieldFrame';
 
 const LOGO_SIZE = 56;
 
 export function LogoField(): ReactElement {
   const {t} = useTranslation('deals');
   const {tw} = useTheme();
-  const {pickImage} = useFileActions();
-  const {showToast} = useToast();
   const {field, fieldState} = useController<{logo: LogoValue}, 'logo'>({name: 'logo'});
   const {url} = field.value;
   const limitMb = LIMITS.fileSizeMb.image;
-
-  async function pickLogo(): Promise<void> {
-    const file = await pickImage();
-    if (!file) {
-      return;
-    }
-    if (isValidLogo(file)) {
-      field.onChange({url: file.uri, file});
-    } else {
-      showToast(t('logo.invalid', {limitMb}), 'error');
-    }
-  }
+  const pickLogo = useLogoPicker(file => field.onChange({url: file.uri, file}));
 
   return (
     <FieldFrame error={fieldState.error?.message}>

@@ -3,11 +3,10 @@ import {useFieldArray, useFormState} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
-import {Button, FormTextField, IconButton} from '@shared/components';
+import {Button, FieldFrame, FormTextField, IconButton} from '@shared/components';
 import {useTheme} from '@shared/hooks/useTheme';
 
 import type {FactsFormValues} from '../services/factsForm';
-import {FieldFrame} from './FieldFrame';
 
 export function MetricFields(): ReactElement {
   const {t} = useTranslation('deals');

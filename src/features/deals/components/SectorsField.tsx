@@ -1,18 +1,17 @@
 import union from 'lodash-es/union';
-import unionBy from 'lodash-es/unionBy';
 import xor from 'lodash-es/xor';
-import {useState, type ReactElement} from 'react';
+import type {ReactElement} from 'react';
 import {useController} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 
-import {IconButton, TextField} from '@shared/components';
+import {FieldFrame, IconButton, TextField} from '@shared/components';
 import {LIMITS} from '@shared/constants/limits.config';
 import {useTheme} from '@shared/hooks/useTheme';
 
 import {useFactChoices} from '../hooks/useFactChoices';
 import type {FundProfileValues} from '../hooks/useFundProfileForm';
+import {addSector} from '../services/sectors';
 import {ChipGroup} from './ChipGroup';
-import {FieldFrame} from './FieldFrame';
 
 /** The common sectors, plus any that the fund types: imported deals have their own. */
 export function SectorsField(): ReactElement {
@@ -20,14 +19,13 @@ export function SectorsField(): ReactElement {
   const {tw} = useTheme();
   const {field, fieldState} = useController<FundProfileValues, 'sectors'>({name: 'sectors'});
   const commonSectors = useFactChoices().sector.map(({value}) => value);
-  const [typedText, setTypedText] = useState('');
-  const typedSector = typedText.trim();
+  const {field: typedField} = useController<FundProfileValues, 'typedSector'>({
+    name: 'typedSector',
+  });
 
   function addTypedSector(): void {
-    if (typedSector) {
-      field.onChange(unionBy(field.value, [typedSector], sector => sector.toLowerCase()));
-    }
-    setTypedText('');
+    field.onChange(addSector(field.value, typedField.value));
+    typedField.onChange('');
   }
 
   return (
@@ -41,17 +39,17 @@ export function SectorsField(): ReactElement {
         isLabelHidden
         label={t('profile.otherSector')}
         placeholder={t('profile.otherSector')}
-        value={typedText}
+        value={typedField.value}
         maxLength={LIMITS.nameLength}
         enterKeyHint="done"
-        onChangeText={setTypedText}
+        onChangeText={typedField.onChange}
         onBlur={addTypedSector}
         trailing={
           <IconButton
             icon="plus"
             label={t('profile.addSector')}
             variant="plain"
-            disabled={!typedSector}
+            disabled={!typedField.value.trim()}
             onPress={addTypedSector}
             style={tw`-mr-3`}
           />

@@ -3,12 +3,11 @@ import {useController} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
-import {AppText, Icon, IconButton, OptionSheet, Touchable} from '@shared/components';
+import {AppText, FieldFrame, Icon, IconButton, OptionSheet, Touchable} from '@shared/components';
 import {useDisclosure} from '@shared/hooks/useDisclosure';
 import {useTheme} from '@shared/hooks/useTheme';
 
 import {getChoiceLabel, useFactChoices} from '../hooks/useFactChoices';
-import {FieldFrame} from './FieldFrame';
 
 type SelectName = 'sector' | 'country' | 'currency';
 

@@ -3,12 +3,11 @@ import {useFieldArray, useFormContext, useFormState, useWatch} from 'react-hook-
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
-import {AppText, Button, Card, FormTextField, IconButton} from '@shared/components';
+import {AppText, Button, Card, FieldFrame, FormTextField, IconButton} from '@shared/components';
 import {useTheme} from '@shared/hooks/useTheme';
 
 import {TEAM_TRAITS, type FactsFormValues} from '../services/factsForm';
 import {ChipGroup} from './ChipGroup';
-import {FieldFrame} from './FieldFrame';
 
 const NEW_MEMBER = {
   name: '',

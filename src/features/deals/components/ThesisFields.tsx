@@ -4,7 +4,7 @@ import {useController} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
-import {Card, FormTextField} from '@shared/components';
+import {Card, FieldFrame, FormTextField} from '@shared/components';
 import {useTheme} from '@shared/hooks/useTheme';
 
 import {useFactChoices} from '../hooks/useFactChoices';
@@ -12,7 +12,6 @@ import type {FundProfileValues} from '../hooks/useFundProfileForm';
 import {ChipGroup} from './ChipGroup';
 import {CountriesField} from './CountriesField';
 import {INPUT_PROPS_BY_KIND} from './FactField';
-import {FieldFrame} from './FieldFrame';
 import {SectorsField} from './SectorsField';
 import {SelectField} from './SelectField';
 

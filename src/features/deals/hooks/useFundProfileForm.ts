@@ -1,16 +1,16 @@
-import {useNavigation} from '@react-navigation/native';
 import {useForm, type UseFormReturn} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 
-import {applyFormError} from '@core/api/formErrors';
 import {useUpdateFundMutation, type FundProfile, type FundProfileUpdate} from '@core/api/generated';
-import {useToast} from '@core/toasts/useToast';
-import {useDiscardGuard} from '@shared/hooks/useDiscardGuard';
+import {useFormSubmission} from '@core/api/useFormSubmission';
 
+import {addSector} from '../services/sectors';
 import {useLogoUpload, type LogoValue} from './useLogoUpload';
 
 export interface FundProfileValues extends Omit<FundProfileUpdate, 'logoUploadId'> {
   logo: LogoValue;
+  /** Saved with `sectors`, because on a phone pressing Save does not blur its input. */
+  typedSector: string;
 }
 
 interface FundProfileFormState {
@@ -24,6 +24,7 @@ function buildProfileValues({name, logoUrl, currency, thesis}: FundProfile): Fun
     name,
     currency,
     logo: {url: logoUrl},
+    typedSector: '',
     minCheque: thesis.minCheque?.toLocaleString('en-US') ?? '',
     maxCheque: thesis.maxCheque?.toLocaleString('en-US') ?? '',
   };
@@ -31,23 +32,15 @@ function buildProfileValues({name, logoUrl, currency, thesis}: FundProfile): Fun
 
 export function useFundProfileForm(fund: FundProfile): FundProfileFormState {
   const {t} = useTranslation('deals');
-  const navigation = useNavigation();
-  const {showToast} = useToast();
   const uploadLogo = useLogoUpload();
   const [updateFund] = useUpdateFundMutation();
   const form = useForm({values: buildProfileValues(fund), resetOptions: {keepDirtyValues: true}});
-  const markSaved = useDiscardGuard(form.formState.isDirty);
 
-  const submitForm = form.handleSubmit(async ({logo, ...values}) => {
-    try {
-      const logoUploadId = await uploadLogo(logo);
-      await updateFund({fundProfileUpdate: {...values, logoUploadId}}).unwrap();
-      markSaved();
-      showToast(t('profile.saved'));
-      navigation.goBack();
-    } catch (error) {
-      applyFormError(form, error);
-    }
+  const submitForm = useFormSubmission(form, async ({logo, typedSector, ...values}) => {
+    const sectors = addSector(values.sectors, typedSector);
+    const logoUploadId = await uploadLogo(logo);
+    await updateFund({fundProfileUpdate: {...values, sectors, logoUploadId}}).unwrap();
+    return t('profile.saved');
   });
 
   return {form, submitForm};

@@ -4,13 +4,19 @@ import {useTranslation} from 'react-i18next';
 
 import {useGetFundQuery, type FundProfile} from '@core/api/generated';
 import {Hint} from '@core/hints/Hint';
-import {AppText, FormTextField, Screen, ScrollContent, SectionHeader} from '@shared/components';
+import {
+  AppText,
+  FormTextField,
+  Screen,
+  ScrollContent,
+  SectionHeader,
+  SubmitBar,
+} from '@shared/components';
 import {useTheme} from '@shared/hooks/useTheme';
 
 import {ChoicesNotice} from '../components/ChoicesNotice';
 import {FormLoader} from '../components/FormLoader';
 import {LogoField} from '../components/LogoField';
-import {SubmitBar} from '../components/SubmitBar';
 import {ThesisFields} from '../components/ThesisFields';
 import {useFundProfileForm} from '../hooks/useFundProfileForm';
 

@@ -2,21 +2,18 @@ import type {ReactElement} from 'react';
 import {FormProvider, useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 
-import {applyFormError} from '@core/api/formErrors';
 import {
   useGetPrivateDealQuery,
   useInviteFounderMutation,
   type PrivateDeal,
 } from '@core/api/generated';
-import {useToast} from '@core/toasts/useToast';
-import {AppText, Screen, ScrollContent} from '@shared/components';
-import {useDiscardGuard} from '@shared/hooks/useDiscardGuard';
+import {useFormSubmission} from '@core/api/useFormSubmission';
+import {AppText, Screen, ScrollContent, SubmitBar} from '@shared/components';
 import type {ScreenProps} from '@shared/types/routes';
 
 import {ContactFields} from '../components/ContactFields';
 import {FormLoader} from '../components/FormLoader';
 import {FounderPreview} from '../components/FounderPreview';
-import {SubmitBar} from '../components/SubmitBar';
 import {buildContactValues, parseContactValues} from '../services/contact';
 
 interface InvitationFormProps {
@@ -33,23 +30,19 @@ function InvitationForm({
   onInvited,
 }: InvitationFormProps): ReactElement {
   const {t} = useTranslation('deals');
-  const {showToast} = useToast();
   const [inviteFounder] = useInviteFounderMutation();
   const form = useForm({values: buildContactValues(deal), resetOptions: {keepDirtyValues: true}});
-  const markSaved = useDiscardGuard(form.formState.isDirty);
 
-  const submitForm = form.handleSubmit(async values => {
-    const contactEmail = values.contactEmail.trim();
-    try {
+  const submitForm = useFormSubmission(
+    form,
+    async values => {
+      const contactEmail = values.contactEmail.trim();
       const dealInvitation = {...parseContactValues(values), contactEmail};
       await inviteFounder({applicationId, dealInvitation}).unwrap();
-      markSaved();
-      showToast(t('invite.sent', {email: contactEmail}));
-      onInvited();
-    } catch (error) {
-      applyFormError(form, error);
-    }
-  });
+      return t('invite.sent', {email: contactEmail});
+    },
+    onInvited,
+  );
 
   return (
     <FormProvider {...form}>

@@ -54,8 +54,13 @@ export function DecisionRow({card, hasHint}: DecisionRowProps): ReactElement {
   if (card.stage !== 'new') {
     return <StageLabel card={card} />;
   }
-  const buttons = (
-    <View style={tw`flex-row gap-2.5`}>
+  return (
+    <Hint
+      id="feed"
+      title={t('hints.feed.title')}
+      body={t('hints.feed.body')}
+      isEnabled={hasHint}
+      style={tw`flex-row gap-2.5`}>
       <Button
         variant="secondary"
         icon="x"
@@ -69,14 +74,6 @@ export function DecisionRow({card, hasHint}: DecisionRowProps): ReactElement {
         onPress={() => moveTo('in_review')}
         style={tw`flex-3`}
       />
-    </View>
-  );
-  if (!hasHint) {
-    return buttons;
-  }
-  return (
-    <Hint id="feed" title={t('hints.feed.title')} body={t('hints.feed.body')}>
-      {buttons}
     </Hint>
   );
 }

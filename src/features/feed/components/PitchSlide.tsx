@@ -4,6 +4,7 @@ import {View} from 'react-native';
 
 import type {PublishedPitch} from '@core/api/generated';
 import {useCurrentCard} from '@core/applications/useCurrentCard';
+import {Hint} from '@core/hints/Hint';
 import {PitchVideo, PlaybackBar} from '@features/pitch';
 import {Icon, Touchable} from '@shared/components';
 import {useBottomInset} from '@shared/hooks/useBottomInset';
@@ -20,6 +21,7 @@ interface PitchSlideProps extends SlideNavigation {
   layout: SlideLayout;
   isActive: boolean;
   hasPlayer: boolean;
+  hasSoundHint?: boolean;
   isMuted: boolean;
   onMutedChange: (isMuted: boolean) => void;
 }
@@ -29,11 +31,12 @@ export function PitchSlide({
   layout,
   isActive,
   hasPlayer,
+  hasSoundHint = false,
   isMuted,
   onMutedChange,
   ...slideNavigation
 }: PitchSlideProps): ReactElement {
-  const {t} = useTranslation('pitch');
+  const {t} = useTranslation(['pitch', 'feed']);
   const {tw} = useTheme();
   const bottom = useBottomInset();
   const card = useCurrentCard(pitch.application);
@@ -58,12 +61,18 @@ export function PitchSlide({
       <View pointerEvents="box-none" style={[tw`absolute inset-x-4 gap-3 pb-3`, {bottom}]}>
         <View style={tw`-mr-2.5 gap-1.5 self-end`}>
           <ReactionButtons card={card} />
-          <Touchable
-            aria-label={t(isMuted ? 'video.unmute' : 'video.mute')}
-            onPress={() => onMutedChange(!isMuted)}
-            style={tw`size-12 items-center justify-center`}>
-            <Icon name={isMuted ? 'volume-x' : 'volume-2'} size={27} />
-          </Touchable>
+          <Hint
+            id="pitchPlayer"
+            title={t('feed:hints.pitchPlayer.title')}
+            body={t('feed:hints.pitchPlayer.body')}
+            isEnabled={hasSoundHint}>
+            <Touchable
+              aria-label={t(isMuted ? 'video.unmute' : 'video.mute')}
+              onPress={() => onMutedChange(!isMuted)}
+              style={tw`size-12 items-center justify-center`}>
+              <Icon name={isMuted ? 'volume-x' : 'volume-2'} size={27} />
+            </Touchable>
+          </Hint>
         </View>
         <ApplicationLink card={card} />
         <DecisionRow card={card} hasHint={isActive} />

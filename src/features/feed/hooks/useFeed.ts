@@ -2,6 +2,7 @@ import {useMemo} from 'react';
 
 import {api, type FeedPage} from '@core/api/generated';
 import {CURSOR_PAGING, flattenPages} from '@core/api/paging';
+import type {QueryState} from '@core/api/QueryView';
 import {resolveCard} from '@core/applications/resolveCard';
 import {selectOperations} from '@core/offlineQueue/selectors';
 import {useAppSelector} from '@core/store/hooks';
@@ -26,13 +27,9 @@ export interface FeedContent {
   items: FeedItem[];
 }
 
-interface Feed {
-  currentData: FeedContent | undefined;
-  error: unknown;
-  isFetching: boolean;
+interface Feed extends QueryState<FeedContent> {
   hasNextPage: boolean;
   fetchNextPage: () => unknown;
-  refetch: () => unknown;
 }
 
 export function useFeed(): Feed {

@@ -25,6 +25,7 @@ export function PitchPlayerScreen({route}: ScreenProps<'PitchPlayer'>): ReactEle
               layout={layout}
               isActive
               hasPlayer
+              hasSoundHint
               isMuted={isMuted}
               onMutedChange={setIsMuted}
             />

@@ -2,15 +2,12 @@ import {useMemo} from 'react';
 
 import type {FounderApplicationSummary} from '@core/api/generated';
 import {flattenPages} from '@core/api/paging';
+import type {QueryState} from '@core/api/QueryView';
 
 import {useListFounderApplicationPagesInfiniteQuery} from '../services/founderApi';
 
-interface OwnApplications {
-  currentData: FounderApplicationSummary[] | undefined;
-  error?: unknown;
-  isFetching: boolean;
+interface OwnApplications extends QueryState<FounderApplicationSummary[]> {
   fetchNextPage: () => void;
-  refetch: () => unknown;
 }
 
 /** The founder's applications, newest first. */

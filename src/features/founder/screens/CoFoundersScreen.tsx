@@ -28,14 +28,7 @@ function StartupSection({startup, hasHint}: StartupSectionProps): ReactElement {
   const {tw} = useTheme();
   const navigation = useNavigation();
   const {id: startupId, name: startupName, fundNames, founders} = startup;
-  const inviteRow = (
-    <ListRow
-      title={t('coFounders.invite')}
-      icon="user-plus"
-      tone="primary"
-      onPress={() => navigation.navigate('InviteCoFounder', {startupId, startupName})}
-    />
-  );
+
   return (
     <>
       <SectionHeader title={startupName} />
@@ -48,16 +41,18 @@ function StartupSection({startup, hasHint}: StartupSectionProps): ReactElement {
         {founders.map(founder => (
           <CoFounderRow key={founder.email} startup={startup} founder={founder} />
         ))}
-        {hasHint ? (
-          <Hint
-            id="coFounders"
-            title={t('hints.coFounders.title')}
-            body={t('hints.coFounders.body')}>
-            {inviteRow}
-          </Hint>
-        ) : (
-          inviteRow
-        )}
+        <Hint
+          isEnabled={hasHint}
+          id="coFounders"
+          title={t('hints.coFounders.title')}
+          body={t('hints.coFounders.body')}>
+          <ListRow
+            title={t('coFounders.invite')}
+            icon="user-plus"
+            tone="primary"
+            onPress={() => navigation.navigate('InviteCoFounder', {startupId, startupName})}
+          />
+        </Hint>
       </RowGroup>
     </>
   );

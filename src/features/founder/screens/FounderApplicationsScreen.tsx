@@ -1,8 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
-import {FlashList} from '@shopify/flash-list';
+import {FlashList, type ListRenderItemInfo} from '@shopify/flash-list';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
 
 import type {FounderApplicationSummary} from '@core/api/generated';
 import {QueryView} from '@core/api/QueryView';
@@ -30,30 +29,19 @@ export function FounderApplicationsScreen(): ReactElement {
   const refreshProps = usePullToRefresh(query.refetch);
   const hasSeveralCompanies = new Set(query.currentData?.map(({name}) => name)).size > 1;
 
-  function renderCard({
-    item,
-    index,
-  }: {
-    item: FounderApplicationSummary;
-    index: number;
-  }): ReactElement {
-    const card = (
-      <FundCard
-        application={item}
-        nextMeeting={nextMeetings[item.id]}
-        showsCompany={hasSeveralCompanies}
-      />
-    );
-    if (index > 0) {
-      return <View style={tw`mb-3`}>{card}</View>;
-    }
+  function renderCard({item, index}: ListRenderItemInfo<FounderApplicationSummary>): ReactElement {
     return (
       <Hint
         id="founderApplications"
         title={t('hints.founderApplications.title')}
         body={t('hints.founderApplications.body')}
+        isEnabled={index === 0}
         style={tw`mb-3`}>
-        {card}
+        <FundCard
+          application={item}
+          nextMeeting={nextMeetings[item.id]}
+          showsCompany={hasSeveralCompanies}
+        />
       </Hint>
     );
   }

@@ -4,8 +4,9 @@ import {useTranslation} from 'react-i18next';
 
 import {useDeleteRecordingMutation, type RecordingDetail} from '@core/api/generated';
 import {ApplicationPickerSheet} from '@core/applications/ApplicationPickerSheet';
+import {useConfirmedRemoval} from '@core/toasts/useConfirmedRemoval';
 import {useToast} from '@core/toasts/useToast';
-import {ActionSheet, IconButton, Sheet, useConfirm} from '@shared/components';
+import {ActionSheet, IconButton, Sheet} from '@shared/components';
 import {useDisclosure} from '@shared/hooks/useDisclosure';
 
 import {useApplicationLink} from '../hooks/useApplicationLink';
@@ -14,8 +15,8 @@ import {RenameForm} from './RenameForm';
 export function RecordingMenu({recording}: {recording: RecordingDetail}): ReactElement {
   const {t} = useTranslation(['meetings', 'common']);
   const navigation = useNavigation();
-  const requestConfirmation = useConfirm();
-  const {showError, showToast} = useToast();
+  const confirmRemoval = useConfirmedRemoval();
+  const {showToast} = useToast();
   const menu = useDisclosure();
   const renameSheet = useDisclosure();
   const picker = useDisclosure();
@@ -23,18 +24,17 @@ export function RecordingMenu({recording}: {recording: RecordingDetail}): ReactE
   const [deleteRecording] = useDeleteRecordingMutation();
   const {application, meetingId, canDelete} = recording;
 
-  async function handleDelete(): Promise<void> {
-    const isConfirmed = await requestConfirmation({
+  function handleDelete(): Promise<void> {
+    return confirmRemoval({
       title: t('detail.deleteTitle'),
       message: t('detail.deleteMessage'),
       confirmLabel: t('common:actions.delete'),
-      isDestructive: true,
+      async onConfirm() {
+        await deleteRecording({recordingId: recording.id}).unwrap();
+        navigation.goBack();
+        showToast(t('detail.deleted'));
+      },
     });
-    if (isConfirmed) {
-      await deleteRecording({recordingId: recording.id}).unwrap();
-      navigation.goBack();
-      showToast(t('detail.deleted'));
-    }
   }
 
   return (
@@ -58,7 +58,7 @@ export function RecordingMenu({recording}: {recording: RecordingDetail}): ReactE
             icon: 'trash-2',
             title: t('detail.delete'),
             isDestructive: true,
-            onPress: () => handleDelete().catch(showError),
+            onPress: handleDelete,
           },
         ]}
       />

@@ -2,18 +2,15 @@ import orderBy from 'lodash-es/orderBy';
 import unionBy from 'lodash-es/unionBy';
 
 import {flattenPages} from '@core/api/paging';
+import type {QueryState} from '@core/api/QueryView';
 import {useListRecordingPagesInfiniteQuery} from '@core/audio/recordingsApi';
 import {useAppSelector} from '@core/store/hooks';
 
 import {selectPendingRecordings, type ListedRecording} from '../services/pendingRecordings';
 
-interface RecordingList {
-  currentData: ListedRecording[] | undefined;
-  error?: unknown;
-  isFetching: boolean;
+interface RecordingList extends QueryState<ListedRecording[]> {
   hasNextPage: boolean;
   fetchNextPage: () => unknown;
-  refetch: () => unknown;
 }
 
 /** The recordings of the fund or of one meeting, including those that are not uploaded yet. */

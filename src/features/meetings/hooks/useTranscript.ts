@@ -8,14 +8,10 @@ import {
   type RecordingTranscript,
   type TimedText,
 } from '@core/api/generated';
+import type {QueryState} from '@core/api/QueryView';
 
 export interface Transcript {
-  query: {
-    currentData?: RecordingTranscript;
-    error?: unknown;
-    isFetching: boolean;
-    refetch: () => unknown;
-  };
+  query: QueryState<RecordingTranscript>;
   searchText: string;
   setSearchText: (text: string) => void;
   /** Captures the whole match, so that `split` keeps it. Null without a search. */

@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
 import {View} from 'react-native';
 
-import {isRefusal, toApiError} from '@core/api/errors';
+import {isRefusal} from '@core/api/errors';
 import {useGetRecordingQuery} from '@core/api/generated';
 import {QueryView} from '@core/api/QueryView';
 import {useAppSelector} from '@core/store/hooks';
@@ -32,12 +32,11 @@ export function RecordingScreen({route}: ScreenProps<'Recording'>): ReactElement
     ({id}) => id === recordingId,
   );
   const query = useGetRecordingQuery({recordingId}, {skip: pendingRecording !== undefined});
-  const isUnavailable = query.error !== undefined && isRefusal(toApiError(query.error));
 
   if (pendingRecording) {
     return <PendingRecordingView recording={pendingRecording} />;
   }
-  if (query.currentData && !isUnavailable) {
+  if (query.currentData && !isRefusal(query.error)) {
     return (
       <StoredRecordingView
         key={recordingId}

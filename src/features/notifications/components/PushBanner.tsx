@@ -1,12 +1,13 @@
 import {useEffect, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {AccessibilityInfo, View} from 'react-native';
+import {View} from 'react-native';
 import {Directions, Gesture, GestureDetector} from 'react-native-gesture-handler';
 import Animated, {FadeInUp} from 'react-native-reanimated';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {AppText, IconButton, IconTile, Touchable} from '@shared/components';
 import {ELEVATIONS} from '@shared/constants/theme.config';
+import {useAnnouncement} from '@shared/hooks/useAnnouncement';
 import {usePlatform} from '@shared/hooks/usePlatform';
 import {useTheme} from '@shared/hooks/useTheme';
 import type {PushMessage} from '@shared/types/platform/push';
@@ -27,8 +28,9 @@ export function PushBanner({message, onDismiss}: PushBannerProps): ReactElement 
   const top = useSafeAreaInsets().top + HEADER_CLEARANCE;
   const flingUp = Gesture.Fling().direction(Directions.UP).runOnJS(true).onStart(onDismiss);
 
+  useAnnouncement(`${message.title}. ${message.body}`);
+
   useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(`${message.title}. ${message.body}`);
     const timer = setTimeout(onDismiss, BANNER_TIMEOUT_MS);
     return () => clearTimeout(timer);
   }, [message, onDismiss]);

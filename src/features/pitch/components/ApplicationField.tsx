@@ -1,10 +1,17 @@
 import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
 
 import type {PitchApplication} from '@core/api/generated';
-import {AppText, Button, Callout, ListRow, Logo, OptionSheet, RowGroup} from '@shared/components';
+import {
+  Button,
+  Callout,
+  FieldFrame,
+  ListRow,
+  Logo,
+  OptionSheet,
+  RowGroup,
+} from '@shared/components';
 import {useDisclosure} from '@shared/hooks/useDisclosure';
 import {useTheme} from '@shared/hooks/useTheme';
 
@@ -28,10 +35,7 @@ export function ApplicationField({
   const topics = selected.missingTopics.map(topic => t(`form.topics.${topic}`)).join(', ');
 
   return (
-    <View style={tw`gap-1.5`}>
-      <AppText variant="caption" weight="semibold">
-        {t('form.application')}
-      </AppText>
+    <FieldFrame label={t('form.application')}>
       <RowGroup>
         <ListRow
           title={selected.fundName}
@@ -67,6 +71,6 @@ export function ApplicationField({
         }))}
         onSelect={onSelect}
       />
-    </View>
+    </FieldFrame>
   );
 }

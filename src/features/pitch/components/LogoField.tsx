@@ -1,20 +1,14 @@
 import type {ReactElement} from 'react';
 import {useController, type UseFormReturn} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
 
-import {getErrorMessage} from '@core/api/errors';
 import type {PitchApplication} from '@core/api/generated';
-import {validateFileSize} from '@core/uploads/transferFile';
-import {AppText, Card, IconTile, ListRow, Logo} from '@shared/components';
+import {useLogoPicker} from '@core/uploads/useLogoPicker';
+import {Card, FieldFrame, IconTile, ListRow, Logo} from '@shared/components';
 import {LIMITS} from '@shared/constants/limits.config';
-import {usePlatform} from '@shared/hooks/usePlatform';
 import {useTheme} from '@shared/hooks/useTheme';
 
 import type {PitchFormValues} from '../hooks/usePitchForm';
-
-// react-native-image-picker reports `image/jpg` on iOS.
-const LOGO_CONTENT_TYPES = ['image/png', 'image/jpeg', 'image/jpg'];
 
 interface LogoFieldProps {
   form: UseFormReturn<PitchFormValues>;
@@ -24,7 +18,7 @@ interface LogoFieldProps {
 export function LogoField({form, application}: LogoFieldProps): ReactElement {
   const {t} = useTranslation('pitch');
   const {tw} = useTheme();
-  const {pickers} = usePlatform();
+
   const {field, fieldState} = useController({
     control: form.control,
     name: 'logo',
@@ -32,29 +26,10 @@ export function LogoField({form, application}: LogoFieldProps): ReactElement {
   });
   const logoUrl = field.value?.uri ?? application.logoUrl;
 
-  async function pickLogo(): Promise<void> {
-    try {
-      const file = await pickers.pickImage();
-      if (!file) {
-        return;
-      }
-      if (!LOGO_CONTENT_TYPES.includes(file.contentType)) {
-        form.setError('logo', {message: t('form.logoFormat')});
-        return;
-      }
-      validateFileSize(file, 'image');
-      field.onChange(file);
-      form.clearErrors('logo');
-    } catch (error) {
-      form.setError('logo', {message: getErrorMessage(error)});
-    }
-  }
+  const pickLogo = useLogoPicker(field.onChange);
 
   return (
-    <View style={tw`gap-1.5`}>
-      <AppText variant="caption" weight="semibold">
-        {t('form.logo')}
-      </AppText>
+    <FieldFrame label={t('form.logo')} error={fieldState.error?.message}>
       <Card style={[tw`py-0`, fieldState.error && tw`border-danger`]}>
         <ListRow
           title={t(logoUrl ? 'form.changeLogo' : 'form.chooseLogo')}
@@ -69,11 +44,6 @@ export function LogoField({form, application}: LogoFieldProps): ReactElement {
           onPress={pickLogo}
         />
       </Card>
-      {fieldState.error && (
-        <AppText role="alert" variant="caption" color="danger">
-          {fieldState.error.message}
-        </AppText>
-      )}
-    </View>
+    </FieldFrame>
   );
 }

@@ -6,7 +6,14 @@ import {selectIsOffline} from '@core/connection/connectionSlice';
 import {useAiConsent} from '@core/consent/useAiConsent';
 import {Hint} from '@core/hints/Hint';
 import {useAppSelector} from '@core/store/hooks';
-import {Button, Callout, EmptyView, FormTextField, ProgressBar} from '@shared/components';
+import {
+  Button,
+  Callout,
+  EmptyView,
+  FormError,
+  FormTextField,
+  ProgressBar,
+} from '@shared/components';
 import {useDiscardGuard} from '@shared/hooks/useDiscardGuard';
 import {useDisclosure} from '@shared/hooks/useDisclosure';
 import {useOpenTab} from '@shared/hooks/useOpenTab';
@@ -88,7 +95,7 @@ function PitchFields({options, defaultApplication, onQueued}: PitchFieldsProps):
         autoCapitalize="none"
         autoCorrect={false}
       />
-      {errors.root?.message ? <Callout tone="danger" message={errors.root.message} /> : null}
+      <FormError message={errors.root?.message} />
       {isOffline && <Callout tone="neutral" icon="wifi-off" message={t('form.offline')} />}
       {uploadProgress !== null && (
         <ProgressBar progress={uploadProgress} label={t('form.uploading')} />

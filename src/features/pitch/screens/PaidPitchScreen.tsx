@@ -3,7 +3,8 @@ import {useTranslation} from 'react-i18next';
 
 import {useGetPitchOptionsQuery, type PitchOptions} from '@core/api/generated';
 import {QueryView} from '@core/api/QueryView';
-import {Button, EmptyView, Screen} from '@shared/components';
+import {Hint} from '@core/hints/Hint';
+import {Button, EmptyView, IconButton, Screen} from '@shared/components';
 import type {ScreenProps} from '@shared/types/routes';
 
 import {PaymentPage} from '../components/PaymentPage';
@@ -34,8 +35,19 @@ export function PaidPitchScreen({navigation}: ScreenProps<'PaidPitch'>): ReactEl
     return <PaymentPage url={options.paidPitchUrl} />;
   }
 
+  const checkButton = (
+    <Hint id="paidPitch" title={t('hints.paidPitch.title')} body={t('hints.paidPitch.body')}>
+      <IconButton
+        icon="refresh-cw"
+        label={t('paid.check')}
+        disabled={optionsQuery.isFetching}
+        onPress={() => optionsQuery.refetch()}
+      />
+    </Hint>
+  );
+
   return (
-    <Screen header="close" title={t('paid.title')}>
+    <Screen header="close" title={t('paid.title')} actions={checkButton}>
       <QueryView query={optionsQuery}>{renderContent}</QueryView>
     </Screen>
   );

@@ -2,8 +2,8 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {useRevokeDeviceMutation, type SignedInDevice} from '@core/api/generated';
-import {useToast} from '@core/toasts/useToast';
-import {Badge, Button, ListRow, useConfirm} from '@shared/components';
+import {useConfirmedRemoval} from '@core/toasts/useConfirmedRemoval';
+import {Badge, Button, ListRow} from '@shared/components';
 import {formatShortDate, formatTimeAgo} from '@shared/utils/dates';
 
 interface DeviceRowProps {
@@ -12,21 +12,17 @@ interface DeviceRowProps {
 
 export function DeviceRow({device}: DeviceRowProps): ReactElement {
   const {t} = useTranslation('settings');
-  const requestConfirmation = useConfirm();
-  const {showError} = useToast();
+  const confirmRemoval = useConfirmedRemoval();
   const [revokeDevice, {isLoading}] = useRevokeDeviceMutation();
   const rowProps = {icon: 'smartphone', title: device.deviceName} as const;
 
-  async function confirmSignOut(): Promise<void> {
-    const isConfirmed = await requestConfirmation({
+  function confirmSignOut(): Promise<void> {
+    return confirmRemoval({
       title: t('devices.signOutTitle', {name: device.deviceName}),
       message: t('devices.signOutMessage'),
       confirmLabel: t('signOut.action'),
-      isDestructive: true,
+      onConfirm: () => revokeDevice({deviceId: device.id}).unwrap(),
     });
-    if (isConfirmed) {
-      await revokeDevice({deviceId: device.id}).unwrap().catch(showError);
-    }
   }
 
   if (device.isCurrent) {

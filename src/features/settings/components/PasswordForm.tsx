@@ -8,7 +8,7 @@ import {useUpdatePasswordMutation} from '@core/api/generated';
 import {useCurrentUser} from '@core/session/useCurrentUser';
 import {useToast} from '@core/toasts/useToast';
 import {CodeField} from '@features/auth';
-import {Button, FormError, FormTextField} from '@shared/components';
+import {FormTextField, SubmitBar} from '@shared/components';
 
 export function PasswordForm(): ReactElement {
   const {t} = useTranslation('settings');
@@ -17,7 +17,7 @@ export function PasswordForm(): ReactElement {
   const {showToast} = useToast();
   const [updatePassword] = useUpdatePasswordMutation();
   const form = useForm({defaultValues: {code: '', password: ''}});
-  const {errors, isSubmitting} = form.formState;
+  const {errors} = form.formState;
   const {field: codeField} = useController({control: form.control, name: 'code'});
 
   const submitForm = form.handleSubmit(async passwordUpdate => {
@@ -48,8 +48,7 @@ export function PasswordForm(): ReactElement {
         secureTextEntry
         onSubmitEditing={submitForm}
       />
-      <FormError message={errors.root?.message} />
-      <Button label={t('password.save')} isLoading={isSubmitting} onPress={submitForm} />
+      <SubmitBar control={form.control} label={t('password.save')} onSubmit={submitForm} />
     </>
   );
 }

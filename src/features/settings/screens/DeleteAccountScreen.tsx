@@ -6,32 +6,29 @@ import {Hint} from '@core/hints/Hint';
 import {clearDevice} from '@core/session/sessionThunks';
 import {isInAudience, useCurrentUser} from '@core/session/useCurrentUser';
 import {useAppDispatch} from '@core/store/hooks';
-import {useToast} from '@core/toasts/useToast';
+import {useConfirmedRemoval} from '@core/toasts/useConfirmedRemoval';
 import {SuccessorPicker} from '@features/team';
-import {Button, Callout, Screen, ScrollContent, useConfirm} from '@shared/components';
+import {Button, Callout, Screen, ScrollContent} from '@shared/components';
 
 export function DeleteAccountScreen(): ReactElement {
   const {t} = useTranslation(['settings', 'common']);
   const dispatch = useAppDispatch();
   const user = useCurrentUser();
-  const requestConfirmation = useConfirm();
-  const {showError} = useToast();
+  const confirmRemoval = useConfirmedRemoval();
   const [deleteAccount, {isLoading}] = useDeleteAccountMutation();
   const [successorId, setSuccessorId] = useState<string | null>(null);
   const isMember = isInAudience(user, 'member');
 
-  async function confirmDeletion(): Promise<void> {
-    const isConfirmed = await requestConfirmation({
+  function confirmDeletion(): Promise<void> {
+    return confirmRemoval({
       title: t('deletion.confirmTitle'),
       message: t('deletion.warning'),
       confirmLabel: t('common:actions.delete'),
-      isDestructive: true,
+      async onConfirm() {
+        await deleteAccount({successorId}).unwrap();
+        await dispatch(clearDevice(user.id));
+      },
     });
-    if (isConfirmed) {
-      await deleteAccount({successorId})
-        .unwrap()
-        .then(() => dispatch(clearDevice(user.id)), showError);
-    }
   }
 
   const footer = (

@@ -5,7 +5,7 @@ import {useTranslation} from 'react-i18next';
 import {applyFormError} from '@core/api/formErrors';
 import {useCreateApiKeyMutation} from '@core/api/generated';
 import {useToast} from '@core/toasts/useToast';
-import {AppText, Button, Callout, FormError, FormTextField} from '@shared/components';
+import {AppText, Button, Callout, FormTextField, SubmitBar} from '@shared/components';
 import {usePlatform} from '@shared/hooks/usePlatform';
 import {useTheme} from '@shared/hooks/useTheme';
 import {FORM_RULES} from '@shared/utils/formRules';
@@ -18,7 +18,6 @@ export function ApiKeyCreator(): ReactElement {
   const {showError} = useToast();
   const [createApiKey, {data: createdKey}] = useCreateApiKeyMutation();
   const form = useForm({defaultValues: {name: ''}});
-  const {errors, isSubmitting} = form.formState;
   const submitForm = form.handleSubmit(apiKeyCreate =>
     createApiKey({apiKeyCreate})
       .unwrap()
@@ -55,8 +54,7 @@ export function ApiKeyCreator(): ReactElement {
         placeholder={t('apiKeys.namePlaceholder')}
         onSubmitEditing={submitForm}
       />
-      <FormError message={errors.root?.message} />
-      <Button label={t('apiKeys.create')} isLoading={isSubmitting} onPress={submitForm} />
+      <SubmitBar control={form.control} label={t('apiKeys.create')} onSubmit={submitForm} />
     </>
   );
 }

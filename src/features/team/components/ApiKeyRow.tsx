@@ -2,8 +2,8 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {useRevokeApiKeyMutation, type ApiKeyItem} from '@core/api/generated';
-import {useToast} from '@core/toasts/useToast';
-import {Button, ListRow, useConfirm} from '@shared/components';
+import {useConfirmedRemoval} from '@core/toasts/useConfirmedRemoval';
+import {Button, ListRow} from '@shared/components';
 import {formatTimeAgo} from '@shared/utils/dates';
 import {joinDetails} from '@shared/utils/text';
 
@@ -13,23 +13,19 @@ interface ApiKeyRowProps {
 
 export function ApiKeyRow({apiKey}: ApiKeyRowProps): ReactElement {
   const {t} = useTranslation('team');
-  const requestConfirmation = useConfirm();
-  const {showError} = useToast();
+  const confirmRemoval = useConfirmedRemoval();
   const [revokeApiKey, {isLoading}] = useRevokeApiKeyMutation();
   const usage = apiKey.lastUsedAt
     ? t('apiKeys.lastUsed', {time: formatTimeAgo(apiKey.lastUsedAt)})
     : t('apiKeys.neverUsed');
 
-  async function confirmRevocation(): Promise<void> {
-    const isConfirmed = await requestConfirmation({
+  function confirmRevocation(): Promise<void> {
+    return confirmRemoval({
       title: t('apiKeys.revokeTitle', {name: apiKey.name}),
       message: t('apiKeys.revokeMessage'),
       confirmLabel: t('apiKeys.revoke'),
-      isDestructive: true,
+      onConfirm: () => revokeApiKey({keyId: apiKey.id}).unwrap(),
     });
-    if (isConfirmed) {
-      await revokeApiKey({keyId: apiKey.id}).unwrap().catch(showError);
-    }
   }
 
   return (

@@ -2,44 +2,24 @@ import {useState, type ReactElement} from 'react';
 import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 
-import {applyFormError} from '@core/api/formErrors';
 import {useInviteMemberMutation, type MemberInvitation} from '@core/api/generated';
+import {useFormSubmission} from '@core/api/useFormSubmission';
 import {Hint} from '@core/hints/Hint';
-import {useToast} from '@core/toasts/useToast';
-import {
-  Button,
-  FormError,
-  FormTextField,
-  Screen,
-  ScrollContent,
-  SectionHeader,
-} from '@shared/components';
-import {useDiscardGuard} from '@shared/hooks/useDiscardGuard';
-import type {ScreenProps} from '@shared/types/routes';
+import {FormTextField, Screen, ScrollContent, SectionHeader, SubmitBar} from '@shared/components';
 import {EMAIL_INPUT_PROPS, FORM_RULES} from '@shared/utils/formRules';
 
 import {RolePicker} from '../components/RolePicker';
 
-export function InviteMemberScreen({navigation}: ScreenProps<'InviteMember'>): ReactElement {
+export function InviteMemberScreen(): ReactElement {
   const {t} = useTranslation('team');
-  const {showToast} = useToast();
   const [inviteMember] = useInviteMemberMutation();
   const [role, setRole] = useState<MemberInvitation['role']>('manager');
   const form = useForm({defaultValues: {email: '', name: ''}});
-  const {errors, isDirty, isSubmitting} = form.formState;
-  const markSaved = useDiscardGuard(isDirty);
 
-  const submitForm = form.handleSubmit(async ({email, name}) => {
-    try {
-      const member = await inviteMember({
-        memberInvitation: {email, role, name: name.trim() || null},
-      }).unwrap();
-      showToast(t('invite.sent', {name: member.name}));
-      markSaved();
-      navigation.goBack();
-    } catch (error) {
-      applyFormError(form, error);
-    }
+  const submitForm = useFormSubmission(form, async ({email, name}) => {
+    const memberInvitation = {email, role, name: name.trim() || null};
+    const member = await inviteMember({memberInvitation}).unwrap();
+    return t('invite.sent', {name: member.name});
   });
 
   return (
@@ -47,15 +27,9 @@ export function InviteMemberScreen({navigation}: ScreenProps<'InviteMember'>): R
       header="close"
       title={t('invite.title')}
       footer={
-        <Button
-          icon="send"
-          label={t('invite.submit')}
-          isLoading={isSubmitting}
-          onPress={submitForm}
-        />
+        <SubmitBar control={form.control} label={t('invite.submit')} onSubmit={submitForm} />
       }>
       <ScrollContent>
-        <FormError message={errors.root?.message} />
         <Hint
           id="inviteMember"
           title={t('hints.inviteMember.title')}

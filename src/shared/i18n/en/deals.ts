@@ -60,7 +60,6 @@ export const deals = {
     add: 'Add logo',
     change: 'Change logo',
     remove: 'Remove logo',
-    invalid: 'Choose a PNG or JPG of {{limitMb}} MB or less.',
   },
   metrics: {
     label: 'Metric',

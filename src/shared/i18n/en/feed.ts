@@ -48,6 +48,14 @@ export const feed = {
     refresh: 'Check again',
   },
   hints: {
+    newsPost: {
+      title: 'Share news with your fund',
+      body: 'The headline fills a page of the feed, so keep it short. Add a link for the full story.',
+    },
+    pitchPlayer: {
+      title: 'Videos start without sound',
+      body: 'Turn the sound on here, or tap the video to pause it.',
+    },
     feed: {
       title: 'Decide as you watch',
       body: 'Take a deal or pass right here, with 5 seconds to undo. Swipe up for the next one.',

@@ -17,6 +17,7 @@ export const pitch = {
     mute: 'Turn sound off',
     unmute: 'Turn sound on',
     failed: 'The video did not load',
+    blockedByRecording: 'Pause the meeting recording to play this video.',
   },
   asking: 'asking {{amount}}',
   intro: {
@@ -32,7 +33,6 @@ export const pitch = {
     changeLogo: 'Change logo',
     logoHelp: 'PNG or JPG, up to {{limitMb}} MB',
     logoRequired: 'Choose your logo.',
-    logoFormat: 'Choose a PNG or JPG image.',
     uploading: 'Uploading your logo',
     website: 'Website',
     websitePlaceholder: 'https://yourcompany.com',
@@ -95,6 +95,7 @@ export const pitch = {
     done: 'Your pitch is unpublished',
   },
   paid: {
+    check: 'Check the payment',
     title: 'Paid attempt',
     used: 'You have used your free video',
     onWeb:
@@ -119,6 +120,10 @@ export const pitch = {
     pitch: {
       title: 'Make your video pitch',
       body: 'Check the logo and website, then generate. No fund sees it until you publish.',
+    },
+    paidPitch: {
+      title: 'Pay for another video',
+      body: 'Finish the payment on this page. If your new attempt does not appear, check again here.',
     },
     pitchPublish: {
       title: 'You choose who sees it',
