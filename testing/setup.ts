@@ -1,4 +1,6 @@
-import {configure} from '@testing-library/react-native';
+import '@testing-library/react-native/dont-cleanup-after-each';
+
+import {cleanupAsync, configure} from '@testing-library/react-native';
 import {setUpTests} from 'react-native-reanimated';
 
 import {apiServer} from './apiServer';
@@ -23,5 +25,7 @@ beforeAll(() => {
   apiServer.listen({onUnhandledRequest: 'error'});
   Object.defineProperty(globalThis, 'WebSocket', {value: FakeWebSocket, configurable: true});
 });
+// The automatic cleanup yields first, which lets a timer or response update the tree outside `act`.
+afterEach(() => cleanupAsync());
 afterEach(() => apiServer.resetHandlers());
 afterAll(() => apiServer.close());
