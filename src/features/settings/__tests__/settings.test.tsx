@@ -1,8 +1,8 @@
-import {screen, waitFor} from '@testing-library/react-native';
+import {act, screen, waitFor} from '@testing-library/react-native';
 
 import {moveStage} from '@core/applications/stageThunks';
 import {buildErrorResponse, stubApi} from '@testing/apiServer';
-import {buildCard, buildPage, buildUser, COLLEAGUE} from '@testing/builders';
+import {buildCard, buildFounder, buildPage, buildUser, COLLEAGUE} from '@testing/builders';
 import {renderApp} from '@testing/renderApp';
 import {setNetworkConnected} from '@testing/runtime';
 
@@ -25,7 +25,7 @@ it.each([
 it('warns about unsent changes before signing out', async () => {
   const {user, store} = await renderApp({path: 'settings'});
   await setNetworkConnected(false);
-  await waitFor(() => store.dispatch(moveStage(buildCard(), 'in_review')));
+  await act(async () => store.dispatch(moveStage(buildCard(), 'in_review')));
 
   await pressButton(user, 'Sign out');
 
@@ -51,6 +51,19 @@ it('clears the seen hints', async () => {
 
   await screen.findByText('Hints will show again on each screen');
   expect(requests[0].body).toEqual({seenHints: []});
+});
+
+it.each([
+  ['member', buildUser],
+  ['founder', buildFounder],
+])('lets a %s withdraw AI consent', async (_role, buildProfile) => {
+  const requests = stubApi('PATCH /me', buildProfile());
+  const {user} = await renderApp({path: 'settings', profile: buildProfile({aiConsent: true})});
+
+  await user.press(await screen.findByRole('switch', {name: 'AI features', checked: true}));
+
+  await screen.findByText(/AI features are off/);
+  expect(requests[0].body).toEqual({aiConsent: false});
 });
 
 it('shows a refused password beside its field', async () => {
@@ -94,4 +107,15 @@ it('sends the chosen successor when the account is deleted', async () => {
 
   await screen.findByRole('button', {name: 'Send me a code'});
   expect(requests[0].query).toEqual({successorId: COLLEAGUE.id});
+});
+
+it('closes an open sheet when a link opens another screen', async () => {
+  const {user, platform} = await renderApp({path: 'settings'});
+  await pressButton(user, /Appearance/);
+
+  await act(async () =>
+    platform.push.openMessage({id: 'notification-1', linkPath: 'notifications'}),
+  );
+
+  expect(screen.queryByText('Dark', {includeHiddenElements: true})).toBeNull();
 });

@@ -5,6 +5,7 @@ import {useTranslation} from 'react-i18next';
 import {useUpdateProfileMutation} from '@core/api/generated';
 import {isInAudience, useCurrentUser} from '@core/session/useCurrentUser';
 import {useToast} from '@core/toasts/useToast';
+import {AiConsentRow} from '@features/agent';
 import {CurrencyRow} from '@features/applications';
 import {ListRow, RowGroup, SwitchRow} from '@shared/components';
 
@@ -36,6 +37,7 @@ export function PreferenceRows(): ReactElement {
           onPress={() => navigation.navigate('CalendarSettings')}
         />
       )}
+      <AiConsentRow />
       <SwitchRow
         icon="mail"
         tone="primary"
