@@ -1,8 +1,6 @@
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
-import {Linking} from 'react-native';
 
-import {useToast} from '@core/toasts/useToast';
+import {useOpenUrl} from '@core/toasts/useOpenUrl';
 import {AppText} from '@shared/components';
 import {useTheme} from '@shared/hooks/useTheme';
 
@@ -14,13 +12,8 @@ interface LinkedTextProps {
 }
 
 export function LinkedText({text, isOwn}: LinkedTextProps): ReactElement {
-  const {t} = useTranslation('chats');
   const {tw} = useTheme();
-  const {showToast} = useToast();
-
-  function openLink(url: string): void {
-    Linking.openURL(url).catch(() => showToast(t('linkFailed'), 'error'));
-  }
+  const openUrl = useOpenUrl();
 
   return (
     <AppText selectable color={isOwn ? 'onFill' : 'text'} style={tw`px-3.5 py-2.5`}>
@@ -32,7 +25,7 @@ export function LinkedText({text, isOwn}: LinkedTextProps): ReactElement {
             key={index}
             role="link"
             color={isOwn ? 'onFill' : 'primary'}
-            onPress={() => openLink(url)}
+            onPress={() => openUrl(url)}
             style={tw`underline`}>
             {segmentText}
           </AppText>

@@ -1,11 +1,12 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Linking, View} from 'react-native';
+import {View} from 'react-native';
 import QRCode from 'react-native-qrcode-svg';
 
 import {useGetFundQuery, type FundProfile} from '@core/api/generated';
 import {QueryView} from '@core/api/QueryView';
 import {Hint} from '@core/hints/Hint';
+import {useOpenUrl} from '@core/toasts/useOpenUrl';
 import {useToast} from '@core/toasts/useToast';
 import {AppText, Button, Card, Logo, Screen, ScrollContent, Skeleton} from '@shared/components';
 import {PALETTES} from '@shared/constants/theme.config';
@@ -53,6 +54,7 @@ function FormLinkActions({fund}: FormLinkProps): ReactElement {
   const {t} = useTranslation('deals');
   const {sharing} = usePlatform();
   const {showError} = useToast();
+  const openUrl = useOpenUrl();
   return (
     <>
       <Hint
@@ -69,7 +71,7 @@ function FormLinkActions({fund}: FormLinkProps): ReactElement {
         variant="secondary"
         icon="external-link"
         label={t('shareLink.open')}
-        onPress={() => Linking.openURL(fund.formUrl).catch(showError)}
+        onPress={() => openUrl(fund.formUrl)}
       />
     </>
   );

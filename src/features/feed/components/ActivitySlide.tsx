@@ -11,12 +11,13 @@ import {AppText, AvatarStack, Button} from '@shared/components';
 import {useTheme} from '@shared/hooks/useTheme';
 import {formatTimeAgo} from '@shared/utils/dates';
 
+import {useIsCompact} from '../hooks/useIsCompact';
 import {useLatestComments} from '../hooks/useLatestComments';
 import type {SlideLayout} from '../types';
 import {ApplicationLink} from './ApplicationLink';
 import {AuthorLine} from './AuthorLine';
 import {ReactionButtons} from './ReactionButtons';
-import {TextSlide, useIsCompact} from './TextSlide';
+import {TextSlide} from './TextSlide';
 
 interface ActivitySlideProps {
   activity: ActivityFeedItem;

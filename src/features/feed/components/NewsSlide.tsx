@@ -1,18 +1,20 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Linking, View} from 'react-native';
+import {View} from 'react-native';
 
 import {useDeleteNewsPostMutation, type NewsFeedItem} from '@core/api/generated';
 import {isInAudience, useCurrentUser} from '@core/session/useCurrentUser';
 import {useConfirmedRemoval} from '@core/toasts/useConfirmedRemoval';
+import {useOpenUrl} from '@core/toasts/useOpenUrl';
 import {useToast} from '@core/toasts/useToast';
 import {AppText, Button, IconButton, Sheet} from '@shared/components';
 import {useDisclosure} from '@shared/hooks/useDisclosure';
 import {useTheme} from '@shared/hooks/useTheme';
 
+import {useIsCompact} from '../hooks/useIsCompact';
 import type {SlideLayout} from '../types';
 import {AuthorLine} from './AuthorLine';
-import {TextSlide, useIsCompact} from './TextSlide';
+import {TextSlide} from './TextSlide';
 
 interface NewsSlideProps {
   post: NewsFeedItem;
@@ -23,7 +25,8 @@ interface NewsSlideProps {
 export function NewsSlide({post, layout, onNext}: NewsSlideProps): ReactElement {
   const {t} = useTranslation(['feed', 'common']);
   const {tw} = useTheme();
-  const {showToast, showError} = useToast();
+  const {showToast} = useToast();
+  const openUrl = useOpenUrl();
   const confirmRemoval = useConfirmedRemoval();
   const isCompact = useIsCompact(layout);
   const canDelete = isInAudience(useCurrentUser(), 'leadership');
@@ -72,7 +75,7 @@ export function NewsSlide({post, layout, onNext}: NewsSlideProps): ReactElement 
             isCompact
             icon="external-link"
             label={t('news.openLink')}
-            onPress={() => Linking.openURL(linkUrl).catch(showError)}
+            onPress={() => openUrl(linkUrl)}
             style={tw`shrink`}
           />
         ) : null}

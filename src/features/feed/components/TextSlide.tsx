@@ -1,6 +1,6 @@
 import type {ReactElement, ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useWindowDimensions, View} from 'react-native';
+import {View} from 'react-native';
 
 import {AppText, Icon, Touchable, type IconName} from '@shared/components';
 import type {ColorName} from '@shared/constants/theme.config';
@@ -9,13 +9,6 @@ import {useTheme} from '@shared/hooks/useTheme';
 import {formatTimeAgo} from '@shared/utils/dates';
 
 import type {SlideLayout} from '../types';
-
-const MIN_REGULAR_HEIGHT = 600;
-
-/** A slide cannot scroll, so on a short phone or with large text it shows less. */
-export function useIsCompact({size, headerHeight}: SlideLayout): boolean {
-  return (size.height - headerHeight) / useWindowDimensions().fontScale < MIN_REGULAR_HEIGHT;
-}
 
 interface TextSlideProps {
   layout: SlideLayout;

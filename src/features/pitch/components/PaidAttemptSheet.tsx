@@ -1,10 +1,10 @@
 import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Linking, View} from 'react-native';
+import {View} from 'react-native';
 
 import type {PitchOptions} from '@core/api/generated';
-import {useToast} from '@core/toasts/useToast';
+import {useOpenUrl} from '@core/toasts/useOpenUrl';
 import {AppText, Button, IconTile, Sheet} from '@shared/components';
 import {useOpenTab} from '@shared/hooks/useOpenTab';
 import {useTheme} from '@shared/hooks/useTheme';
@@ -19,7 +19,7 @@ function usePurchaseAction({paidPitchUrl, supportEmail}: PitchOptions): Purchase
   const {t} = useTranslation('pitch');
   const navigation = useNavigation();
   const openTab = useOpenTab();
-  const {showToast} = useToast();
+  const openUrl = useOpenUrl();
 
   if (paidPitchUrl) {
     return {
@@ -32,10 +32,7 @@ function usePurchaseAction({paidPitchUrl, supportEmail}: PitchOptions): Purchase
     return {
       message: t('paid.contactSupport', {email: supportEmail}),
       label: t('paid.writeEmail'),
-      onPress: () =>
-        Linking.openURL(`mailto:${supportEmail}`).catch(() =>
-          showToast(t('paid.noMailApp'), 'error'),
-        ),
+      onPress: () => openUrl(`mailto:${supportEmail}`),
     };
   }
   return {

@@ -60,7 +60,6 @@ export const chats = {
   status: {pending: 'Pending', sent: 'Sent', read: 'Read', failed: 'Not sent'},
   openFile: 'Open {{name}}',
   uploadProgress: 'Upload progress',
-  linkFailed: 'No app on this phone opens that link.',
   discard: {
     title: 'Discard this message?',
     text: 'Its text goes back to the message box.',

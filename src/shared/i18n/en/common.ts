@@ -107,6 +107,7 @@ export const common = {
       'Start again to reload your data. Your drafts, recordings and unsent changes are kept.',
     action: 'Start again',
   },
+  linkFailed: 'No app on this phone can open this link.',
   linkNotFound: {
     title: 'This link does not open here',
     message: 'It may be meant for a different account, or it may be out of date.',

@@ -105,7 +105,6 @@ export const pitch = {
     continue: 'Continue to payment',
     writeEmail: 'Write an email',
     openChats: 'Open Chats',
-    noMailApp: 'This phone has no mail app set up.',
     noPage: 'Attempts cannot be bought online yet.',
     pageFailed: 'The payment page did not load. Check your connection.',
     grantedTitle: 'You have another attempt',
