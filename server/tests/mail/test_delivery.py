@@ -9,9 +9,9 @@ from dev.ports import find_free_port
 
 @pytest.fixture
 def enqueue_content(runtime):
-    async def enqueue_content(subject="Subject", paragraph="Text"):
+    async def enqueue_content(subject="Subject", paragraph="Text", recipient="to@acme.example"):
         async with runtime.begin_transaction() as session:
-            enqueue_email(session, EmailContent(subject, [paragraph]), recipient="to@acme.example")
+            enqueue_email(session, EmailContent(subject, [paragraph]), recipient=recipient)
 
     return enqueue_content
 
@@ -42,3 +42,16 @@ async def test_email_is_sent_once_after_an_smtp_outage(
         await run_jobs("mail.requeue_emails", "mail.requeue_emails")
 
     assert len(await deliver_emails()) == 1
+
+
+async def test_encoded_line_break_in_a_subject_adds_no_header(enqueue_content, deliver_emails):
+    await enqueue_content(subject="=?utf-8?q?Acme=0D=0AReply-To:_other?=")
+
+    [email] = await deliver_emails()
+    assert email.subject.endswith("Acme=0D=0AReply-To:_other?=")
+
+
+async def test_internationalized_address_receives_its_email(enqueue_content, deliver_emails):
+    await enqueue_content(recipient="zoë@bücher.example")
+
+    assert len(await deliver_emails("zoë@bücher.example")) == 1

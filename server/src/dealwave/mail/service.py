@@ -50,12 +50,16 @@ def build_download_link(settings: Settings) -> EmailLink | None:
     return EmailLink("Get the Dealwave app", settings.app_download_url)
 
 
+def sanitize_header_text(text: str) -> str:
+    """Remove line breaks, also those that the email library would decode from "=?utf-8?q?=0A?="."""
+    return " ".join(text.split()).replace("=?", "= ?")
+
+
 def build_mime_message(settings: Settings, content: EmailContent, recipient: str) -> EmailMessage:
-    message = EmailMessage(policy=SEVEN_BIT_POLICY)
+    message = EmailMessage(policy=SEVEN_BIT_POLICY.clone(utf8=not recipient.isascii()))
     message["From"] = settings.mail_from
     message["To"] = recipient
-    # A subject can contain user text, and a header value cannot contain a line break.
-    message["Subject"] = " ".join(content.subject.split())
+    message["Subject"] = sanitize_header_text(content.subject)
     message["Date"] = get_current_time()
     message["Message-ID"] = make_msgid(domain=settings.mail_from_address.rpartition("@")[2])
     if content.reply_to:

@@ -24,6 +24,7 @@ async def deliver_over_smtp(email: OutgoingEmail, settings: Settings) -> None:
         email.mime_message,
         sender=settings.mail_from_address,
         recipients=[email.recipient],
+        mail_options=[] if email.recipient.isascii() else ["SMTPUTF8"],
         hostname=settings.smtp_host,
         port=settings.smtp_port,
         username=settings.smtp_username,
