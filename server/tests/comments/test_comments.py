@@ -126,3 +126,13 @@ async def test_repeated_edits_notify_a_colleague_once(
     await manager_client.patch(comment_path, json={"text": "@Colin please look"})
 
     assert len(await list_notification_titles(colleague_client)) == 1
+
+
+async def test_delete_removes_the_mention_notification(
+    manager_client, colleague_client, application
+):
+    comment = (await post_comment(manager_client, application, "@Colin have a look")).json()
+
+    await manager_client.delete(f"/comments/{comment['id']}")
+
+    assert await list_notification_titles(colleague_client) == []

@@ -1,9 +1,10 @@
-from uuid import UUID, uuid4
+from uuid import UUID
 
 import pytest
 
 from dealwave.accounts.models import Role
 from dealwave.core.models import Base
+from tests.support.chats import send_content
 from tests.support.discussions import (
     attach_fund_file,
     post_comment,
@@ -11,13 +12,14 @@ from tests.support.discussions import (
     submit_requested_file,
 )
 from tests.support.files import build_image
+from tests.support.meetings import create_meeting, update_meeting
 from tests.support.requests import upload_file
 
 
 async def send_chat_file(client, application):
     upload_id = await upload_file(client, b"notes")
-    body = {"id": str(uuid4()), "content": {"kind": "file", "uploadId": upload_id}}
-    (await client.post(f"/chats/{application.id}/messages", json=body)).raise_for_status()
+    content = {"kind": "file", "uploadId": upload_id}
+    (await send_content(client, application, content)).raise_for_status()
     return upload_id
 
 
@@ -87,3 +89,16 @@ def test_no_foreign_key_blocks_the_deletion_of_an_application():
     ]
 
     assert blocking_columns == []
+
+
+async def test_relinked_meeting_of_a_deleted_application_invites_no_founder(
+    director_client, founder_client, other_founder_client, create_application
+):
+    application = await create_application(founder=founder_client)
+    other_application = await create_application(founder=other_founder_client)
+    meeting = await create_meeting(director_client, application=application, invitesFounders=True)
+    await director_client.delete(f"/applications/{application.id}")
+
+    await update_meeting(director_client, meeting, applicationId=str(other_application.id))
+
+    assert (await other_founder_client.get("/founder/schedule")).json()["meetings"] == []

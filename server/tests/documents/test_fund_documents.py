@@ -88,3 +88,15 @@ async def test_document_of_another_application_is_not_found(
     response = await delete_document(manager_client, await create_application(), document)
 
     assert response.status_code == 404
+
+
+async def test_reading_the_funds_deck_sends_no_event_to_the_founder(
+    manager_client, founder_client, create_application, open_socket, run_jobs
+):
+    application = await create_application(founder=founder_client)
+    await attach_fund_file(manager_client, application, kind="deck")
+    websocket = await open_socket(founder_client)
+
+    await run_jobs()
+
+    assert await drain_events(websocket, founder_client) == []

@@ -35,15 +35,21 @@ def build_scored_document(document: ApplicationDocument) -> ScoredDocument:
     return ScoredDocument(document.kind, DeckAnalysis.model_validate(document.deck_analysis))
 
 
+def is_scored(application: Application, document: ApplicationDocument) -> bool:
+    """Once founders have access, their score must not reveal the files that the fund attached."""
+    return application.startup_id is None or not document.is_from_fund
+
+
 def evaluate_application(
     application: Application, documents: Sequence[ApplicationDocument]
 ) -> RubricResult:
-    # Once founders have access, their score must not reveal the files that the fund attached.
-    if application.startup_id is not None:
-        documents = [document for document in documents if not document.is_from_fund]
     rubric_input = RubricInput(
         facts=ApplicationFacts.model_validate(application),
-        documents=[build_scored_document(document) for document in documents],
+        documents=[
+            build_scored_document(document)
+            for document in documents
+            if is_scored(application, document)
+        ],
         has_logo=application.logo_id is not None,
     )
     return apply_rubric(rubric_input)

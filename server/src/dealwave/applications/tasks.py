@@ -4,7 +4,7 @@ from uuid import UUID
 from anyio import to_thread
 from sqlalchemy import select
 
-from dealwave.applications.assessment import rescore_application
+from dealwave.applications.assessment import is_scored, rescore_application
 from dealwave.applications.models import ApplicationDocument
 from dealwave.applications.scope import lock_application
 from dealwave.core.clock import get_current_time
@@ -33,8 +33,10 @@ async def read_deck_and_rescore(runtime: Runtime, document_id: UUID) -> None:
     async with runtime.begin_transaction() as session:
         application = await lock_application(session, application_id=document.application_id)
         document = await session.get(ApplicationDocument, document_id)
-        if application is not None and document is not None:
-            document.deck_analysis = analysis.model_dump()
+        if application is None or document is None:
+            return
+        document.deck_analysis = analysis.model_dump()
+        if is_scored(application, document):
             await rescore_application(session, application)
 
 

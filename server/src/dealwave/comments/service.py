@@ -3,7 +3,7 @@
 from itertools import chain
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import delete, select
 
 from dealwave.accounts.models import User
 from dealwave.accounts.service import select_members
@@ -17,7 +17,7 @@ from dealwave.core.clock import get_current_time
 from dealwave.core.database import DatabaseSession
 from dealwave.core.errors import ConflictError, ForbiddenError, NotFoundError
 from dealwave.core.pagination import Keyset
-from dealwave.notifications.models import NotificationKind
+from dealwave.notifications.models import Notification, NotificationKind
 from dealwave.notifications.service import NotificationContent, notify_users, truncate_text
 
 COMMENT_KEYSET = Keyset([Comment.created_at, Comment.id])
@@ -37,6 +37,10 @@ async def list_comments(
     )
 
 
+def build_mention_key(comment: Comment) -> str:
+    return f"mention:{comment.id}"
+
+
 async def record_mentions(
     session: DatabaseSession, comment: Comment, *, author: User, application: Application
 ) -> None:
@@ -49,7 +53,7 @@ async def record_mentions(
         title=f"{author.name} mentioned you on {application.name}",
         body=truncate_text(comment.text),
         link_path=f"applications/{application.id}?section=activity",
-        deduplication_key=f"mention:{comment.id}",
+        deduplication_key=build_mention_key(comment),
         application_id=application.id,
     )
     recipient_ids = set(chain.from_iterable(member_ids_by_mention.values())) - {author.id}
@@ -119,5 +123,8 @@ async def update_comment(
 async def delete_comment(session: DatabaseSession, *, user: User, comment_id: UUID) -> None:
     comment, application = await lock_own_comment(session, user=user, comment_id=comment_id)
     await session.delete(comment)
+    # Its notifications quote the comment, and unread ones would still be emailed.
+    notifications = delete(Notification).filter_by(application_id=application.id)
+    await session.execute(notifications.filter_by(deduplication_key=build_mention_key(comment)))
     application.comment_count -= 1
     await publish_application(session, application)

@@ -3,7 +3,7 @@
 from collections.abc import Collection
 from uuid import UUID
 
-from sqlalchemy import CompoundSelect, delete, select, union_all
+from sqlalchemy import CompoundSelect, delete, select, union_all, update
 
 from dealwave.accounts.models import User
 from dealwave.accounts.permissions import require_director_or_admin
@@ -15,6 +15,7 @@ from dealwave.chats.models import Message
 from dealwave.core.database import DatabaseSession
 from dealwave.core.events import publish_event
 from dealwave.media.service import delete_files
+from dealwave.meetings.models import Meeting
 
 
 async def purge_applications(
@@ -29,6 +30,9 @@ async def purge_applications(
         select(Message.file_id).where(Message.application_id.in_(application_ids)),
     )
     file_ids = [file_id for file_id in await session.scalars(select_file_ids) if file_id]
+    # Otherwise, linking such a meeting to another application would invite its founders.
+    linked_meetings = update(Meeting).where(Meeting.application_id.in_(application_ids))
+    await session.execute(linked_meetings.values(invites_founders=False))
     await session.execute(delete(Application).where(Application.id.in_(application_ids)))
     await delete_files(session, file_ids=file_ids)
 
