@@ -3,6 +3,7 @@ from uuid import uuid4
 import pytest
 
 from dealwave.applications.models import Stage
+from tests.support.consent import set_ai_consent
 from tests.support.files import build_image
 from tests.support.founders import add_document, attach_fund_document, get_detail, list_names
 from tests.support.requests import upload_file
@@ -134,3 +135,17 @@ async def test_fund_document_cannot_be_sent(founder_client, manager_client, sour
     response = await apply_to_fund(founder_client, source, documentIds=[document["id"]])
 
     assert response.json()["fields"].keys() == {"documentIds"}
+
+
+@pytest.mark.parametrize(("has_consent", "expected_source"), [(True, "model"), (False, "rubric")])
+async def test_model_writes_the_summary_only_with_consent(
+    founder_client, other_fund_client, source, model_server, run_jobs, has_consent, expected_source
+):
+    model_server.replies.append({"summary": "Anvils.", "strengths": [], "risks": []})
+    await set_ai_consent(founder_client, has_consent)
+    await apply_to_fund(founder_client, source)
+
+    await run_jobs()
+
+    [card] = (await other_fund_client.get("/applications")).json()["items"]
+    assert card["summarySource"] == expected_source

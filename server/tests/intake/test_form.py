@@ -121,3 +121,17 @@ async def test_unknown_fund_gets_a_page(anonymous_client):
     response = await anonymous_client.get("/apply/missing")
 
     assert find_element(response, "h1").text == "This form is not available"
+
+
+@pytest.mark.parametrize(
+    ("answers", "expected_source"), [({"aiConsent": "on"}, "model"), ({}, "rubric")]
+)
+async def test_model_writes_the_summary_only_with_the_consent_box(
+    submit_form, list_details, model_server, run_jobs, answers, expected_source
+):
+    model_server.replies.append({"summary": "Hail alerts.", "strengths": [], "risks": []})
+    await submit_form(**answers)
+
+    await run_jobs()
+
+    assert (await list_details())[0]["summarySource"] == expected_source

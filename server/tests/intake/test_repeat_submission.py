@@ -1,6 +1,7 @@
 import pytest
 
 from dealwave.applications.models import Stage
+from tests.support.founders import add_document
 
 
 @pytest.fixture
@@ -77,3 +78,18 @@ async def test_private_application_is_not_matched(submit_form, create_applicatio
     await submit_form()
 
     assert [application["isPrivate"] for application in await list_details()] == [True, False]
+
+
+async def test_update_replaces_the_deck(
+    submit_form, anonymous_client, founder_client, create_application, list_details
+):
+    application = await create_application(founder=founder_client)
+    await add_document(founder_client, application.id, kind="deck", name="old.pdf")
+    draft_path = await submit_form(
+        contactEmail=founder_client.user.email, files={"deck": ("new.pdf", b"content")}
+    )
+
+    await anonymous_client.post(f"{draft_path}/choice", data={"choice": f"update-{application.id}"})
+
+    [detail] = await list_details()
+    assert [document["file"]["name"] for document in detail["documents"]] == ["new.pdf"]

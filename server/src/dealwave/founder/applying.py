@@ -18,6 +18,7 @@ from dealwave.founder.schemas import FounderApplicationCreate, FundLinkQuery, Pu
 from dealwave.founder.scope import DECIDED_STAGES, get_own_application
 from dealwave.media.logo_edits import claim_logo
 from dealwave.media.service import copy_file
+from dealwave.summaries.service import enqueue_automatic_summary
 
 
 async def get_fund_by_link(session: DatabaseSession, *, fund_link: str) -> Fund:
@@ -101,4 +102,7 @@ async def apply_to_fund(
         (document.kind, await copy_file(session, file_id=document.file_id))
         for document in documents
     ]
-    await create_application(session, fund_id=fund.id, request=new_application, documents=copies)
+    application = await create_application(
+        session, fund_id=fund.id, request=new_application, documents=copies
+    )
+    await enqueue_automatic_summary(session, user=user, application=application)

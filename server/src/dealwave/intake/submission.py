@@ -11,6 +11,7 @@ from dealwave.applications.models import Application, ApplicationSource
 from dealwave.applications.scope import lock_application
 from dealwave.core.clock import get_current_time
 from dealwave.core.database import DatabaseSession
+from dealwave.founder.editing import delete_unrequested_decks
 from dealwave.founder.scope import DECIDED_STAGES
 from dealwave.intake.answers import ValidAnswers
 from dealwave.intake.choices import SubmissionChoice
@@ -20,6 +21,7 @@ from dealwave.mail.service import EmailContent, build_download_link, enqueue_ema
 from dealwave.media.models import StoredFile
 from dealwave.media.service import claim_file
 from dealwave.scoring.facts import DocumentKind
+from dealwave.summaries.service import enqueue_automatic_summary
 
 
 def get_logo_id(draft: FormDraft) -> UUID | None:
@@ -57,6 +59,8 @@ async def update_from_draft(
     if logo_id := get_logo_id(draft):
         await replace_logo(session, application, logo_id=logo_id)
     for kind, stored_file in list_draft_documents(draft):
+        if kind is DocumentKind.DECK:
+            await delete_unrequested_decks(session, application)
         attach_document(
             session, application, stored_file=stored_file, kind=kind, is_from_fund=False
         )
@@ -114,5 +118,7 @@ async def submit_draft(
         await claim_file(session, item.file, field=item.field)
     draft.files = []
     draft.is_submitted = True
-    await register_founder(session, answers)
+    founder = await register_founder(session, answers)
+    if answers.ai_consent:
+        await enqueue_automatic_summary(session, user=founder, application=application)
     send_receipt(session, fund, answers)
