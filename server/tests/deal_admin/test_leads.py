@@ -1,7 +1,9 @@
 import pytest
 
+from dealwave.applications.models import Stage
 from dealwave.core.clock import get_current_time
 from tests.support.discussions import list_notification_titles
+from tests.support.sockets import drain_events
 
 
 @pytest.fixture
@@ -50,3 +52,15 @@ async def test_removed_member_is_refused_as_lead(manager_client, create_member_c
     removed_client = await create_member_client(removed_at=get_current_time())
 
     assert (await set_lead(manager_client, application, removed_client.user)).status_code == 422
+
+
+@pytest.mark.parametrize(("stage", "expected_count"), [(Stage.NEW, 0), (Stage.IN_REVIEW, 1)])
+async def test_founder_gets_an_event_only_for_a_new_investment_manager(
+    manager_client, founder_client, create_application, open_socket, stage, expected_count
+):
+    application = await create_application(founder=founder_client, stage=stage, founder_stage=stage)
+    websocket = await open_socket(founder_client)
+
+    await set_lead(manager_client, application, manager_client.user)
+
+    assert len(await drain_events(websocket, founder_client)) == expected_count

@@ -1,8 +1,11 @@
 """The lead manager as founders know them."""
 
-from sqlalchemy import and_, case, exists
+from uuid import UUID
+
+from sqlalchemy import and_, case, exists, select
 
 from dealwave.applications.models import Application, Stage, StageChange
+from dealwave.core.database import DatabaseSession
 
 MANAGED_STAGES = (Stage.IN_REVIEW, Stage.PIPELINE, Stage.PORTFOLIO)
 
@@ -19,3 +22,11 @@ INVESTMENT_MANAGER_ID = case(
         Application.lead_manager_id,
     )
 )
+
+
+async def find_investment_manager_id(
+    session: DatabaseSession, application: Application
+) -> UUID | None:
+    statement = select(INVESTMENT_MANAGER_ID).where(Application.id == application.id)
+    manager_id: UUID | None = await session.scalar(statement)
+    return manager_id

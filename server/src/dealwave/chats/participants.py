@@ -6,17 +6,13 @@ from sqlalchemy import func, or_, select
 
 from dealwave.accounts.models import Role, StartupFounder, User
 from dealwave.accounts.service import select_members
-from dealwave.applications.investment_manager import INVESTMENT_MANAGER_ID
+from dealwave.applications.investment_manager import (
+    find_investment_manager_id,
+)
 from dealwave.applications.models import Application
 from dealwave.chats.models import ChatThread
 from dealwave.chats.schemas import ThreadStatus
 from dealwave.core.database import DatabaseSession
-
-
-async def find_manager_id(session: DatabaseSession, application: Application) -> UUID | None:
-    statement = select(INVESTMENT_MANAGER_ID).where(Application.id == application.id)
-    manager_id: UUID | None = await session.scalar(statement)
-    return manager_id
 
 
 async def get_thread_status(
@@ -24,7 +20,11 @@ async def get_thread_status(
 ) -> ThreadStatus:
     if application.startup_id is None:
         return ThreadStatus.FOUNDER_NOT_INVITED
-    if user.role is not Role.FOUNDER or thread or await find_manager_id(session, application):
+    if (
+        user.role is not Role.FOUNDER
+        or thread
+        or await find_investment_manager_id(session, application)
+    ):
         return ThreadStatus.OPEN
     return ThreadStatus.AWAITING_FUND
 
@@ -44,7 +44,7 @@ async def list_member_names(
 ) -> list[str]:
     """Return the members whom founders know: their manager and those who have written."""
     member_ids = [
-        await find_manager_id(session, application),
+        await find_investment_manager_id(session, application),
         *(thread.participant_ids if thread else []),
     ]
     statement = select_members(application.fund_id).where(User.id.in_(member_ids))

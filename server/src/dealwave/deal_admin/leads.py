@@ -5,8 +5,9 @@ from uuid import UUID
 from dealwave.accounts.models import User
 from dealwave.accounts.service import find_member
 from dealwave.applications.cards import load_card
+from dealwave.applications.investment_manager import find_investment_manager_id
 from dealwave.applications.models import Application
-from dealwave.applications.publishing import publish_application
+from dealwave.applications.publishing import publish_application, publish_to_founders
 from dealwave.applications.schemas import ApplicationCard
 from dealwave.applications.scope import get_fund_application
 from dealwave.core.clock import get_current_time
@@ -45,6 +46,9 @@ async def set_lead(
         await validate_lead(session, fund_id=application.fund_id, lead_manager_id=lead_manager_id)
         content = build_lead_notification(application, user)
         await notify_users(session, content, user_ids=[lead_manager_id])
+    previous_manager_id = await find_investment_manager_id(session, application)
     application.lead_manager_id = lead_manager_id
     application.last_activity_at = get_current_time()
+    if await find_investment_manager_id(session, application) != previous_manager_id:
+        publish_to_founders(session, application)
     return await publish_application(session, application)
