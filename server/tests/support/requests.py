@@ -3,6 +3,10 @@
 import re
 from uuid import uuid4
 
+from dealwave.core.storage import MEGABYTE
+
+CHUNK_SIZE_BYTES = 8 * MEGABYTE
+
 
 async def update_stage(client, application_id, *, stage, expected_stage="new", change_id=None):
     body = {"stage": stage, "expectedStage": expected_stage, "changeId": str(change_id or uuid4())}
@@ -21,9 +25,11 @@ async def send_chunk(client, upload, *, offset, chunk):
 
 
 async def upload_file(client, content, **fields):
-    """Upload `content` as one chunk and return the upload's id."""
+    """Upload `content` and return the upload's id."""
     upload = (await start_upload(client, size_bytes=len(content), **fields)).json()
-    await send_chunk(client, upload, offset=0, chunk=content)
+    for offset in range(0, len(content), CHUNK_SIZE_BYTES):
+        chunk = content[offset : offset + CHUNK_SIZE_BYTES]
+        await send_chunk(client, upload, offset=offset, chunk=chunk)
     return upload["id"]
 
 
