@@ -96,7 +96,7 @@ async def test_pitch_of_a_killed_worker_is_rendered_again(
 ):
     await kill_worker_mid_render()
 
-    await run_jobs("pitches.requeue_stuck")
+    await run_jobs("pitches.requeue_stalled")
 
     assert (await get_latest_pitch(founder_client))["state"] == "ready"
 
@@ -107,7 +107,7 @@ async def test_pitch_killed_on_its_last_run_fails_and_keeps_the_free_attempt(
     await update_pitch(runtime, run_count=MAX_RUN_COUNT - 1)
     await kill_worker_mid_render()
 
-    await run_jobs("pitches.requeue_stuck")
+    await run_jobs("pitches.requeue_stalled")
 
     assert (await get_latest_pitch(founder_client))["error"] == "interrupted"
     assert (await get_pitch_application(founder_client))["nextAttempt"] == "free"

@@ -14,6 +14,8 @@ from dealwave.media.models import StoredFile
 from dealwave.media.service import delete_files
 from dealwave.scoring.facts import ApplicationFacts, DocumentKind
 
+# On the media queue, because a slow PDF from the public form must not delay sign-in codes.
+DECK_JOB_NAME = "media.read_deck"
 AMOUNT_FIELDS = {"ask_amount", "round_size", "monthly_revenue"}
 
 
@@ -72,5 +74,5 @@ def attach_document(
     session.add(document)
     application.last_activity_at = get_current_time()
     if kind is DocumentKind.DECK:
-        enqueue_job(session, "applications.read_deck", document_id=document.id)
+        enqueue_job(session, DECK_JOB_NAME, document_id=document.id)
     return document

@@ -5,17 +5,18 @@ from anyio import to_thread
 from sqlalchemy import select
 
 from dealwave.applications.assessment import is_scored, rescore_application
+from dealwave.applications.editing import DECK_JOB_NAME
 from dealwave.applications.models import ApplicationDocument
 from dealwave.applications.scope import lock_application
 from dealwave.core.clock import get_current_time
-from dealwave.core.jobs import Job, enqueue_job
+from dealwave.core.jobs import Job, enqueue_job_per_row
 from dealwave.core.runtime import Runtime
 from dealwave.media.service import get_file_path
 from dealwave.scoring.deck_reader import UNREADABLE_DECK, read_deck
 from dealwave.scoring.facts import DocumentKind
 
 MAX_READ_ATTEMPT_COUNT = 3
-STUCK_JOB_TIMEOUT = timedelta(minutes=2)
+STALL_TIMEOUT = timedelta(minutes=2)
 
 
 async def read_deck_and_rescore(runtime: Runtime, document_id: UUID) -> None:
@@ -41,17 +42,15 @@ async def read_deck_and_rescore(runtime: Runtime, document_id: UUID) -> None:
 
 
 async def requeue_unread_decks(runtime: Runtime) -> None:
-    statement = select(ApplicationDocument.id).where(
+    statement = select(ApplicationDocument.id.label("document_id")).where(
         ApplicationDocument.kind == DocumentKind.DECK,
         ApplicationDocument.deck_analysis.is_(None),
-        ApplicationDocument.created_at < get_current_time() - STUCK_JOB_TIMEOUT,
+        ApplicationDocument.created_at < get_current_time() - STALL_TIMEOUT,
     )
-    async with runtime.begin_transaction() as session:
-        for document_id in await session.scalars(statement):
-            enqueue_job(session, "applications.read_deck", document_id=document_id)
+    await enqueue_job_per_row(runtime, DECK_JOB_NAME, statement)
 
 
 JOBS = [
-    Job("applications.read_deck", read_deck_and_rescore),
-    Job("applications.requeue_unread_decks", requeue_unread_decks, schedule=STUCK_JOB_TIMEOUT),
+    Job(DECK_JOB_NAME, read_deck_and_rescore),
+    Job("applications.requeue_unread_decks", requeue_unread_decks, schedule=STALL_TIMEOUT),
 ]

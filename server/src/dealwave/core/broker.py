@@ -11,6 +11,8 @@ from dealwave.core.models import JsonObject
 from dealwave.core.settings import Settings
 
 REDIS_TIMEOUT_SEC = 2
+# Frees a worker process whose job hangs; the job's row then counts a failed attempt.
+JOB_TIMEOUT_SEC = 30 * 60
 DEDICATED_QUEUES = ("mail", "agent", "media")
 
 
@@ -40,6 +42,7 @@ def create_celery(settings: Settings) -> Celery:
         },
         task_routes={f"{queue}.*": {"queue": queue} for queue in DEDICATED_QUEUES},
         task_acks_late=True,
+        task_time_limit=JOB_TIMEOUT_SEC,
         task_ignore_result=True,
         worker_prefetch_multiplier=1,
         worker_enable_remote_control=False,

@@ -8,6 +8,7 @@ from functools import cache
 from celery.schedules import crontab
 from pydantic import ConfigDict, validate_call
 from pydantic_core import to_jsonable_python
+from sqlalchemy import Executable
 
 from dealwave.core.broker import JobMessage
 from dealwave.core.database import DatabaseSession
@@ -27,6 +28,13 @@ class Job:
 def enqueue_job(session: DatabaseSession, name: str, /, **arguments: object) -> None:
     """Send the job to its queue after `session` commits."""
     session.pending_jobs.append(JobMessage(name, to_jsonable_python(arguments)))
+
+
+async def enqueue_job_per_row(runtime: Runtime, name: str, statement: Executable) -> None:
+    """The column labels of `statement` name the job's arguments."""
+    async with runtime.begin_transaction() as session:
+        for row in await session.execute(statement):
+            enqueue_job(session, name, **row._asdict())
 
 
 @cache

@@ -1,6 +1,5 @@
-"""Deleting applications together with their stored files."""
+"""Deleting an application together with its stored files."""
 
-from collections.abc import Collection
 from uuid import UUID
 
 from sqlalchemy import CompoundSelect, delete, select, union_all, update
@@ -18,22 +17,20 @@ from dealwave.media.service import delete_files
 from dealwave.meetings.models import Meeting
 
 
-async def purge_applications(
-    session: DatabaseSession, *, application_ids: Collection[UUID]
-) -> None:
-    """Delete the rows and their files. Meetings, recordings and pitches are only unlinked."""
+async def purge_application(session: DatabaseSession, *, application_id: UUID) -> None:
+    """Delete the row and its files. Meetings, recordings and pitches are only unlinked."""
     select_file_ids: CompoundSelect[UUID | None] = union_all(
-        select(Application.logo_id).where(Application.id.in_(application_ids)),
+        select(Application.logo_id).where(Application.id == application_id),
         select(ApplicationDocument.file_id).where(
-            ApplicationDocument.application_id.in_(application_ids)
+            ApplicationDocument.application_id == application_id
         ),
-        select(Message.file_id).where(Message.application_id.in_(application_ids)),
+        select(Message.file_id).where(Message.application_id == application_id),
     )
     file_ids = [file_id for file_id in await session.scalars(select_file_ids) if file_id]
     # Otherwise, linking such a meeting to another application would invite its founders.
-    linked_meetings = update(Meeting).where(Meeting.application_id.in_(application_ids))
+    linked_meetings = update(Meeting).where(Meeting.application_id == application_id)
     await session.execute(linked_meetings.values(invites_founders=False))
-    await session.execute(delete(Application).where(Application.id.in_(application_ids)))
+    await session.execute(delete(Application).where(Application.id == application_id))
     await delete_files(session, file_ids=file_ids)
 
 
@@ -44,4 +41,4 @@ async def delete_application(session: DatabaseSession, *, user: User, applicatio
     fund_id = require_director_or_admin(user)
     publish_event(session, ApplicationsInvalidatedEvent(), audience="fund", audience_id=fund_id)
     publish_to_founders(session, application)
-    await purge_applications(session, application_ids=[application_id])
+    await purge_application(session, application_id=application_id)

@@ -6,7 +6,7 @@ import structlog
 from sqlalchemy import select
 
 from dealwave.core.clock import get_current_time
-from dealwave.core.jobs import Job, enqueue_job
+from dealwave.core.jobs import Job, enqueue_job_per_row
 from dealwave.core.runtime import Runtime
 from dealwave.core.settings import Settings
 from dealwave.mail.models import OutgoingEmail
@@ -52,9 +52,8 @@ async def send_email(runtime: Runtime, email_id: UUID) -> None:
 
 async def requeue_emails(runtime: Runtime) -> None:
     is_overdue = OutgoingEmail.next_attempt_at < get_current_time() - RETRY_BASE_DELAY
-    async with runtime.begin_transaction() as session:
-        for email_id in await session.scalars(select(OutgoingEmail.id).where(is_overdue)):
-            enqueue_job(session, "mail.send_email", email_id=email_id)
+    statement = select(OutgoingEmail.id.label("email_id")).where(is_overdue)
+    await enqueue_job_per_row(runtime, "mail.send_email", statement)
 
 
 JOBS = [

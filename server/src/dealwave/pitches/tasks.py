@@ -8,7 +8,7 @@ from sqlalchemy import select
 
 from dealwave.accounts.consent import ConsentRequiredError
 from dealwave.core.clock import get_current_time
-from dealwave.core.jobs import Job, enqueue_job
+from dealwave.core.jobs import Job, enqueue_job_per_row
 from dealwave.core.runtime import Runtime
 from dealwave.media.service import get_file_path
 from dealwave.pitches.model_script import write_script
@@ -84,17 +84,15 @@ async def generate_pitch(runtime: Runtime, pitch_id: UUID) -> None:
         await fail_run(runtime, run, PitchFailure.RENDER_FAILED)
 
 
-async def requeue_stuck_pitches(runtime: Runtime) -> None:
-    statement = select(PitchVideo.id).where(
+async def requeue_stalled_pitches(runtime: Runtime) -> None:
+    statement = select(PitchVideo.id.label("pitch_id")).where(
         PitchVideo.state.in_(PENDING_STATES),
         PitchVideo.heartbeat_at < get_current_time() - HEARTBEAT_TIMEOUT,
     )
-    async with runtime.begin_transaction() as session:
-        for pitch_id in await session.scalars(statement):
-            enqueue_job(session, GENERATION_JOB_NAME, pitch_id=pitch_id)
+    await enqueue_job_per_row(runtime, GENERATION_JOB_NAME, statement)
 
 
 JOBS = [
     Job(GENERATION_JOB_NAME, generate_pitch),
-    Job("pitches.requeue_stuck", requeue_stuck_pitches, schedule=timedelta(minutes=1)),
+    Job("pitches.requeue_stalled", requeue_stalled_pitches, schedule=timedelta(minutes=1)),
 ]
