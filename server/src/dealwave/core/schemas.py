@@ -78,7 +78,11 @@ def normalize_web_url(text: str) -> str:
         raise ValueError(message) from error
     if url.username or "." not in (url.host or "").strip("."):
         raise ValueError(message)
-    return str(url).removesuffix("/")
+    normalized_url = str(url).removesuffix("/")
+    # The scheme and percent-encoding lengthen the text, and stored values are validated again.
+    if len(normalized_url) > MAX_URL_LENGTH:
+        raise ValueError(f"Use an address of at most {MAX_URL_LENGTH:,} characters.")
+    return normalized_url
 
 
 Name = Annotated[
@@ -94,7 +98,8 @@ TimeZoneName = Annotated[str, AfterValidator(validate_time_zone)]
 WebUrl = Annotated[str, Field(max_length=MAX_URL_LENGTH), AfterValidator(normalize_web_url)]
 Amount = Annotated[
     Decimal,
-    Field(ge=0, lt=MAX_AMOUNT),
+    # Inclusive, so that a value is still valid after the database has rounded it to cents.
+    Field(ge=0, le=MAX_AMOUNT),
     PlainSerializer(float, when_used="json"),
     WithJsonSchema({"type": "number", "minimum": 0}),
 ]
