@@ -8,11 +8,11 @@ import pytest
 from dealwave.accounts.models import Fund, Role, StartupFounder
 from dealwave.agent.models import Action, Conversation, Run, RunState
 from dealwave.applications.models import Stage
-from dealwave.core.clock import get_current_time
 from dealwave.pitches.models import PitchCredit, PitchState, PitchVideo
-from dealwave.recordings.models import Recording, RecordingState, TranscriptLine
+from dealwave.recordings.models import TranscriptLine
 from tests.support.chats import send_text
 from tests.support.discussions import (
+    add_like,
     attach_fund_file,
     post_comment,
     request_document,
@@ -22,6 +22,7 @@ from tests.support.founders import add_document, get_detail
 from tests.support.imports import ImportClient, build_workbook
 from tests.support.meetings import build_instant, create_meeting
 from tests.support.pitches import publish_pitch
+from tests.support.recordings import build_summarized_recording
 from tests.support.requests import extract_code, start_upload, update_stage
 
 # Planted in what only the fund may see, and in what only the fund and the startup may see.
@@ -74,7 +75,7 @@ async def deal_rows(
 
 @pytest.fixture
 async def discussion_rows(application, manager_client, director_client, founder_client):
-    await manager_client.post("/likes", json={"applicationId": str(application.id)})
+    await add_like(manager_client, application)
     await send_text(founder_client, application, f"Acme {DEAL_MARKER}")
     comment = await post_comment(manager_client, application, f"@Dina @Frida {FUND_MARKER}")
     post = {"id": str(uuid4()), "title": FUND_MARKER, "text": FUND_MARKER}
@@ -134,17 +135,12 @@ async def meeting_rows(application, manager_client, founder_client, deliver_emai
 
 @pytest.fixture
 async def recording_rows(application, manager_client, save_row):
-    key_points = [{"start_sec": 0, "text": FUND_MARKER}]
-    recording = Recording(
-        fund_id=application.fund_id,
-        author_id=manager_client.user.id,
-        application_id=application.id,
+    recording = build_summarized_recording(
+        application,
+        manager_client.user,
+        key_point=FUND_MARKER,
         title=FUND_MARKER,
         notes=FUND_MARKER,
-        started_at=get_current_time(),
-        duration_sec=4,
-        state=RecordingState.READY,
-        summary={"is_model_written": False, "key_points": key_points, "next_steps": []},
     )
     await save_row(recording)
     await save_row(TranscriptLine(recording_id=recording.id, start_sec=0, text=FUND_MARKER))

@@ -1,8 +1,7 @@
 import pytest
 
-from dealwave.core.clock import get_current_time
-from dealwave.recordings.models import Recording
 from tests.support.discussions import post_comment, request_document, submit_requested_file
+from tests.support.recordings import build_summarized_recording
 from tests.support.requests import update_stage
 
 
@@ -55,18 +54,10 @@ async def test_comment_item_equals_the_created_comment(manager_client, applicati
 
 
 async def test_recording_appears_with_its_key_points(manager_client, application, save_row):
-    key_points = [{"start_sec": 4, "text": "Churn is zero"}]
-    await save_row(
-        Recording(
-            fund_id=application.fund_id,
-            author_id=manager_client.user.id,
-            application_id=application.id,
-            title="Intro call",
-            started_at=get_current_time(),
-            duration_sec=60,
-            summary={"is_model_written": False, "key_points": key_points, "next_steps": []},
-        )
+    recording = build_summarized_recording(
+        application, manager_client.user, key_point="Churn is zero"
     )
+    await save_row(recording)
 
     item = (await get_activity(manager_client, application)).json()["items"][0]
 

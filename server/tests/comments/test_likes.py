@@ -2,16 +2,12 @@ import asyncio
 
 import pytest
 
-from tests.support.discussions import get_detail
+from tests.support.discussions import add_like, get_detail
 
 
 @pytest.fixture
 async def application(create_application, founder_client):
     return await create_application(founder=founder_client)
-
-
-async def add_like(client, application):
-    return await client.post("/likes", json={"applicationId": str(application.id)})
 
 
 async def test_repeated_like_is_stored_once(manager_client, application):

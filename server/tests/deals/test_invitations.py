@@ -1,7 +1,8 @@
 import pytest
 
 from dealwave.applications.models import ApplicationSource, Stage
-from tests.support.founders import attach_fund_document, get_detail, list_names
+from tests.support.discussions import attach_fund_file
+from tests.support.founders import get_detail, list_names
 
 FOUNDER_EMAIL = "frida@acme.example"
 
@@ -87,7 +88,7 @@ async def test_invitation_gives_co_founders_of_other_startup_no_access(
 
 
 async def test_invitation_removes_points_of_fund_documents(manager_client, deal):
-    await attach_fund_document(manager_client, deal.id, kind="cap_table")
+    await attach_fund_file(manager_client, deal, kind="cap_table")
 
     response = await invite_founder(manager_client, deal)
 

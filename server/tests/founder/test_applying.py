@@ -4,8 +4,9 @@ import pytest
 
 from dealwave.applications.models import Stage
 from tests.support.consent import set_ai_consent
+from tests.support.discussions import attach_fund_file
 from tests.support.files import build_image
-from tests.support.founders import add_document, attach_fund_document, get_detail, list_names
+from tests.support.founders import add_document, get_detail, list_names
 from tests.support.requests import upload_file
 
 BIRCH_LINK = "https://api.dealwave.example/apply/birch"
@@ -130,7 +131,7 @@ async def test_sent_logo_survives_removal_of_original(founder_client, source):
 
 
 async def test_fund_document_cannot_be_sent(founder_client, manager_client, source):
-    document = await attach_fund_document(manager_client, source.id)
+    document = (await attach_fund_file(manager_client, source)).json()
 
     response = await apply_to_fund(founder_client, source, documentIds=[document["id"]])
 

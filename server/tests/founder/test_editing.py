@@ -3,7 +3,8 @@ from uuid import uuid4
 import pytest
 
 from dealwave.applications.models import Stage
-from tests.support.founders import add_document, attach_fund_document, edit_facts, get_detail
+from tests.support.discussions import attach_fund_file
+from tests.support.founders import add_document, edit_facts, get_detail
 from tests.support.sockets import receive_event
 
 
@@ -66,7 +67,7 @@ async def test_member_cannot_edit_through_founder_route(manager_client, applicat
 
 
 async def test_new_deck_replaces_only_founder_deck(founder_client, manager_client, application):
-    await attach_fund_document(manager_client, application.id, name="annotated.pdf", kind="deck")
+    await attach_fund_file(manager_client, application, name="annotated.pdf", kind="deck")
     await add_document(founder_client, application.id, kind="deck", name="old.pdf")
 
     await add_document(founder_client, application.id, kind="deck", name="new.pdf")
@@ -111,7 +112,7 @@ async def test_requested_document_cannot_be_deleted(founder_client, manager_clie
 
 
 async def test_deleting_fund_document_returns_404(founder_client, manager_client, application):
-    document = await attach_fund_document(manager_client, application.id)
+    document = (await attach_fund_file(manager_client, application)).json()
 
     assert (await delete_document(founder_client, application.id, document)).status_code == 404
 

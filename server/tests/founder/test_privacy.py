@@ -6,7 +6,8 @@ from uuid import uuid4
 
 import pytest
 
-from tests.support.founders import attach_fund_document, edit_facts
+from tests.support.discussions import attach_fund_file
+from tests.support.founders import edit_facts
 from tests.support.requests import update_stage
 from tests.support.sockets import drain_events
 
@@ -56,7 +57,7 @@ def review_application(manager_client, founder_client, application, reveal_stage
         await create_row("/comments", text=PRIVATE_TEXT)
         await create_row("/likes")
         await create_row("/document-requests", name="Cap table")
-        await attach_fund_document(manager_client, application.id, name=f"{PRIVATE_TEXT}.pdf")
+        await attach_fund_file(manager_client, application, name=f"{PRIVATE_TEXT}.pdf")
         await edit_facts(founder_client, application.id, productStage="live")
         response = await update_stage(
             manager_client, application.id, stage="passed", expected_stage="in_review"

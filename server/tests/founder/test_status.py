@@ -7,6 +7,7 @@ import time_machine
 from dealwave.applications.models import Stage
 from dealwave.core.clock import get_current_time
 from dealwave.notifications.tasks import JOBS as NOTIFICATION_JOBS
+from tests.support.discussions import list_notification_titles
 from tests.support.founders import get_detail
 from tests.support.requests import update_stage
 from tests.support.sockets import drain_events
@@ -15,10 +16,6 @@ from tests.support.sockets import drain_events
 @pytest.fixture
 async def application(create_application, founder_client):
     return await create_application(founder=founder_client)
-
-
-async def list_notification_titles(client):
-    return [item["title"] for item in (await client.get("/notifications")).json()["items"]]
 
 
 async def send_notification_emails(run_jobs):

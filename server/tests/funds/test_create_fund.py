@@ -1,24 +1,12 @@
 import pytest
-from anyio import to_thread
-from typer.testing import CliRunner
 
 from dealwave.accounts.service import find_user_by_email
-from dealwave.cli import app
 
 
 @pytest.fixture
-def create_fund(settings):
-    environment = {
-        "DATABASE_URL": settings.database_url,
-        "REDIS_URL": settings.redis_url,
-        "REDIS_NAMESPACE": settings.redis_namespace,
-        "SECRET_KEY": settings.secret_key.get_secret_value(),
-        "PUBLIC_URL": settings.public_url,
-    }
-
+def create_fund(invoke_command):
     async def create_fund(*options, name="Crête Capital", email="Ana@Crete.example"):
-        arguments = ["create-fund", "--name", name, "--admin-email", email, *options]
-        return await to_thread.run_sync(lambda: CliRunner().invoke(app, arguments, env=environment))
+        return await invoke_command("create-fund", "--name", name, "--admin-email", email, *options)
 
     return create_fund
 

@@ -4,13 +4,14 @@ import pytest
 
 from dealwave.pitches.runs import complete_run, start_run
 from dealwave.pitches.video.format import PLAYLIST_FILE_NAME
+from tests.support.consent import set_ai_consent
 from tests.support.pitches import SEGMENT_FILE_NAME, request_pitch
 
 
 @pytest.fixture
 async def pitch_application(create_application, founder_client):
     """A nearly empty application of `founder_client`, who has consented to AI features."""
-    await founder_client.patch("/me", json={"aiConsent": True})
+    await set_ai_consent(founder_client)
     return await create_application(founder=founder_client)
 
 

@@ -2,6 +2,7 @@ from uuid import uuid4
 
 import pytest
 
+from tests.support.discussions import add_like
 from tests.support.pitches import list_feed_items, publish_pitch
 from tests.support.requests import update_stage
 
@@ -9,10 +10,6 @@ from tests.support.requests import update_stage
 async def create_post(client, title="Demo day", **fields):
     body = {"id": str(uuid4()), "title": title, "text": "On Thursday."} | fields
     return await client.post("/news-posts", json=body)
-
-
-async def add_like(client, application):
-    await client.post("/likes", json={"applicationId": str(application.id)})
 
 
 async def add_comment(client, application, text="Promising."):

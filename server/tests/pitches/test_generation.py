@@ -17,6 +17,7 @@ from dealwave.pitches.runs import (
     report_step,
     start_run,
 )
+from tests.support.consent import set_ai_consent
 from tests.support.pitch_worker import run_generation_job
 from tests.support.pitches import get_latest_pitch, get_pitch_application, request_pitch
 from tests.support.sockets import drain_events
@@ -115,8 +116,8 @@ async def test_pitch_killed_on_its_last_run_fails_and_keeps_the_free_attempt(
 
 @pytest.mark.usefixtures("pitch_id")
 async def test_withdrawn_consent_ends_the_job_even_when_given_again(founder_client, run_jobs):
-    await founder_client.patch("/me", json={"aiConsent": False})
-    await founder_client.patch("/me", json={"aiConsent": True})
+    await set_ai_consent(founder_client, False)
+    await set_ai_consent(founder_client)
 
     await run_jobs()
 

@@ -6,6 +6,7 @@ from dealwave.accounts.models import StartupFounder
 from dealwave.core.errors import ConflictError
 from dealwave.pitches.attempts import grant_credit
 from dev.seed.artwork import store_logo
+from tests.support.consent import set_ai_consent
 from tests.support.files import build_image
 from tests.support.pitches import build_pitch_request, get_pitch_application, request_pitch
 from tests.support.requests import update_stage
@@ -40,7 +41,7 @@ async def test_application_logo_needs_no_upload(runtime, founder_client, create_
     async with runtime.begin_transaction() as session:
         logo = await store_logo(session, icon="zap", color="#12A37A")
     application = await create_application(founder=founder_client, logo_id=logo.id)
-    await founder_client.patch("/me", json={"aiConsent": True})
+    await set_ai_consent(founder_client)
 
     response = await request_pitch_without_upload(founder_client, application)
 

@@ -8,6 +8,7 @@ from dealwave.pitches.models import PitchVideo
 from dealwave.pitches.script import compose_script, extract_statement, extract_tagline
 from dealwave.pitches.website import WebsiteSummary
 from dealwave.scoring.facts import ApplicationFacts
+from tests.support.consent import set_ai_consent
 
 DESCRIPTION = "Runs payroll for 40 dairy farms in Ireland."
 
@@ -15,7 +16,7 @@ DESCRIPTION = "Runs payroll for 40 dairy farms in Ireland."
 @pytest.fixture
 def write_with_model(runtime, founder_client, model_server):
     async def write_with_model(reply):
-        await founder_client.patch("/me", json={"aiConsent": True})
+        await set_ai_consent(founder_client)
         model_server.replies.append(reply)
         pitch = PitchVideo(requested_by_id=founder_client.user.id, created_at=get_current_time())
         facts = ApplicationFacts(name="Acme", description=DESCRIPTION)

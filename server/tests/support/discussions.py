@@ -1,4 +1,4 @@
-"""API calls that add comments and documents to an application."""
+"""API calls that add comments, likes and documents to an application."""
 
 from uuid import uuid4
 
@@ -9,6 +9,10 @@ from tests.support.requests import upload_file
 async def post_comment(client, application, text="Worth a call", comment_id=None):
     body = {"id": str(comment_id or uuid4()), "applicationId": str(application.id), "text": text}
     return await client.post("/comments", json=body)
+
+
+async def add_like(client, application):
+    return await client.post("/likes", json={"applicationId": str(application.id)})
 
 
 async def request_document(client, application, name="Cap table", **fields):

@@ -18,8 +18,3 @@ async def edit_facts(client, application_id, **facts):
 async def add_document(client, application_id, *, kind, content=b"content", name="file.pdf"):
     body = {"uploadId": await upload_file(client, content, name=name), "kind": kind}
     return await client.post(f"/founder/applications/{application_id}/documents", json=body)
-
-
-async def attach_fund_document(client, application_id, *, name="memo.pdf", kind="other"):
-    body = {"uploadId": await upload_file(client, b"content", name=name), "kind": kind}
-    return (await client.post(f"/applications/{application_id}/documents", json=body)).json()

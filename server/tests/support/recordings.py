@@ -3,6 +3,8 @@ from uuid import uuid4
 import numpy as np
 
 from dealwave.audio.decoding import SAMPLE_RATE_HZ
+from dealwave.core.clock import get_current_time
+from dealwave.recordings.models import Recording, RecordingState
 from dev.speech import encode_audio
 from tests.support.requests import upload_file
 
@@ -35,3 +37,18 @@ async def create_recording(client, *segments, **fields):
 
 async def fetch_transcript_texts(client, path):
     return [line["text"] for line in (await client.get(f"{path}/transcript")).json()["lines"]]
+
+
+def build_summarized_recording(application, author, *, key_point, title="Intro call", **columns):
+    key_points = [{"start_sec": 4, "text": key_point}]
+    return Recording(
+        fund_id=application.fund_id,
+        author_id=author.id,
+        application_id=application.id,
+        title=title,
+        started_at=get_current_time(),
+        duration_sec=60,
+        state=RecordingState.READY,
+        summary={"is_model_written": False, "key_points": key_points, "next_steps": []},
+        **columns,
+    )
