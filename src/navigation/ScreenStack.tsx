@@ -5,6 +5,9 @@ import type {StackScreenDefinition} from '@shared/types/feature';
 
 const Stack = createNativeStackNavigator();
 
+// Since iOS 26 the back swipe starts anywhere by default, which takes over scrubbers and pagers.
+const SCREEN_OPTIONS = {headerShown: false, fullScreenGestureEnabled: false};
+
 interface ScreenStackProps {
   rootName: string;
   rootComponent: ComponentType;
@@ -13,7 +16,7 @@ interface ScreenStackProps {
 
 export function ScreenStack({rootName, rootComponent, screens}: ScreenStackProps): ReactElement {
   return (
-    <Stack.Navigator screenOptions={{headerShown: false}}>
+    <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
       <Stack.Screen name={rootName} component={rootComponent} />
       {screens.map(({name, component, isModal}) => (
         <Stack.Screen

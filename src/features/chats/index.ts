@@ -5,6 +5,8 @@ import {NewChatScreen} from './screens/NewChatScreen';
 import {ThreadListScreen} from './screens/ThreadListScreen';
 import {ThreadScreen} from './screens/ThreadScreen';
 
+export {useUnreadMessageCount};
+
 export const chatsFeature: FeatureDefinition = {
   tabs: [{name: 'Chats', component: ThreadListScreen, useUnreadCount: useUnreadMessageCount}],
   screens: [

@@ -25,6 +25,7 @@ export {RowGroup} from './RowGroup';
 export {ScoreBars} from './ScoreBars';
 export {ScoreRing} from './ScoreRing';
 export {ScreenNoticesContext, Screen} from './Screen';
+export {ScreenFooter} from './ScreenFooter';
 export {ScrollContent} from './ScrollContent';
 export {SearchField} from './SearchField';
 export {SectionHeader} from './SectionHeader';

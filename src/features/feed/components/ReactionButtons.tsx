@@ -5,8 +5,24 @@ import type {ApplicationCard} from '@core/api/generated';
 import {useLike} from '@core/likes/useLike';
 import {CommentsSheet} from '@features/applications';
 import {AppText, Icon, Touchable} from '@shared/components';
+import type {ColorName} from '@shared/constants/theme.config';
 import {useDisclosure} from '@shared/hooks/useDisclosure';
 import {useTheme} from '@shared/hooks/useTheme';
+
+interface ReactionCountProps {
+  count: number;
+  color: ColorName;
+}
+
+/** A zero is invisible but keeps its space, so that the first reaction does not move the icon. */
+function ReactionCount({count, color}: ReactionCountProps): ReactElement {
+  const {tw} = useTheme();
+  return (
+    <AppText variant="caption" weight="semibold" color={color} style={count === 0 && tw`opacity-0`}>
+      {count}
+    </AppText>
+  );
+}
 
 interface ReactionButtonsProps {
   card: ApplicationCard;
@@ -27,18 +43,14 @@ export function ReactionButtons({card}: ReactionButtonsProps): ReactElement {
         onPress={toggleLike}
         style={buttonStyle}>
         <Icon name="heart" size={27} color={isLiked ? 'danger' : 'text'} />
-        <AppText variant="caption" weight="semibold" color={isLiked ? 'danger' : 'text'}>
-          {likeCount}
-        </AppText>
+        <ReactionCount count={likeCount} color={isLiked ? 'danger' : 'text'} />
       </Touchable>
       <Touchable
         aria-label={t('comment', {count: card.commentCount})}
         onPress={onOpen}
         style={buttonStyle}>
         <Icon name="message-circle" size={27} />
-        <AppText variant="caption" weight="semibold">
-          {card.commentCount}
-        </AppText>
+        <ReactionCount count={card.commentCount} color="text" />
       </Touchable>
       <CommentsSheet applicationId={card.id} isOpen={isOpen} onClose={onClose} />
     </>

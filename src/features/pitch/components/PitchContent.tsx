@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
 import type {FounderPitch, PitchOptions} from '@core/api/generated';
-import {Callout, Chip} from '@shared/components';
+import {Callout, Chip, ScrollContent} from '@shared/components';
 import {useTheme} from '@shared/hooks/useTheme';
 
 import {GenerationProgress} from './GenerationProgress';
@@ -17,6 +17,7 @@ interface PitchContentProps {
   shownPitch: FounderPitch | undefined;
   options: PitchOptions;
   onSelect: (pitchId: string) => void;
+  onRefresh: () => unknown;
 }
 
 /** The form until there is a pitch, then its progress, then its preview. */
@@ -25,13 +26,14 @@ export function PitchContent({
   shownPitch,
   options,
   onSelect,
+  onRefresh,
 }: PitchContentProps): ReactElement {
   const {t} = useTranslation('pitch');
   const {tw} = useTheme();
   const failure = pitches[0]?.error;
   const versions = pitches.filter(({state}) => state !== 'failed');
 
-  return (
+  const header = (
     <>
       {failure && (
         <Callout
@@ -55,15 +57,24 @@ export function PitchContent({
           ))}
         </View>
       )}
-      {!shownPitch && <PitchForm options={options} />}
-      {shownPitch && !shownPitch.playback && <GenerationProgress pitch={shownPitch} />}
-      {shownPitch?.playback && (
+    </>
+  );
+
+  if (!shownPitch) {
+    return <PitchForm options={options} header={header} onRefresh={onRefresh} />;
+  }
+  return (
+    <ScrollContent onRefresh={onRefresh}>
+      {header}
+      {shownPitch.playback ? (
         <PitchPreview
           pitch={shownPitch}
           otherPitches={versions.filter(({id}) => id !== shownPitch.id)}
           options={options}
         />
+      ) : (
+        <GenerationProgress pitch={shownPitch} />
       )}
-    </>
+    </ScrollContent>
   );
 }

@@ -1,4 +1,4 @@
-import type {ReactElement} from 'react';
+import type {ReactElement, ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import type {PitchApplication, PitchOptions} from '@core/api/generated';
@@ -13,6 +13,8 @@ import {
   FormError,
   FormTextField,
   ProgressBar,
+  ScreenFooter,
+  ScrollContent,
 } from '@shared/components';
 import {useDiscardGuard} from '@shared/hooks/useDiscardGuard';
 import {useDisclosure} from '@shared/hooks/useDisclosure';
@@ -31,6 +33,9 @@ const HTTPS_URL_PATTERN = /^\s*(https:\/\/)?[^\s/:@]+\.[^\s/:@]+(:\d+)?([/?#]\S*
 
 interface PitchFormProps {
   options: PitchOptions;
+  /** Scrolls with the fields, above them. */
+  header?: ReactNode;
+  onRefresh?: () => unknown;
   onQueued?: () => void;
 }
 
@@ -38,7 +43,13 @@ interface PitchFieldsProps extends PitchFormProps {
   defaultApplication: PitchApplication;
 }
 
-function PitchFields({options, defaultApplication, onQueued}: PitchFieldsProps): ReactElement {
+function PitchFields({
+  options,
+  defaultApplication,
+  header,
+  onRefresh,
+  onQueued,
+}: PitchFieldsProps): ReactElement {
   const {t} = useTranslation('pitch');
   const {tw} = useTheme();
   const {hasConsent, requestConsent} = useAiConsent();
@@ -61,52 +72,57 @@ function PitchFields({options, defaultApplication, onQueued}: PitchFieldsProps):
 
   return (
     <>
-      {!hasConsent && (
-        <Callout icon="sparkles" title={t('form.consentTitle')} message={t('form.consent')}>
-          <Button
-            isCompact
-            label={t('form.reviewConsent')}
-            disabled={isOffline}
-            onPress={() => requestConsent()}
-            style={tw`mt-1.5 self-start`}
-          />
-        </Callout>
-      )}
-      <ApplicationField
-        applications={options.applications}
-        selected={application}
-        onSelect={selectApplication}
-      />
-      <Hint id="pitch" title={t('hints.pitch.title')} body={t('hints.pitch.body')}>
-        <LogoField form={form} application={application} />
-      </Hint>
-      <FormTextField
-        control={form.control}
-        name="website"
-        rules={{
-          ...FORM_RULES.required,
-          pattern: {value: HTTPS_URL_PATTERN, message: t('form.websiteInvalid')},
-        }}
-        label={t('form.website')}
-        placeholder={t('form.websitePlaceholder')}
-        icon="globe"
-        inputMode="url"
-        autoComplete="url"
-        autoCapitalize="none"
-        autoCorrect={false}
-      />
-      <FormError message={errors.root?.message} />
-      {isOffline && <Callout tone="neutral" icon="wifi-off" message={t('form.offline')} />}
-      {uploadProgress !== null && (
-        <ProgressBar progress={uploadProgress} label={t('form.uploading')} />
-      )}
-      <Button
-        icon="sparkles"
-        label={t('form.generate')}
-        disabled={isOffline || !hasConsent}
-        isLoading={isSubmitting}
-        onPress={needsPayment ? paidNotice.onOpen : form.handleSubmit(submitValues)}
-      />
+      <ScrollContent onRefresh={onRefresh}>
+        {header}
+        {!hasConsent && (
+          <Callout icon="sparkles" title={t('form.consentTitle')} message={t('form.consent')}>
+            <Button
+              isCompact
+              label={t('form.reviewConsent')}
+              disabled={isOffline}
+              onPress={() => requestConsent()}
+              style={tw`mt-1.5 self-start`}
+            />
+          </Callout>
+        )}
+        <ApplicationField
+          applications={options.applications}
+          selected={application}
+          onSelect={selectApplication}
+        />
+        <Hint id="pitch" title={t('hints.pitch.title')} body={t('hints.pitch.body')}>
+          <LogoField form={form} application={application} />
+        </Hint>
+        <FormTextField
+          control={form.control}
+          name="website"
+          rules={{
+            ...FORM_RULES.required,
+            pattern: {value: HTTPS_URL_PATTERN, message: t('form.websiteInvalid')},
+          }}
+          label={t('form.website')}
+          placeholder={t('form.websitePlaceholder')}
+          icon="globe"
+          inputMode="url"
+          autoComplete="url"
+          autoCapitalize="none"
+          autoCorrect={false}
+        />
+      </ScrollContent>
+      <ScreenFooter>
+        <FormError message={errors.root?.message} />
+        {isOffline && <Callout tone="neutral" icon="wifi-off" message={t('form.offline')} />}
+        {uploadProgress !== null && (
+          <ProgressBar progress={uploadProgress} label={t('form.uploading')} />
+        )}
+        <Button
+          icon="sparkles"
+          label={t('form.generate')}
+          disabled={isOffline || !hasConsent}
+          isLoading={isSubmitting}
+          onPress={needsPayment ? paidNotice.onOpen : form.handleSubmit(submitValues)}
+        />
+      </ScreenFooter>
       <PaidAttemptSheet options={options} isOpen={paidNotice.isOpen} onClose={paidNotice.onClose} />
     </>
   );

@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 
 import {useGetPitchOptionsQuery} from '@core/api/generated';
 import {QueryView} from '@core/api/QueryView';
-import {ListSkeleton, Screen, ScrollContent} from '@shared/components';
+import {ListSkeleton, Screen} from '@shared/components';
 import {useOpenTab} from '@shared/hooks/useOpenTab';
 
 import {PitchForm} from '../components/PitchForm';
@@ -15,11 +15,7 @@ export function NewPitchScreen(): ReactElement {
   return (
     <Screen header="close" title={t('form.title')}>
       <QueryView query={optionsQuery} skeleton={<ListSkeleton rowCount={3} />}>
-        {options => (
-          <ScrollContent>
-            <PitchForm options={options} onQueued={() => openTab('Pitch')} />
-          </ScrollContent>
-        )}
+        {options => <PitchForm options={options} onQueued={() => openTab('Pitch')} />}
       </QueryView>
     </Screen>
   );

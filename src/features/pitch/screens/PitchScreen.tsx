@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 
 import {useGetPitchOptionsQuery, useListPitchesQuery} from '@core/api/generated';
 import {QueryView} from '@core/api/QueryView';
-import {Badge, Screen, ScrollContent} from '@shared/components';
+import {Badge, Screen} from '@shared/components';
 
 import {PitchContent} from '../components/PitchContent';
 import {PitchSkeleton} from '../components/PitchSkeleton';
@@ -34,15 +34,13 @@ export function PitchScreen(): ReactElement {
         {options => (
           <QueryView query={pitchesQuery} skeleton={<PitchSkeleton />}>
             {({items}) => (
-              <ScrollContent
-                onRefresh={() => Promise.all([pitchesQuery.refetch(), optionsQuery.refetch()])}>
-                <PitchContent
-                  pitches={items}
-                  shownPitch={shownPitch}
-                  options={options}
-                  onSelect={setSelectedId}
-                />
-              </ScrollContent>
+              <PitchContent
+                pitches={items}
+                shownPitch={shownPitch}
+                options={options}
+                onSelect={setSelectedId}
+                onRefresh={() => Promise.all([pitchesQuery.refetch(), optionsQuery.refetch()])}
+              />
             )}
           </QueryView>
         )}
