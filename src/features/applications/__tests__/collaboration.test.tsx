@@ -95,6 +95,36 @@ describe('comments', () => {
   });
 });
 
+describe('recording summary', () => {
+  const RECORDING = {
+    kind: 'recording',
+    id: 'recording-1',
+    actorId: COLLEAGUE.id,
+    title: 'Intro call',
+    isDraft: false,
+    createdAt: new Date().toISOString(),
+    summary: {
+      isModelWritten: false,
+      keyPoints: [1, 2, 3, 4].map(number => ({text: `Point ${number}`})),
+    },
+  };
+
+  it('shows the first three key points', async () => {
+    await renderApplication({section: 'activity', activity: [RECORDING]});
+
+    expect(await screen.findAllByText(/^Point \d$/)).toHaveLength(3);
+  });
+
+  it('opens its recording', async () => {
+    const requests = stubApi('GET /recordings/:id', buildErrorResponse(404, 'not_found'));
+    const {user} = await renderApplication({section: 'activity', activity: [RECORDING]});
+
+    await user.press(await screen.findByText('Intro call'));
+
+    await waitFor(() => expect(requests.at(-1).params.id).toBe(RECORDING.id));
+  });
+});
+
 describe('documents', () => {
   const FILE = {id: 'file-1', name: 'Shares.pdf', contentType: 'application/pdf', sizeBytes: 900};
 
@@ -130,6 +160,27 @@ describe('documents', () => {
 
     expect(await screen.findByText('Choose a file of 100 MB or less.')).toBeOnTheScreen();
     expect(uploads).toEqual([]);
+  });
+
+  it('shows how much of a file the server has received', async () => {
+    stubApi('POST /uploads', {uploadUrl: '/uploads/1', offset: FILE.sizeBytes / 2});
+    stubApi('POST /uploads/1', () => new Promise(() => {}));
+
+    await attachFile(FILE);
+
+    expect(
+      await screen.findByRole('progressbar', {name: 'Uploading Shares.pdf', value: {now: 50}}),
+    ).toBeOnTheScreen();
+  });
+
+  it('attaches an uploaded file as the chosen kind', async () => {
+    stubApi('POST /uploads', {uploadUrl: '/uploads/1', offset: FILE.sizeBytes});
+    const attachments = stubApi('POST /applications/:id/documents');
+
+    await attachFile(FILE);
+
+    await screen.findByText('Shares.pdf was uploaded.');
+    expect(attachments[0].body.kind).toBe('cap_table');
   });
 
   it('discards a cancelled upload on the server', async () => {

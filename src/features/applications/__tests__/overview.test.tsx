@@ -47,6 +47,30 @@ describe('score', () => {
   });
 });
 
+describe('facts', () => {
+  it('opens the pitch from its badge', async () => {
+    const pitchRequests = stubApi(
+      'GET /applications/:id/pitch',
+      buildErrorResponse(404, 'not_found'),
+    );
+    await renderApplication({detail: buildDetail({pitchDurationSec: 74.6})});
+    const badge = await screen.findByText('1:15 pitch');
+
+    fireEvent(badge, 'accessibilityAction', {nativeEvent: {actionName: 'activate'}});
+
+    await waitFor(() => expect(pitchRequests[0].params.id).toBe(APPLICATION_ID));
+  });
+
+  it('lists the imported fields with their values', async () => {
+    const extraFields = [{label: 'Referred by', value: 'Ada Lind'}];
+
+    await renderApplication({detail: buildDetail({extraFields})});
+
+    expect(await screen.findByRole('heading', {name: 'Imported fields'})).toBeOnTheScreen();
+    expect(screen.getByText('Ada Lind')).toBeOnTheScreen();
+  });
+});
+
 describe('loading', () => {
   it('opens offline with the card of a cached list', async () => {
     stubApi('GET /applications', buildPage([buildCard({id: APPLICATION_ID})]));
@@ -78,6 +102,17 @@ describe('currency', () => {
     await renderApplication();
 
     expect(await screen.findByText('≈ $900K')).toBeOnTheScreen();
+  });
+
+  it('saves the currency chosen in Settings', async () => {
+    stubApi('GET /fact-options', {currencies: [{code: 'SEK', name: 'Swedish krona'}]});
+    stubApi('PATCH /me', ({body}) => buildUser(body));
+    const {user} = await renderApp({path: 'settings'});
+    await user.press(await screen.findByRole('button', {name: /Currency/}));
+
+    await user.press(await screen.findByText('SEK · Swedish krona'));
+
+    expect(await screen.findByText('SEK')).toBeOnTheScreen();
   });
 
   it.each([
