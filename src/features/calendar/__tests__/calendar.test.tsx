@@ -1,7 +1,8 @@
-import {fireEvent, screen, waitFor} from '@testing-library/react-native';
+import {fireEvent, fireEventAsync, screen, waitFor} from '@testing-library/react-native';
 import {addDays} from 'date-fns/addDays';
 import {addMinutes} from 'date-fns/addMinutes';
 import {addMonths} from 'date-fns/addMonths';
+import {format} from 'date-fns/format';
 import {startOfMonth} from 'date-fns/startOfMonth';
 import {Linking} from 'react-native';
 
@@ -47,6 +48,16 @@ describe('calendar', () => {
     await user.press(await screen.findByRole('tab', {name: 'Agenda'}));
 
     expect(await screen.findAllByText('Partner meeting')).toHaveLength(2);
+  });
+
+  it('pages to the next month with a screen reader action', async () => {
+    await renderCalendar([]);
+    const expectedMonth = format(addMonths(new Date(), 1), 'MMMM yyyy');
+    const pager = await screen.findByRole('adjustable', {name: 'Month'});
+
+    fireEvent(pager, 'accessibilityAction', {nativeEvent: {actionName: 'increment'}});
+
+    expect(await findButton(`${expectedMonth}, go to date`)).toBeOnTheScreen();
   });
 
   it('prefetches the previous and the next month', async () => {
@@ -108,6 +119,40 @@ describe('calendar', () => {
     await user.press(retryButton);
 
     expect(await screen.findByText('Partner meeting')).toBeOnTheScreen();
+  });
+});
+
+describe('agenda', () => {
+  async function renderAgendaAfterMeeting() {
+    const {user} = await renderCalendar([
+      buildMeeting({startAt: addDays(new Date(), -7).toISOString()}),
+    ]);
+    await user.press(await screen.findByRole('tab', {name: 'Agenda'}));
+    return findButton('Show later');
+  }
+
+  it('adds earlier days when the user scrolls towards its start', async () => {
+    const listChild = await renderAgendaAfterMeeting();
+
+    await fireEventAsync(listChild, 'startReached', {distanceFromStart: 100});
+
+    expect(screen.getByText('Partner meeting')).toBeOnTheScreen();
+  });
+
+  it('adds no earlier days before the user scrolls', async () => {
+    const listChild = await renderAgendaAfterMeeting();
+
+    await fireEventAsync(listChild, 'startReached', {distanceFromStart: 0});
+
+    expect(screen.queryByText('Partner meeting')).not.toBeOnTheScreen();
+  });
+
+  it('adds earlier days when it is pulled down', async () => {
+    const listChild = await renderAgendaAfterMeeting();
+
+    await fireEventAsync(listChild, 'refresh');
+
+    expect(screen.getByText('Partner meeting')).toBeOnTheScreen();
   });
 });
 

@@ -18,6 +18,10 @@ import {EmptyDayCard} from './EmptyDayCard';
 import {LoadState} from './LoadState';
 import {MeetingRow} from './MeetingRow';
 
+/** Keeps the visible rows in place when earlier days are inserted above them. */
+const SCROLL_ANCHORING = {minIndexForVisible: 0};
+const START_THRESHOLD_IN_VIEWPORTS = 0.5;
+
 function AgendaItem({meeting, ...dayProps}: AgendaRow): ReactElement {
   const {tw} = useTheme();
   return (
@@ -53,17 +57,23 @@ function renderDayHeader(dayKey: unknown): ReactElement {
   return <DayHeader dayKey={String(dayKey)} />;
 }
 
-export function AgendaView({
-  attendeeId,
-  selectedDay,
-  onSelectDay,
-}: CalendarViewProps): ReactElement {
+function AgendaPages({attendeeId, selectedDay, onSelectDay}: CalendarViewProps): ReactElement {
   const {t} = useTranslation('calendar');
   const {tw} = useTheme();
   // Scrolling moves `selectedDay`, which must not rebuild the list.
   const [anchorDay] = useState(selectedDay);
   const agenda = useAgenda(attendeeId, anchorDay);
-  const refreshProps = usePullToRefresh(agenda.refetch);
+  const refreshProps = usePullToRefresh(() => {
+    agenda.showEarlier();
+    return agenda.refetch();
+  });
+
+  function handleStartReached({distanceFromStart}: {distanceFromStart: number}): void {
+    // The list also reports its start on opening, before the user has scrolled.
+    if (distanceFromStart > 0) {
+      agenda.showEarlier();
+    }
+  }
 
   const header = (
     <Button
@@ -98,10 +108,18 @@ export function AgendaView({
         ListHeaderComponent={header}
         ListFooterComponent={footer}
         ListFooterComponentStyle={[tw`px-4`, {paddingBottom: FLOATING_BUTTON_CLEARANCE}]}
+        maintainVisibleContentPosition={SCROLL_ANCHORING}
+        onStartReached={agenda.unloadedMonth ? undefined : handleStartReached}
+        onStartReachedThreshold={START_THRESHOLD_IN_VIEWPORTS}
         onEndReached={agenda.unloadedMonth ? undefined : agenda.showLater}
         onScrollToIndexFailed={noop}
         {...refreshProps}
       />
     </CalendarProvider>
   );
+}
+
+export function AgendaView(props: CalendarViewProps): ReactElement {
+  // Another attendee's list may lack the row that anchors the scroll position.
+  return <AgendaPages key={props.attendeeId} {...props} />;
 }

@@ -1,20 +1,20 @@
 import {addMonths} from 'date-fns/addMonths';
+import {format} from 'date-fns/format';
 import {isSameDay} from 'date-fns/isSameDay';
 import {isSameMonth} from 'date-fns/isSameMonth';
 import {parseISO} from 'date-fns/parseISO';
 import {startOfMonth} from 'date-fns/startOfMonth';
 import {createContext, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
 import {Calendar, type DateData} from 'react-native-calendars';
 
-import {Card} from '@shared/components';
 import {useRequiredContext} from '@shared/hooks/useRequiredContext';
 import {useTheme} from '@shared/hooks/useTheme';
 import {formatDayKey} from '@shared/utils/days';
 
 import {useWeekStart} from '../hooks/useWeekDays';
 import {DayCell, type DaySelection} from './DayCell';
-import {SwipePager} from './SwipePager';
-import {WeekdayLabels} from './WeekdayLabels';
+import {PeriodCard} from './PeriodCard';
 
 const GRID_THEME = {calendarBackground: 'transparent', weekVerticalMargin: 0};
 
@@ -43,24 +43,31 @@ function MonthDay({date}: MonthDayProps): ReactElement | null {
   );
 }
 
+function EmptyHeader(): null {
+  return null;
+}
+
 export function MonthGrid(selection: DaySelection): ReactElement {
+  const {t} = useTranslation('calendar');
   const {tw} = useTheme();
   const weekStart = useWeekStart();
   const monthKey = formatDayKey(startOfMonth(selection.selectedDay));
   return (
-    <Card style={tw`overflow-hidden px-[3px] pb-1 pt-3`}>
-      <SwipePager onPage={step => selection.onSelectDay(addMonths(selection.selectedDay, step))}>
-        <DaySelectionContext value={selection}>
-          <Calendar
-            key={monthKey}
-            current={monthKey}
-            firstDay={weekStart}
-            theme={GRID_THEME}
-            customHeader={WeekdayLabels}
-            dayComponent={MonthDay}
-          />
-        </DaySelectionContext>
-      </SwipePager>
-    </Card>
+    <PeriodCard
+      label={t('views.month')}
+      valueText={format(selection.selectedDay, 'MMMM yyyy')}
+      onPage={step => selection.onSelectDay(addMonths(selection.selectedDay, step))}>
+      <DaySelectionContext value={selection}>
+        <Calendar
+          key={monthKey}
+          current={monthKey}
+          firstDay={weekStart}
+          theme={GRID_THEME}
+          customHeader={EmptyHeader}
+          dayComponent={MonthDay}
+          style={tw`pl-0 pr-0`}
+        />
+      </DaySelectionContext>
+    </PeriodCard>
   );
 }

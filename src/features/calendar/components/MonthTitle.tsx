@@ -16,7 +16,8 @@ interface MonthTitleProps {
 export function MonthTitle({day, onSelectDay}: MonthTitleProps): ReactElement {
   const {t} = useTranslation('calendar');
   const {tw} = useTheme();
-  const month = format(day, useIsNarrow() ? 'MMM yyyy' : 'MMMM yyyy');
+  const isNarrow = useIsNarrow();
+  const month = format(day, 'MMMM yyyy');
   return (
     <DateTimeField mode="date" title={t('goToDate')} value={day} onConfirm={onSelectDay}>
       {openPicker => (
@@ -25,7 +26,7 @@ export function MonthTitle({day, onSelectDay}: MonthTitleProps): ReactElement {
           onPress={openPicker}
           style={tw`min-h-11 justify-center`}>
           <AppText variant="subheading" numberOfLines={1}>
-            {month}
+            {isNarrow ? format(day, 'MMM yyyy') : month}
           </AppText>
         </Touchable>
       )}

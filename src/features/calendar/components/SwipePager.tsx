@@ -1,16 +1,17 @@
-import type {ReactElement, ReactNode} from 'react';
+import {useNavigation} from '@react-navigation/native';
+import {useEffect, type ReactElement, type ReactNode} from 'react';
 import {Gesture, GestureDetector} from 'react-native-gesture-handler';
 import Animated, {useAnimatedStyle, useSharedValue, withSpring} from 'react-native-reanimated';
 import {scheduleOnRN} from 'react-native-worklets';
 
 import {SPRING} from '@shared/constants/theme.config';
 
-const ACTIVATION_DISTANCE = 16;
+const ACTIVATION_DISTANCE = 10;
 const PAGE_DISTANCE = 60;
 const FADE_DISTANCE = 240;
 const FLING_PROJECTION_SEC = 0.1;
 
-interface SwipePagerProps {
+export interface SwipePagerProps {
   /** `step` is 1 for the next period and -1 for the previous one. */
   onPage: (step: number) => void;
   children: ReactNode;
@@ -18,6 +19,7 @@ interface SwipePagerProps {
 
 /** Follows a sideways swipe, then slides the next period in from the opposite side. */
 export function SwipePager({onPage, children}: SwipePagerProps): ReactElement {
+  const navigation = useNavigation();
   const offsetX = useSharedValue(0);
   const slideStyle = useAnimatedStyle(() => ({
     opacity: Math.max(0, 1 - Math.abs(offsetX.get()) / FADE_DISTANCE),
@@ -36,6 +38,9 @@ export function SwipePager({onPage, children}: SwipePagerProps): ReactElement {
       }
       offsetX.set(withSpring(0, SPRING));
     });
+
+  // iOS 26 goes back on a right swipe anywhere on the screen; this limits it to the left edge.
+  useEffect(() => navigation.setOptions({fullScreenGestureEnabled: false}), [navigation]);
 
   return (
     <GestureDetector gesture={swipeGesture} touchAction="pan-y">

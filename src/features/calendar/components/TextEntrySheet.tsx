@@ -44,9 +44,11 @@ function TextEntry({field, text, onChange, onClose}: TextEntrySheetProps): React
         multiline={isMultiline}
         autoCorrect={isMultiline}
         autoCapitalize={isMultiline ? 'sentences' : 'none'}
+        enterKeyHint={isMultiline ? 'enter' : 'done'}
         value={typedText}
         error={error}
         onChangeText={changeText}
+        onSubmitEditing={isMultiline || error ? undefined : onClose}
       />
       <Button label={t('common:actions.done')} disabled={error !== undefined} onPress={onClose} />
     </>

@@ -2,7 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {View, type ViewStyle} from 'react-native';
 import {GestureDetector} from 'react-native-gesture-handler';
-import Animated, {useAnimatedStyle} from 'react-native-reanimated';
+import Animated from 'react-native-reanimated';
 
 import type {MeetingItem} from '@core/api/generated';
 import {AppText, Icon} from '@shared/components';
@@ -40,11 +40,9 @@ export function TimelineBlock({placement, onMove}: TimelineBlockProps): ReactEle
   const navigation = useNavigation();
   const formatTimeRange = useTimeRangeFormat();
   const syncState = useSyncState(meeting);
-  const {dragGesture, offsetY, shiftMin} = useBlockDrag(startMinute, droppedShiftMin =>
+  const {dragGesture, positionStyle, shiftMin} = useBlockDrag(startMinute, droppedShiftMin =>
     onMove(meeting, shiftStart(meeting, droppedShiftMin)),
   );
-  const dragStyle = useAnimatedStyle(() => ({transform: [{translateY: offsetY.get()}]}));
-
   const {application} = meeting;
   const tone = TONES[application ? pickByName(application.name, APPLICATION_TONES) : 'primary'];
   const isDragged = shiftMin !== null;
@@ -58,7 +56,6 @@ export function TimelineBlock({placement, onMove}: TimelineBlockProps): ReactEle
     maxFontSizeMultiplier: MAX_FONT_SCALE,
   } as const;
   const frame: ViewStyle = {
-    top: startMinute * TIMELINE.pointsPerMinute,
     height: (endMinute - startMinute) * TIMELINE.pointsPerMinute,
     left: `${(100 * columnIndex) / columnCount}%`,
     width: `${100 / columnCount}%`,
@@ -68,7 +65,7 @@ export function TimelineBlock({placement, onMove}: TimelineBlockProps): ReactEle
     <GestureDetector gesture={dragGesture}>
       <Animated.View
         testID={isDragged ? 'dragged-meeting' : undefined}
-        style={[tw.style('absolute py-px pl-1', isDragged && 'z-10'), frame, dragStyle]}>
+        style={[tw.style('absolute top-0 py-px pl-1', isDragged && 'z-10'), frame, positionStyle]}>
         <TapTarget
           label={joinDetails(title, timeRange)}
           onPress={() => navigation.navigate('Meeting', {meetingId: meeting.id})}

@@ -1,6 +1,7 @@
 import {useState} from 'react';
+import type {ViewStyle} from 'react-native';
 import {Gesture, type PanGesture} from 'react-native-gesture-handler';
-import {clamp, useSharedValue, type SharedValue} from 'react-native-reanimated';
+import {clamp, useAnimatedStyle, useSharedValue, type AnimatedStyle} from 'react-native-reanimated';
 import {scheduleOnRN} from 'react-native-worklets';
 
 import {usePlatform} from '@shared/hooks/usePlatform';
@@ -12,7 +13,8 @@ const LONG_PRESS_DURATION_MS = 300;
 
 interface BlockDrag {
   dragGesture: PanGesture;
-  offsetY: SharedValue<number>;
+  /** Sets the vertical position, at rest too, so that a drop never shows the previous time. */
+  positionStyle: AnimatedStyle<ViewStyle>;
   /** The minutes by which the block would move if dropped now; null while it is not dragged. */
   shiftMin: number | null;
 }
@@ -21,9 +23,11 @@ interface BlockDrag {
 export function useBlockDrag(startMinute: number, onDrop: (shiftMin: number) => void): BlockDrag {
   const {haptics} = usePlatform();
   const [shiftMin, setShiftMin] = useState<number | null>(null);
-  const offsetY = useSharedValue(0);
+  const draggedY = useSharedValue(0);
   const snappedShiftMin = useSharedValue(0);
   const {dragStepMin, pointsPerMinute} = TIMELINE;
+  const restingY = startMinute * pointsPerMinute;
+  const isDragged = shiftMin !== null;
   const minStepCount = Math.ceil(-startMinute / dragStepMin);
   const maxStepCount = Math.floor((MINUTES_PER_DAY - 1 - startMinute) / dragStepMin);
 
@@ -38,19 +42,20 @@ export function useBlockDrag(startMinute: number, onDrop: (shiftMin: number) => 
       onDrop(finalShiftMin);
     }
     setShiftMin(null);
-    offsetY.set(0);
   }
 
   const dragGesture = Gesture.Pan()
     .activateAfterLongPress(LONG_PRESS_DURATION_MS)
     .onStart(() => {
+      draggedY.set(restingY);
       snappedShiftMin.set(0);
       scheduleOnRN(previewShift, 0);
     })
     .onUpdate(({translationY}) => {
       const stepHeight = dragStepMin * pointsPerMinute;
-      offsetY.set(clamp(translationY, minStepCount * stepHeight, maxStepCount * stepHeight));
-      const nextShiftMin = Math.round(offsetY.get() / stepHeight) * dragStepMin;
+      const offsetY = clamp(translationY, minStepCount * stepHeight, maxStepCount * stepHeight);
+      draggedY.set(restingY + offsetY);
+      const nextShiftMin = Math.round(offsetY / stepHeight) * dragStepMin;
       if (nextShiftMin !== snappedShiftMin.get()) {
         snappedShiftMin.set(nextShiftMin);
         scheduleOnRN(previewShift, nextShiftMin);
@@ -60,5 +65,9 @@ export function useBlockDrag(startMinute: number, onDrop: (shiftMin: number) => 
       scheduleOnRN(finishDrag, isCompleted ? snappedShiftMin.get() : 0);
     });
 
-  return {dragGesture, offsetY, shiftMin};
+  const positionStyle = useAnimatedStyle<ViewStyle>(() => ({
+    transform: [{translateY: isDragged ? draggedY.get() : restingY}],
+  }));
+
+  return {dragGesture, positionStyle, shiftMin};
 }

@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import type {TextInput} from 'react-native';
 
 import type {TextFieldProps} from '@shared/components/TextField';
+import {FONT_FAMILIES} from '@shared/constants/theme.config';
 
 import {validateTitle} from '../services/meetingValidation';
 
@@ -33,6 +34,7 @@ export function useTitleField(title: string): TitleField {
       label: t('form.title'),
       placeholder: t('form.title'),
       enterKeyHint: 'done',
+      inputStyle: {fontFamily: FONT_FAMILIES.semibold},
       value: title,
       error: isChecked ? error : undefined,
       inputRef: input => {

@@ -1,5 +1,6 @@
 export const calendar = {
   views: {month: 'Month', agenda: 'Agenda', day: 'Day'},
+  week: 'Week',
   goToDate: 'Go to date',
   goToDateLabel: '{{month}}, go to date',
   newMeeting: 'New meeting',
