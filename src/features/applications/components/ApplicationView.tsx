@@ -105,6 +105,7 @@ export function ApplicationView({
         ListHeaderComponent={listHeader}
         ListFooterComponent={isActivity ? <ActivityFooter activity={activity} /> : null}
         maintainVisibleContentPosition={{disabled: true}}
+        keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={tw`px-4 pb-4 pt-1`}
         onScroll={event => setIsScrolled(event.nativeEvent.contentOffset.y > TITLE_SCROLL_OFFSET)}

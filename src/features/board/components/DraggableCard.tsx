@@ -65,7 +65,8 @@ function DraggableCardView({card, nextMeetingTime, onMove}: DraggableCardProps):
           style={tw`absolute inset-0 rounded-[18px] border-[1.5px] border-dashed border-secondary/40`}
         />
       )}
-      <View style={isDragged && tw`opacity-0`}>
+      {/* A flattened view that gains opacity re-parents its children, which can end the drag. */}
+      <View collapsable={false} style={isDragged && tw`opacity-0`}>
         <GestureDetector gesture={dragGesture}>
           <View collapsable={false}>
             <TapTarget onPress={openApplication}>

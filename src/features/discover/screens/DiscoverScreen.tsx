@@ -26,6 +26,7 @@ export function DiscoverScreen(): ReactElement {
     <Hint id="discover" title={t('hints.discover.title')} body={t('hints.discover.body')}>
       <SegmentedControl
         isCompact
+        isOverMedia={mode === 'feed'}
         options={DISCOVER_MODES.map(value => ({value, label: t(`modes.${value}`)}))}
         value={mode}
         onChange={setMode}
