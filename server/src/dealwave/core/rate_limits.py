@@ -3,17 +3,19 @@
 from limits import RateLimitItem
 from limits.aio.storage import RedisStorage
 from limits.aio.strategies import MovingWindowRateLimiter
+from redis.asyncio import Redis
 
 from dealwave.core.errors import RateLimitError
-from dealwave.core.settings import Settings
 
 
 class RateLimiter:
-    def __init__(self, settings: Settings) -> None:
+    def __init__(self, redis: Redis, namespace: str) -> None:
         storage = RedisStorage(
-            f"async+{settings.redis_url}",
+            "async+redis://",
             implementation="redispy",
-            key_prefix=f"{settings.redis_namespace}:limits",
+            key_prefix=f"{namespace}:limits",
+            # A documented option that the library's annotations omit.
+            connection_pool=redis.connection_pool,  # type: ignore[arg-type]
         )
         self.strategy = MovingWindowRateLimiter(storage)
 

@@ -34,7 +34,7 @@ class Runtime:
             socket_timeout=REDIS_TIMEOUT_SEC,
         )
         self.storage = MediaStorage(settings.media_directory)
-        self.rate_limiter = RateLimiter(settings)
+        self.rate_limiter = RateLimiter(self.redis, settings.redis_namespace)
         self.send_job = integrations.create_job_sender(settings)
 
     @asynccontextmanager
