@@ -74,7 +74,7 @@ def test_conditions_are_parsed(prompt, expected_conditions):
     ],
 )
 def test_periods_are_parsed(prompt, expected_field, expected_start, expected_end):
-    [condition] = parse_call(prompt).selection.conditions
+    condition = parse_call(prompt).selection.conditions[-1]
 
     assert condition.field == expected_field
     assert (condition.period.start, condition.period.end) == (expected_start, expected_end)

@@ -4,6 +4,7 @@ import re
 from collections.abc import Sequence
 from dataclasses import dataclass
 
+import numpy as np
 from anyio import to_thread
 from pocketsphinx import Decoder
 
@@ -12,6 +13,8 @@ from dealwave.transcription.language_model import create_restricted_decoder
 from dealwave.transcription.transcriber import Utterance
 
 DECODER_FRAMES_PER_SEC = 100
+# About -55 dBFS.
+NOISE_FLOOR_RMS = 60
 # Bounds the states searched per frame, so that noisy audio cannot slow decoding down.
 SEARCH_OPTIONS = {"maxhmmpf": 3000}
 SENTENCE_PAUSE_SEC = 0.3
@@ -33,10 +36,18 @@ def create_decoder(example_sentences: Sequence[str]) -> Decoder:
     return Decoder(loglevel="FATAL", **SEARCH_OPTIONS)
 
 
+def add_noise_floor(samples: Samples) -> Samples:
+    """Fill digital silence, as in synthesised speech, which the acoustic model mishears."""
+    noise = np.random.default_rng(0).normal(0, NOISE_FLOOR_RMS, len(samples))
+    limits = np.iinfo(np.int16)
+    return np.clip(samples + noise, limits.min, limits.max).astype(np.int16)
+
+
 def recognize_words(samples: Samples, example_sentences: Sequence[str]) -> list[TimedWord]:
     decoder = create_decoder(example_sentences)
+    audio = add_noise_floor(samples) if example_sentences else samples
     decoder.start_utt()
-    decoder.process_raw(samples.tobytes(), full_utt=True)
+    decoder.process_raw(audio.tobytes(), full_utt=True)
     decoder.end_utt()
     return [
         TimedWord(

@@ -21,11 +21,11 @@ function TableCell({cell, layout, isHeader}: TableCellProps): ReactElement {
   const openLink = useLinkTo();
   const linkPath = cell?.linkPath;
   const cellStyle = tw.style('justify-center py-1.5', (linkPath || !isHeader) && 'min-h-11');
-  const textStyle = tw.style(layout.isNumeric && 'text-right', !isHeader && 'text-[14px]');
+  const textStyle = tw.style(layout.isRightAligned && 'text-right', !isHeader && 'text-[14px]');
   return (
     <View
       role={isHeader ? 'columnheader' : 'cell'}
-      style={{width: layout.minWidth, flexGrow: layout.flexGrow}}>
+      style={{width: layout.minWidth, flexGrow: layout.flexGrow, paddingLeft: layout.paddingLeft}}>
       {linkPath ? (
         <Touchable role="link" onPress={() => openLink(linkPath)} style={cellStyle}>
           <AppText variant="caption" weight="semibold" color="primary" style={textStyle}>

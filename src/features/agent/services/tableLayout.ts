@@ -14,6 +14,8 @@ export interface ColumnLayout {
   /** The column's share of any spare width. */
   flexGrow: number;
   isNumeric: boolean;
+  isRightAligned: boolean;
+  paddingLeft: number;
 }
 
 /** Text may wrap onto a second line between words; a figure may not. */
@@ -26,15 +28,20 @@ function getLineLength(text: string): number {
 
 /** Rows are laid out one by one, so the widths that align them are estimated from the text. */
 export function computeColumnLayouts(rows: TextRun[][], fontScale: number): ColumnLayout[] {
-  return unzip(rows).map(cells => {
+  return unzip(rows).map((cells, index) => {
     const texts = cells.map(({text}) => text);
     const lineLength = clamp(
       Math.max(...texts.map(getLineLength)),
       MIN_LINE_LENGTH,
       MAX_LINE_LENGTH,
     );
+    const isRightAligned = index > 0 && texts.slice(1).every(text => text.length <= MAX_LINE_LENGTH);
+    // Left-aligned text would otherwise start right beside a right-aligned neighbour.
+    const paddingLeft = index > 0 && !isRightAligned ? CELL_GAP : 0;
     return {
-      minWidth: lineLength * CHARACTER_WIDTH * fontScale,
+      isRightAligned,
+      paddingLeft,
+      minWidth: lineLength * CHARACTER_WIDTH * fontScale + paddingLeft,
       flexGrow: Math.max(...texts.map(text => text.length)),
       isNumeric: texts.slice(1).every(text => FIGURE_PATTERN.test(text)),
     };

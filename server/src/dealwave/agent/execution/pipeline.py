@@ -20,6 +20,7 @@ from dealwave.agent.voice.transcription import transcribe_prompt
 from dealwave.llm.client import is_model_configured
 
 MAX_PLANNING_STEP_COUNT = 3
+PROPOSALS_ONLY_NOTE = "Nothing changes until you confirm."
 STEP_LIMIT_NOTE = "I stopped at my limit of steps, so this answer may be incomplete."
 
 
@@ -33,21 +34,22 @@ def list_completed_calls(results: Sequence[ThreadResult]) -> list[CompletedCall]
     return [completed for result in results for completed in result.completed_calls]
 
 
+def list_blocks(result: ThreadResult) -> list[Block]:
+    return [block for completed in result.completed_calls for block in completed.result.blocks]
+
+
 def compose_markdown(answer: Answer) -> str:
-    results, last_plan = answer.results, answer.last_plan
+    sections, last_plan = list(filter(list_blocks, answer.results)), answer.last_plan
     blocks: list[Block] = []
-    for result in results:
-        if len(results) > 1:
-            blocks.append(Heading(result.title))
-        blocks += [
-            block for completed in result.completed_calls for block in completed.result.blocks
-        ]
-        blocks.append(BulletList("Takeaways", result.takeaways))
+    for section in sections:
+        if len(sections) > 1:
+            blocks.append(Heading(section.title))
+        blocks += [*list_blocks(section), BulletList("Takeaways", section.takeaways)]
     if last_plan.reply:
         blocks.append(Paragraph(last_plan.reply))
     if last_plan.threads and last_plan.needs_results:
         blocks.append(Paragraph(STEP_LIMIT_NOTE))
-    return render_markdown(blocks)
+    return render_markdown(blocks or [Paragraph(PROPOSALS_ONLY_NOTE)])
 
 
 async def store_answer(progress: RunProgress, answer: Answer) -> None:

@@ -2,7 +2,7 @@
 
 import unicodedata
 from collections.abc import Sequence
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 
 from dealwave.agent.grammar.tokens import IncompleteRequestError, NotUnderstoodError
 from dealwave.agent.parsing.parser import PromptParser
@@ -11,7 +11,7 @@ from dealwave.agent.planners.planner import CompletedCall, PlanningRequest
 from dealwave.agent.planners.titles import build_title
 from dealwave.agent.plans.calls import Plan, ThreadPlan
 from dealwave.agent.tools.context import get_local_date
-from dealwave.agent.vocabulary.fund_terms import find_similar_name, load_fund_terms
+from dealwave.agent.vocabulary.fund_terms import FundTerms, find_similar_name, load_fund_terms
 from dealwave.core.runtime import Runtime
 from dealwave.core.schemas import MAX_NAME_LENGTH
 
@@ -42,6 +42,10 @@ class RulePlanner:
         text = prompt[error.tokens[0].start : error.tokens[0].end][:MAX_NAME_LENGTH]
         async with self.runtime.begin_transaction() as session:
             similar_name = await find_similar_name(session, user=self.request.user, text=text)
+        if similar_name:
+            # The lexicon holds only the names that the prompt spells correctly.
+            lexicon = {**FundTerms([similar_name]).build_lexicon(), **parser.lexicon}
+            parser = replace(parser, lexicon=lexicon)
         return Plan(
             reply=describe_problem(prompt, error),
             suggestions=list_suggestions(parser, prompt, error, similar_name),

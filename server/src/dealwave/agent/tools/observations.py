@@ -35,7 +35,7 @@ def describe_weakness(applications: Sequence[Application]) -> str | None:
         score, category = min((application.scores[category], category) for category in Category)
         label = CATEGORY_LABELS[category].lower()
         if category in application.missing_categories:
-            return f"{application.name} has provided nothing on its {label} yet."
+            return f"{application.name} has no {label} evidence yet."
         if score < WEAK_SCORE:
             return f"{application.name} is held back by its {label} ({score})."
     return None

@@ -4,6 +4,8 @@ from collections.abc import Callable
 
 from dealwave.agent.answers.blocks import Block, Caption, Paragraph
 from dealwave.agent.plans.calls import MoveStageCall, RequestDocumentCall, SetLeadCall
+from dealwave.agent.plans.fields import TextField
+from dealwave.agent.plans.selection import list_text_values
 from dealwave.agent.schemas import (
     ActionPayload,
     MoveStagePayload,
@@ -40,7 +42,8 @@ async def propose_changes(
     changes = [build_change(application) for (application,) in rows]
     proposals = [change for change in changes if not isinstance(change, Paragraph)]
     blocks: list[Block] = [change for change in changes if isinstance(change, Paragraph)]
-    if proposals:
+    # The cards of named startups need no caption to say how they were chosen.
+    if proposals and not list_text_values(query.selection.conditions, TextField.NAME):
         summary = f"{format_count(len(proposals), 'change')} proposed"
         blocks.append(Caption([*query.labels, summary]))
     return ToolResult(

@@ -22,7 +22,7 @@ from dealwave.applications.models import Application
 from dealwave.applications.scope import select_visible_applications
 from dealwave.core.database import DatabaseSession
 
-MIN_NAME_SIMILARITY = 0.25
+MIN_NAME_SIMILARITY = 0.3
 
 
 @dataclass(frozen=True)
