@@ -5,6 +5,7 @@ from datetime import date
 import pytest
 from hypothesis import given, settings, strategies
 
+from dealwave.agent.grammar.lexer import tokenize_text
 from dealwave.agent.grammar.tokens import IncompleteRequestError, NotUnderstoodError
 from dealwave.agent.parsing.parser import PromptParser
 from dealwave.agent.parsing.refusals import EXAMPLE_PROMPTS, list_suggestions, quote_parts
@@ -124,6 +125,12 @@ def test_unusable_part_is_reported(prompt, expected_part):
 def test_incomplete_request_gets_a_reply(prompt):
     with pytest.raises(IncompleteRequestError):
         PARSER.parse_prompt(prompt)
+
+
+def test_every_paraphrase_expands_to_known_words():
+    tokens = [token for text, _ in list_paraphrases() for token in tokenize_text(text, LEXICON)]
+
+    assert [token.value for token in tokens if token.kind == "unknown"] == []
 
 
 def test_every_offered_example_is_understood():

@@ -35,7 +35,8 @@ export function computeColumnLayouts(rows: TextRun[][], fontScale: number): Colu
       MIN_LINE_LENGTH,
       MAX_LINE_LENGTH,
     );
-    const isRightAligned = index > 0 && texts.slice(1).every(text => text.length <= MAX_LINE_LENGTH);
+    const isRightAligned =
+      index > 0 && texts.slice(1).every(text => text.length <= MAX_LINE_LENGTH);
     // Left-aligned text would otherwise start right beside a right-aligned neighbour.
     const paddingLeft = index > 0 && !isRightAligned ? CELL_GAP : 0;
     return {

@@ -7,7 +7,7 @@ from dealwave.agent.grammar.numbers import MAX_NUMBER_WORD_COUNT, parse_quantity
 from dealwave.agent.grammar.tokens import Token
 from dealwave.agent.plans.selection import Period
 from dealwave.agent.vocabulary.kinds import Kind
-from dealwave.agent.vocabulary.lexicon import Lexicon, Symbol, load_base_lexicon
+from dealwave.agent.vocabulary.lexicon import Lexicon, Symbol, load_literal_lexicon
 from dealwave.agent.vocabulary.words import Phrase, Word, split_words
 
 MAX_PHRASE_WORD_COUNT = 16
@@ -18,7 +18,9 @@ def look_up_phrase(phrase: Phrase, lexicon: Lexicon) -> list[Symbol]:
         return [(Kind.NUMBER, quantity)]
     meaning = lexicon.get(phrase)
     if isinstance(meaning, str):
-        return [(token.kind, token.value) for token in tokenize_text(meaning, load_base_lexicon())]
+        return [
+            (token.kind, token.value) for token in tokenize_text(meaning, load_literal_lexicon())
+        ]
     return [meaning] if meaning else []
 
 

@@ -79,7 +79,7 @@ def correct_spelling(
         corrected = f"{corrected[: token.start]}{' '.join(words)}{corrected[token.end :]}"
     if similar_name is None:
         return [corrected]
-    return [corrected, f"{prompt[: tokens[0].start]}{similar_name}{prompt[tokens[0].end :]}"]
+    return [f"{prompt[: tokens[0].start]}{similar_name}{prompt[tokens[0].end :]}", corrected]
 
 
 def rephrase_without(parser: PromptParser, prompt: str, tokens: Sequence[Token]) -> list[str]:
@@ -126,6 +126,7 @@ def list_suggestions(
         rephrasings += correct_spelling(parser, prompt, error.tokens, similar_name)
         rephrasings += rephrase_without(parser, prompt, error.tokens)
     understood = [text for text in rephrasings if " " in text and is_understood(parser, text)]
-    return list(dict.fromkeys([*understood, *list_close_examples(parser, prompt)]))[
-        :SUGGESTION_COUNT
-    ]
+    suggestions: dict[str, str] = {}
+    for text in (*understood, *list_close_examples(parser, prompt)):
+        suggestions.setdefault(text.casefold(), text)
+    return list(suggestions.values())[:SUGGESTION_COUNT]

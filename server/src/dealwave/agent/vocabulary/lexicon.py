@@ -111,6 +111,12 @@ def index_entries(entries: Iterable[tuple[str, Symbol | str]]) -> dict[Phrase, S
 
 
 @cache
+def load_literal_lexicon() -> Lexicon:
+    """The phrases in which paraphrases are written, so that none can expand into itself."""
+    return index_entries(list_entries())
+
+
+@cache
 def load_base_lexicon() -> dict[Phrase, Symbol | str]:
     lexicon = index_entries([*list_entries(), *list_paraphrases()])
     lexicon |= {(separator,): (Kind.AND, separator) for separator in SEPARATORS}
