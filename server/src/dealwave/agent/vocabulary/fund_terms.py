@@ -3,7 +3,7 @@
 from collections.abc import Iterator, Sequence
 from dataclasses import dataclass
 
-from sqlalchemy import ColumnElement, SQLColumnExpression, func
+from sqlalchemy import ColumnElement, SQLColumnExpression, func, select
 
 from dealwave.accounts.models import User
 from dealwave.accounts.permissions import require_member
@@ -56,10 +56,6 @@ class FundTerms:
         return index_entries([*self.iterate_entries(), *quoted_names]) | load_base_lexicon()
 
 
-def split_into_words(text: SQLColumnExpression[str] | str) -> ColumnElement[list[str]]:
-    return func.regexp_split_to_array(func.normalize_search_text(text), "[[:space:][:punct:]]+")
-
-
 async def list_distinct_values(
     session: DatabaseSession,
     user: User,
@@ -76,8 +72,11 @@ async def list_member_names(session: DatabaseSession, user: User) -> Sequence[st
 
 
 async def load_fund_terms(session: DatabaseSession, *, user: User, prompt: str) -> FundTerms:
-    """Of the startups, load only those whose name shares a word with `prompt`."""
-    is_mentioned = split_into_words(Application.name).bool_op("&&")(split_into_words(prompt))
+    """Of the startups, load only those whose name begins with a word of `prompt`."""
+    # `search_text` starts with the name, already normalised.
+    first_word = func.substring(func.split_part(Application.search_text, " ", 1), "^[[:alnum:]]*")
+    normalized_prompt = select(func.normalize_search_text(prompt)).scalar_subquery()
+    is_mentioned = func.strpos(normalized_prompt, first_word) > 0
     return FundTerms(
         startup_names=await list_distinct_values(session, user, Application.name, is_mentioned),
         member_names=await list_member_names(session, user),
