@@ -60,6 +60,12 @@ async def test_unusable_file_fails_with_its_cause(importer, content, expected_co
     assert (await importer.get_json(url))["failure"]["code"] == expected_code
 
 
+async def test_line_of_dashes_is_not_a_row(importer):
+    url = await importer.analyze_file("Company,Ask\n---,---\nAcme,500")
+
+    assert (await importer.get_json(url))["rowCount"] == 1
+
+
 async def test_first_row_is_imported_when_there_is_no_header(importer):
     content = "Acme,acme.example\nBolt,bolt.example"
 

@@ -1,4 +1,5 @@
 import asyncio
+from uuid import uuid4
 
 import pytest
 import time_machine
@@ -141,6 +142,26 @@ async def test_undo_keeps_the_application_that_a_member_moved(importer, manager_
 
     assert await importer.list_names() == ["Acme"]
     assert (await importer.get_json(url))["removedCount"] == 2
+
+
+async def test_undo_keeps_the_application_that_has_a_meeting(importer, manager_client):
+    url = await importer.import_file(CONTENT)
+    acme, *_ = await importer.list_applications()
+    meeting = {"id": str(uuid4()), "title": "Intro", "applicationId": acme["id"]}
+    schedule = {"startAt": get_current_time().isoformat(), "durationMin": 30, "timeZone": "UTC"}
+    await manager_client.post("/meetings", json=meeting | schedule)
+
+    await importer.run_action(url, "undo")
+
+    assert await importer.list_names() == ["Acme"]
+
+
+async def test_repeated_creation_returns_the_stored_import(importer, director_client):
+    detail = await importer.get_json(await importer.analyze_file(CONTENT))
+
+    response = await director_client.post("/imports", json={"uploadId": detail["id"]})
+
+    assert response.json() == detail
 
 
 async def test_undone_file_can_be_imported_again(importer):

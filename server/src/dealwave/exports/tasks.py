@@ -5,7 +5,7 @@ from sqlalchemy import update
 
 from dealwave.core.clock import get_current_time
 from dealwave.core.errors import ForbiddenError
-from dealwave.core.jobs import Job, enqueue_job
+from dealwave.core.jobs import Job, enqueue_job_per_row
 from dealwave.core.runtime import Runtime
 from dealwave.exports.models import ExportState, SpreadsheetExport
 from dealwave.exports.service import EXPORT_JOB_NAME, store_export_file
@@ -37,16 +37,14 @@ async def write_export(runtime: Runtime, export_id: UUID) -> None:
 
 async def requeue_stalled_exports(runtime: Runtime) -> None:
     now = get_current_time()
-    async with runtime.begin_transaction() as session:
-        export_ids = await session.scalars(
-            update(SpreadsheetExport)
-            .where(SpreadsheetExport.state == ExportState.PENDING)
-            .where(SpreadsheetExport.progressed_at < now - STALL_TIMEOUT)
-            .values(progressed_at=now)
-            .returning(SpreadsheetExport.id)
-        )
-        for export_id in export_ids:
-            enqueue_job(session, EXPORT_JOB_NAME, export_id=export_id)
+    statement = (
+        update(SpreadsheetExport)
+        .where(SpreadsheetExport.state == ExportState.PENDING)
+        .where(SpreadsheetExport.progressed_at < now - STALL_TIMEOUT)
+        .values(progressed_at=now)
+        .returning(SpreadsheetExport.id.label("export_id"))
+    )
+    await enqueue_job_per_row(runtime, EXPORT_JOB_NAME, statement)
 
 
 JOBS = [

@@ -1,3 +1,4 @@
+import gc
 from pathlib import Path
 from typing import Annotated
 
@@ -5,7 +6,7 @@ import typer
 
 from dealwave.applications.models import Stage
 from dealwave.core.amount_parsing import DecimalMark
-from dealwave.core.command_runner import report_errors, run_command
+from dealwave.core.command_runner import exit_with_error, report_errors, run_command
 from dealwave.core.runtime import Runtime
 from dealwave.imports.dates import DateOrder
 from dealwave.imports.errors import SpreadsheetError
@@ -25,8 +26,11 @@ commands = typer.Typer()
 
 
 def read_file(path: Path, sheet_name: str | None) -> Table:
+    size_bytes = path.stat().st_size
+    if size_bytes == 0:
+        exit_with_error(f"the file '{path}' is empty")
     with report_errors():
-        validate_file_size(FilePurpose.SPREADSHEET, path.stat().st_size)
+        validate_file_size(FilePurpose.SPREADSHEET, size_bytes)
         table = read_table(path, sheet_name)
     if sheet_name is None and len(table.sheet_names) > 1:
         notice = f"Reading sheet '{table.sheet_name}' of {table.sheet_names}; see --sheet."
@@ -87,6 +91,8 @@ def import_applications(
             raise
 
     table = read_file(file, sheet)
+    # Otherwise each collection rescans the loaded modules and the table, a sixth of the run time.
+    gc.freeze()
     result = run_command(run_import)
     if is_json:
         # Bytes, so that the output is UTF-8 in every locale.

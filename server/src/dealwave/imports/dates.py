@@ -4,6 +4,7 @@ import re
 from collections.abc import Iterable
 from contextlib import suppress
 from datetime import UTC, date, datetime, time, timedelta
+from functools import lru_cache
 from typing import Literal
 
 from babel.dates import get_month_names
@@ -66,6 +67,7 @@ def parse_written_date(text: str, date_order: DateOrder | None) -> datetime:
     return first_reading
 
 
+@lru_cache(maxsize=4096)
 def parse_instant(text: str, date_order: DateOrder | None) -> datetime:
     if match := SERIAL_NUMBER.fullmatch(text):
         return datetime.combine(SERIAL_NUMBER_EPOCH + timedelta(days=int(match[1])), NOON)

@@ -27,7 +27,7 @@ from dealwave.imports.schemas import (
     RowReportQuery,
 )
 from dealwave.media.models import FilePurpose
-from dealwave.media.service import claim_upload, delete_files
+from dealwave.media.service import claim_upload, delete_files, get_upload
 
 PROCESSING_JOB_NAME = "media.process_import"
 EDITABLE_STATES = (ImportState.ANALYZED, ImportState.PREVIEWING, ImportState.PREVIEWED)
@@ -81,11 +81,10 @@ async def create_import(
 ) -> SpreadsheetImport:
     """The import takes the upload's id, so a repeated request returns the stored row."""
     fund_id = require_director_or_admin(user)
-    upload = await claim_upload(
-        session, user=user, upload_id=upload_id, purpose=FilePurpose.SPREADSHEET
-    )
+    upload = await get_upload(session, user=user, upload_id=upload_id)
     if await session.get(SpreadsheetImport, upload_id):
         return await get_import(session, user=user, import_id=upload_id)
+    await claim_upload(session, user=user, upload_id=upload_id, purpose=FilePurpose.SPREADSHEET)
     record = SpreadsheetImport(
         id=upload_id,
         fund_id=fund_id,

@@ -8,6 +8,7 @@ from itertools import islice
 from dealwave.core.schemas import MAX_NAME_LENGTH
 from dealwave.imports.errors import SpreadsheetError
 from dealwave.imports.fields import ImportField, match_header
+from dealwave.imports.text import build_key
 
 MAX_ROW_COUNT = 50_000
 MAX_COLUMN_COUNT = 300
@@ -58,11 +59,12 @@ def validate_size(count: int, limit: int, unit: str) -> None:
 
 
 def collect_filled_rows(grid: Iterable[list[str]]) -> list[Row]:
+    """Leave out blank rows and those of punctuation alone, such as a line of dashes."""
     rows: list[Row] = []
     for number, cells in enumerate(grid, start=1):
         while cells and not cells[-1]:
             cells.pop()
-        if cells:
+        if any(map(build_key, cells)):
             rows.append(Row(number, cells))
         validate_size(len(cells), MAX_COLUMN_COUNT, "columns")
         validate_size(len(rows) - HEADER_SEARCH_ROW_COUNT, MAX_ROW_COUNT, "rows")

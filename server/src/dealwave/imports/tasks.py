@@ -3,7 +3,7 @@ from datetime import timedelta
 from sqlalchemy import update
 
 from dealwave.core.clock import get_current_time
-from dealwave.core.jobs import Job, enqueue_job
+from dealwave.core.jobs import Job, enqueue_job_per_row
 from dealwave.core.runtime import Runtime
 from dealwave.imports.models import PENDING_STATES, SpreadsheetImport
 from dealwave.imports.processing import process_import
@@ -14,16 +14,14 @@ STALL_TIMEOUT = timedelta(minutes=2)
 
 async def requeue_stalled_imports(runtime: Runtime) -> None:
     now = get_current_time()
-    async with runtime.begin_transaction() as session:
-        import_ids = await session.scalars(
-            update(SpreadsheetImport)
-            .where(SpreadsheetImport.state.in_(PENDING_STATES))
-            .where(SpreadsheetImport.progressed_at < now - STALL_TIMEOUT)
-            .values(progressed_at=now)
-            .returning(SpreadsheetImport.id)
-        )
-        for import_id in import_ids:
-            enqueue_job(session, PROCESSING_JOB_NAME, import_id=import_id)
+    statement = (
+        update(SpreadsheetImport)
+        .where(SpreadsheetImport.state.in_(PENDING_STATES))
+        .where(SpreadsheetImport.progressed_at < now - STALL_TIMEOUT)
+        .values(progressed_at=now)
+        .returning(SpreadsheetImport.id.label("import_id"))
+    )
+    await enqueue_job_per_row(runtime, PROCESSING_JOB_NAME, statement)
 
 
 JOBS = [

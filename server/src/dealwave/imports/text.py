@@ -2,6 +2,7 @@
 
 import re
 import unicodedata
+from functools import lru_cache
 
 CONTROL_CHARACTERS = re.compile(r"[\x00-\x08\x0b-\x1f\x7f\u200b\ufeff\ufffe\uffff]")
 LATIN_ACCENTS = re.compile(r"[\u0300-\u036f]")
@@ -19,6 +20,7 @@ def clean_text(text: str) -> str:
     return unicodedata.normalize("NFC", CONTROL_CHARACTERS.sub("", text)).strip()
 
 
+@lru_cache(maxsize=4096)
 def build_key(text: str) -> str:
     """Return the words of `text` without case, accents and punctuation."""
     unaccented = LATIN_ACCENTS.sub("", unicodedata.normalize("NFKD", text).casefold())

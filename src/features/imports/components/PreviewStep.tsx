@@ -98,6 +98,7 @@ export function PreviewStep({preview, ...stepProps}: StepProps & PreviewProps): 
               <PreviewRow key={application.id} application={application} />
             ))}
           </RowGroup>
+          <Callout message={t('preview.scoreNote')} />
         </>
       ) : (
         <Callout message={t('preview.nothingNew')} />

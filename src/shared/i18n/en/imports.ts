@@ -121,6 +121,8 @@ export const imports = {
   },
   preview: {
     firstCards: 'Your first cards',
+    scoreNote:
+      'Scores count only what is in the file. They rise as you add a deck, team and traction.',
     problems_one: '{{count, number}} row to check',
     problems_other: '{{count, number}} rows to check',
     problemsNote: 'A cell that we cannot read is kept as text, and its row is still added.',
