@@ -1,3 +1,4 @@
+import asyncio
 from http import HTTPStatus
 from io import BytesIO
 
@@ -5,13 +6,14 @@ import pytest
 
 from dealwave.accounts.models import User
 from dealwave.applications.editing import attach_document
-from dealwave.applications.models import AssessmentSource
+from dealwave.applications.models import Application, AssessmentSource
 from dealwave.media.models import FilePurpose
 from dealwave.media.service import store_file
 from dealwave.scoring.facts import DocumentKind
 from dealwave.summaries.service import enqueue_automatic_summary
 from tests.support.consent import set_ai_consent
 from tests.support.files import build_pdf
+from tests.support.waiting import wait_until
 
 SUMMARY = {"summary": "Acme sells anvils.", "strengths": ["Loyal buyer"], "risks": ["One buyer"]}
 
@@ -96,6 +98,23 @@ async def test_withdrawal_ends_a_queued_summary(
 
     status = (await manager_client.get(f"/applications/{application.id}/ai-summary")).json()
     assert (model_server.chat_requests, status["isPending"]) == ([], False)
+
+
+async def test_summary_is_rewritten_when_facts_change_during_the_request(
+    runtime, manager_client, application, model_server, run_jobs
+):
+    model_server.replies += [SUMMARY, SUMMARY | {"summary": "Acme sells rockets."}]
+    model_server.pause_responses()
+    await request_summary(manager_client, application)
+    worker = asyncio.create_task(run_jobs())
+    await wait_until(lambda: model_server.chat_requests)
+
+    async with runtime.begin_transaction() as session:
+        (await session.get_one(Application, application.id)).description = "Rockets"
+    model_server.resume_responses()
+    await worker
+
+    assert (await get_card(manager_client, application))["summary"] == "Acme sells rockets."
 
 
 async def test_model_failure_is_reported(manager_client, application, model_server, run_jobs):

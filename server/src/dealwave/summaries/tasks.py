@@ -12,6 +12,7 @@ from dealwave.core.clock import get_current_time
 from dealwave.core.jobs import Job, enqueue_job
 from dealwave.core.runtime import Runtime
 from dealwave.llm.errors import ModelError, ModelFailure
+from dealwave.scoring.facts import ApplicationFacts
 from dealwave.summaries.models import SummaryRequest
 from dealwave.summaries.schemas import WrittenSummary
 from dealwave.summaries.service import publish_summary_status
@@ -26,12 +27,17 @@ async def close_request(
     request: SummaryRequest,
     *,
     summary: WrittenSummary | None = None,
+    summarized_facts: ApplicationFacts | None = None,
     failure: ModelFailure | None = None,
 ) -> None:
     async with runtime.begin_transaction() as session:
         application = await lock_application(session, application_id=request.application_id)
         stored_request = await session.get(SummaryRequest, request.id)
         if application is None or stored_request is None:
+            return
+        if summarized_facts and summarized_facts != ApplicationFacts.model_validate(application):
+            # The facts were edited while the model wrote, so its text is already out of date.
+            enqueue_job(session, "media.write_application_summary", request_id=request.id)
             return
         publish_summary_status(session, application)
         if failure is not None:
@@ -70,7 +76,8 @@ async def write_application_summary(runtime: Runtime, request_id: UUID) -> None:
     except ModelError as error:
         await close_request(runtime, request, failure=error.failure)
     else:
-        await close_request(runtime, request, summary=summary)
+        facts = ApplicationFacts.model_validate(application)
+        await close_request(runtime, request, summary=summary, summarized_facts=facts)
 
 
 async def requeue_summaries(runtime: Runtime) -> None:
