@@ -140,3 +140,23 @@ async def test_duplicates_exclude_other_funds(other_fund_client, create_applicat
     await create_application()
 
     assert await list_duplicate_names(other_fund_client, name="Acme") == []
+
+
+async def test_logo_upload_cannot_belong_to_two_deals(manager_client):
+    upload_id = await upload_file(manager_client, build_image(), purpose="image")
+    body = {"facts": {"name": "Acme"}, "logoUploadId": upload_id}
+    await manager_client.post("/deals", json=body | {"id": str(uuid4())})
+
+    response = await manager_client.post("/deals", json=body | {"id": str(uuid4())})
+
+    assert response.status_code == 409
+
+
+async def test_repeated_create_keeps_its_logo(manager_client):
+    upload_id = await upload_file(manager_client, build_image(), purpose="image")
+    body = {"id": str(uuid4()), "facts": {"name": "Acme"}, "logoUploadId": upload_id}
+    await manager_client.post("/deals", json=body)
+
+    card = (await manager_client.post("/deals", json=body)).json()
+
+    assert (await manager_client.get(card["logoUrl"])).status_code == 200

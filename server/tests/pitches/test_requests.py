@@ -1,10 +1,13 @@
 import asyncio
+from uuid import UUID
 
 import pytest
 
 from dealwave.accounts.models import StartupFounder
 from dealwave.core.errors import ConflictError
 from dealwave.pitches.attempts import grant_credit
+from dealwave.pitches.models import PitchFailure
+from dealwave.pitches.runs import fail_run, start_run
 from dev.seed.artwork import store_logo
 from tests.support.consent import set_ai_consent
 from tests.support.files import build_image
@@ -147,3 +150,15 @@ async def test_options_do_not_reveal_a_recent_pass(
     await update_stage(manager_client, pitch_application.id, stage="passed")
 
     assert (await get_pitch_application(founder_client))["isPassed"] is False
+
+
+async def test_failed_attempt_can_be_repeated_with_the_same_upload(
+    founder_client, pitch_application, runtime
+):
+    body = await build_pitch_request(founder_client, pitch_application)
+    pitch_id = UUID((await founder_client.post("/pitches", json=body)).json()["id"])
+    await fail_run(runtime, await start_run(runtime, pitch_id), PitchFailure.RENDER_FAILED)
+
+    response = await founder_client.post("/pitches", json=body)
+
+    assert response.json()["state"] == "queued"

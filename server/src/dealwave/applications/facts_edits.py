@@ -72,5 +72,7 @@ async def apply_facts_edit(
     """The caller checks the user's right to edit, and finishes with `rescore_application`."""
     set_facts(application, parse_changed_facts(application, edit.facts))
     if edit.changes_logo:
-        logo_id = await claim_logo(session, user=user, edit=edit)
+        logo_id = await claim_logo(
+            session, user=user, edit=edit, current_logo_id=application.logo_id
+        )
         await replace_logo(session, application, logo_id=logo_id)

@@ -22,28 +22,22 @@ from dealwave.chats.schemas import (
 from dealwave.core.clock import get_current_time
 from dealwave.core.database import DatabaseSession
 from dealwave.core.errors import ConflictError, ForbiddenError
-from dealwave.media.models import FilePurpose, StoredFile
-from dealwave.media.service import claim_upload, get_upload
-
-
-async def claim_attachment(
-    session: DatabaseSession, user: User, upload_id: UUID, purpose: FilePurpose
-) -> StoredFile:
-    if (await get_upload(session, user=user, upload_id=upload_id)).is_claimed:
-        raise ConflictError(f"upload {upload_id} already belongs to another row")
-    return await claim_upload(session, user=user, upload_id=upload_id, purpose=purpose)
+from dealwave.media.models import FilePurpose
+from dealwave.media.service import claim_upload
 
 
 async def attach_file(session: DatabaseSession, message: Message, upload_id: UUID) -> None:
-    message.file = await claim_attachment(session, message.sender, upload_id, FilePurpose.DOCUMENT)
+    message.file = await claim_upload(
+        session, user=message.sender, upload_id=upload_id, purpose=FilePurpose.DOCUMENT
+    )
     message.body = message.file.name
     directory = session.storage.get_directory(upload_id)
     message.image_aspect_ratio = await to_thread.run_sync(write_image_preview, directory)
 
 
 async def attach_voice_note(session: DatabaseSession, message: Message, upload_id: UUID) -> None:
-    message.file = await claim_attachment(
-        session, message.sender, upload_id, FilePurpose.VOICE_NOTE
+    message.file = await claim_upload(
+        session, user=message.sender, upload_id=upload_id, purpose=FilePurpose.VOICE_NOTE
     )
     voice_note = await prepare_voice_note(session.storage, upload_id)
     message.duration_sec = voice_note.duration_sec

@@ -11,19 +11,10 @@ from dealwave.applications.models import Application, ApplicationDocument
 from dealwave.applications.publishing import publish_application
 from dealwave.applications.scope import get_fund_application
 from dealwave.core.database import DatabaseSession
-from dealwave.core.errors import ConflictError, ForbiddenError, NotFoundError
+from dealwave.core.errors import ForbiddenError, NotFoundError
 from dealwave.documents.schemas import FundDocumentCreate
-from dealwave.media.models import FilePurpose, StoredFile
-from dealwave.media.service import claim_upload, delete_files, get_upload
-
-
-async def claim_document_upload(
-    session: DatabaseSession, *, user: User, upload_id: UUID
-) -> StoredFile:
-    """Refuse an upload that is in use, because deleting a shared file would affect both rows."""
-    if (await get_upload(session, user=user, upload_id=upload_id)).is_claimed:
-        raise ConflictError(f"upload {upload_id} is already attached to another row")
-    return await claim_upload(session, user=user, upload_id=upload_id, purpose=FilePurpose.DOCUMENT)
+from dealwave.media.models import FilePurpose
+from dealwave.media.service import claim_upload, delete_files
 
 
 async def publish_attachment_change(session: DatabaseSession, application: Application) -> None:
@@ -46,7 +37,9 @@ async def attach_fund_document(
     )
     if stored_document := await session.scalar(statement):
         return stored_document
-    stored_file = await claim_document_upload(session, user=user, upload_id=request.upload_id)
+    stored_file = await claim_upload(
+        session, user=user, upload_id=request.upload_id, purpose=FilePurpose.DOCUMENT
+    )
     document = attach_document(
         session, application, stored_file=stored_file, kind=request.kind, is_from_fund=True
     )

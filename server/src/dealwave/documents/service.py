@@ -17,14 +17,14 @@ from dealwave.core.clock import get_current_time
 from dealwave.core.database import DatabaseSession
 from dealwave.core.errors import ConflictError, FieldError
 from dealwave.core.events import publish_event
-from dealwave.documents.attachments import claim_document_upload
 from dealwave.documents.events import DocumentRequestsChangedEvent
 from dealwave.documents.kinds import infer_document_kind
 from dealwave.documents.models import DocumentRequest, DocumentStatus
 from dealwave.documents.notices import notify_founders_of_request, notify_fund_of_upload
 from dealwave.documents.schemas import DocumentRequestCreate
 from dealwave.documents.scope import lock_document_request
-from dealwave.media.service import delete_files
+from dealwave.media.models import FilePurpose
+from dealwave.media.service import claim_upload, delete_files
 
 MAX_DUE_PERIOD = timedelta(days=366)
 
@@ -111,7 +111,9 @@ async def upload_requested_document(
         return request
     require_status(request, DocumentStatus.REQUESTED, DocumentStatus.UPLOADED)
 
-    stored_file = await claim_document_upload(session, user=user, upload_id=upload_id)
+    stored_file = await claim_upload(
+        session, user=user, upload_id=upload_id, purpose=FilePurpose.DOCUMENT
+    )
     if request.file_id is not None:
         await delete_files(session, file_ids=[request.file_id])
     request.file = stored_file

@@ -12,13 +12,12 @@ from dealwave.applications.facts_edits import FactsEdit, apply_facts_edit
 from dealwave.applications.models import Application, ApplicationDocument
 from dealwave.core.database import DatabaseSession
 from dealwave.core.errors import ConflictError, NotFoundError
-from dealwave.documents.attachments import claim_document_upload
 from dealwave.documents.models import DocumentRequest, DocumentStatus
 from dealwave.documents.service import upload_requested_document
 from dealwave.founder.schemas import MAX_DOCUMENT_COUNT, FounderDocumentCreate
 from dealwave.founder.scope import get_own_application, is_decided
-from dealwave.media.models import StoredFile
-from dealwave.media.service import delete_files
+from dealwave.media.models import FilePurpose, StoredFile
+from dealwave.media.service import claim_upload, delete_files
 from dealwave.notifications.models import NotificationKind
 from dealwave.notifications.service import NotificationContent, notify_users
 from dealwave.scoring.facts import DocumentKind
@@ -114,7 +113,9 @@ async def add_own_document(
             session, user=user, request_id=request_id, upload_id=request.upload_id
         )
         return
-    stored_file = await claim_document_upload(session, user=user, upload_id=request.upload_id)
+    stored_file = await claim_upload(
+        session, user=user, upload_id=request.upload_id, purpose=FilePurpose.DOCUMENT
+    )
     attach_document(
         session, application, stored_file=stored_file, kind=request.kind, is_from_fund=False
     )

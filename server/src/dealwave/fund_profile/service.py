@@ -49,7 +49,9 @@ async def update_fund_profile(
     set_thesis(fund, parse_thesis(update))
     previous_logo_id = fund.logo_id
     if update.changes_logo:
-        fund.logo_id = await claim_logo(session, user=user, edit=update)
+        fund.logo_id = await claim_logo(
+            session, user=user, edit=update, current_logo_id=fund.logo_id
+        )
     if previous_logo_id is not None and previous_logo_id != fund.logo_id:
         await delete_files(session, file_ids=[previous_logo_id])
     # Thesis fit is computed when a card is read, so every cached card is now stale.

@@ -19,10 +19,13 @@ class LogoEdit(Schema):
         return "logo_upload_id" in self.model_fields_set
 
 
-async def claim_logo(session: DatabaseSession, *, user: User, edit: LogoEdit) -> UUID | None:
+async def claim_logo(
+    session: DatabaseSession, *, user: User, edit: LogoEdit, current_logo_id: UUID | None = None
+) -> UUID | None:
     """Return the id of the uploaded logo. An invalid image raises a `FieldError` for `logo`."""
-    if edit.logo_upload_id is None:
-        return None
+    # A repeated request names the logo that it has already set.
+    if edit.logo_upload_id is None or edit.logo_upload_id == current_logo_id:
+        return edit.logo_upload_id
     logo = await claim_upload(
         session, user=user, upload_id=edit.logo_upload_id, purpose=FilePurpose.IMAGE, field="logo"
     )

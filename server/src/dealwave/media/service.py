@@ -97,6 +97,12 @@ async def get_upload(session: DatabaseSession, *, user: User, upload_id: UUID) -
     return stored_file
 
 
+def require_unclaimed(stored_file: StoredFile) -> None:
+    """Rows never share a file, so that deleting one cannot affect another."""
+    if stored_file.is_claimed:
+        raise ConflictError(f"upload {stored_file.id} is already in use")
+
+
 async def verify_image(session: DatabaseSession, stored_file: StoredFile, *, field: str) -> None:
     await to_thread.run_sync(write_thumbnail, session.storage.get_directory(stored_file.id), field)
 
@@ -118,6 +124,7 @@ async def claim_upload(
 ) -> StoredFile:
     """Claim a complete upload of `user` that was created with `purpose`."""
     stored_file = await get_upload(session, user=user, upload_id=upload_id)
+    require_unclaimed(stored_file)
     if stored_file.purpose is not purpose:
         raise ConflictError(f"upload purpose must be '{purpose}', got '{stored_file.purpose}'")
     if stored_file.received_bytes < stored_file.size_bytes:
@@ -130,7 +137,7 @@ async def claim_upload(
 
 
 async def copy_file(session: DatabaseSession, *, file_id: UUID) -> StoredFile:
-    """Return a claimed copy. Rows never share a file, so deleting one cannot affect another."""
+    """Return a claimed copy."""
     source = await session.get_one(StoredFile, file_id)
     with get_file_path(session.storage, file_id).open("rb") as content:
         copy = await store_file(

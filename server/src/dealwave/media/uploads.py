@@ -11,7 +11,13 @@ from dealwave.core.database import DatabaseSession
 from dealwave.core.errors import ConflictError, PayloadTooLargeError
 from dealwave.media.models import StoredFile
 from dealwave.media.schemas import UploadCreate, UploadStatus
-from dealwave.media.service import create_empty_file, delete_files, get_file_path, get_upload
+from dealwave.media.service import (
+    create_empty_file,
+    delete_files,
+    get_file_path,
+    get_upload,
+    require_unclaimed,
+)
 
 
 def build_upload_status(stored_file: StoredFile) -> UploadStatus:
@@ -62,6 +68,5 @@ async def append_chunk(
 
 async def cancel_upload(session: DatabaseSession, *, user: User, upload_id: UUID) -> None:
     stored_file = await get_upload(session, user=user, upload_id=upload_id)
-    if stored_file.is_claimed:
-        raise ConflictError(f"upload {upload_id} is already in use")
+    require_unclaimed(stored_file)
     await delete_files(session, file_ids=[upload_id])

@@ -89,7 +89,13 @@ async def list_pitches(
 
 
 async def store_logo(session: DatabaseSession, *, user: User, request: PitchCreate) -> StoredFile:
-    if request.logo_upload_id is not None:
+    default_logo_id = await session.scalar(
+        select(DEFAULT_LOGO_ID)
+        .join_from(Application, Startup)
+        .where(Application.id == request.application_id)
+    )
+    # A retry names the upload that the failed attempt has claimed, which is now the default.
+    if request.logo_upload_id is not None and request.logo_upload_id != default_logo_id:
         return await claim_upload(
             session,
             user=user,
@@ -97,11 +103,6 @@ async def store_logo(session: DatabaseSession, *, user: User, request: PitchCrea
             purpose=FilePurpose.IMAGE,
             field="logo",
         )
-    default_logo_id = await session.scalar(
-        select(DEFAULT_LOGO_ID)
-        .join_from(Application, Startup)
-        .where(Application.id == request.application_id)
-    )
     if default_logo_id is None:
         raise FieldError({"logo": "Choose your logo."})
     return await copy_file(session, file_id=default_logo_id)

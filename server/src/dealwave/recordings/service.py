@@ -38,10 +38,9 @@ def build_default_title(meeting: Meeting | None, application: Application | None
 async def claim_segments(session: DatabaseSession, *, user: User, upload_ids: list[UUID]) -> None:
     total_bytes = 0
     for upload_id in upload_ids:
-        segment = await get_upload(session, user=user, upload_id=upload_id)
-        if segment.is_claimed:
-            raise ConflictError(f"upload {upload_id} is already in use")
-        await claim_upload(session, user=user, upload_id=upload_id, purpose=FilePurpose.RECORDING)
+        segment = await claim_upload(
+            session, user=user, upload_id=upload_id, purpose=FilePurpose.RECORDING
+        )
         total_bytes += segment.size_bytes
     validate_file_size(FilePurpose.RECORDING, total_bytes)
 
