@@ -50,7 +50,8 @@ def find_chunk_boundaries(loudness: Loudness, *, min_sec: int, max_sec: int) -> 
     boundaries_sec = []
     frame_index = 0
     while len(loudness) - frame_index > max_sec * FRAMES_PER_SEC:
-        search_start = frame_index + min_sec * FRAMES_PER_SEC
+        # Both bounds are exclusive, so that rounding cannot put a length in seconds outside them.
+        search_start = frame_index + min_sec * FRAMES_PER_SEC + 1
         search_end = frame_index + max_sec * FRAMES_PER_SEC
         frame_index = search_start + int(smoothed_loudness[search_start:search_end].argmin())
         boundaries_sec.append(frame_index / FRAMES_PER_SEC)
