@@ -13,17 +13,15 @@ from dealwave.agent.models import (
     Run,
 )
 from dealwave.core.clock import get_current_time
-from dealwave.core.jobs import Job, enqueue_job
+from dealwave.core.jobs import Job, enqueue_job_per_row
 from dealwave.core.runtime import Runtime
 
 
 async def requeue_runs(runtime: Runtime) -> None:
-    statement = select(Run.id).where(
+    statement = select(Run.id.label("run_id")).where(
         Run.state.in_(ACTIVE_STATES), Run.heartbeat_at < get_current_time() - HEARTBEAT_TIMEOUT
     )
-    async with runtime.begin_transaction() as session:
-        for run_id in await session.scalars(statement):
-            enqueue_job(session, "agent.execute_run", run_id=run_id)
+    await enqueue_job_per_row(runtime, "agent.execute_run", statement)
 
 
 async def reject_expired_actions(runtime: Runtime) -> None:

@@ -9,7 +9,7 @@ from dealwave.applications.models import Application
 from dealwave.applications.publishing import publish_application
 from dealwave.applications.scope import lock_application
 from dealwave.core.clock import get_current_time
-from dealwave.core.jobs import Job, enqueue_job
+from dealwave.core.jobs import Job, enqueue_job, enqueue_job_per_row
 from dealwave.core.runtime import Runtime
 from dealwave.llm.errors import ModelError, ModelFailure
 from dealwave.scoring.facts import ApplicationFacts
@@ -19,7 +19,7 @@ from dealwave.summaries.service import publish_summary_status
 from dealwave.summaries.writer import generate_summary
 
 MAX_ATTEMPT_COUNT = 3
-STUCK_JOB_TIMEOUT = timedelta(minutes=2)
+STALL_TIMEOUT = timedelta(minutes=2)
 
 
 async def close_request(
@@ -81,18 +81,16 @@ async def write_application_summary(runtime: Runtime, request_id: UUID) -> None:
 
 
 async def requeue_summaries(runtime: Runtime) -> None:
-    timeout = STUCK_JOB_TIMEOUT + timedelta(seconds=runtime.settings.llm_timeout_sec)
-    statement = select(SummaryRequest.id).where(
+    timeout = STALL_TIMEOUT + timedelta(seconds=runtime.settings.llm_timeout_sec)
+    statement = select(SummaryRequest.id.label("request_id")).where(
         SummaryRequest.error_code.is_(None),
         SummaryRequest.attempted_at < get_current_time() - timeout,
     )
-    async with runtime.begin_transaction() as session:
-        for request_id in await session.scalars(statement):
-            enqueue_job(session, "media.write_application_summary", request_id=request_id)
+    await enqueue_job_per_row(runtime, "media.write_application_summary", statement)
 
 
 JOBS = [
     # On the media queue, so that a slow model delays neither sign-in codes nor the agent.
     Job("media.write_application_summary", write_application_summary),
-    Job("summaries.requeue_summaries", requeue_summaries, schedule=STUCK_JOB_TIMEOUT),
+    Job("summaries.requeue_summaries", requeue_summaries, schedule=STALL_TIMEOUT),
 ]

@@ -13,11 +13,11 @@ from dealwave.agent.runs.publishing import end_run, load_run_items
 from dealwave.agent.runs.scope import get_run, select_active_runs, select_visible_runs
 from dealwave.agent.schemas import AgentRun, AgentRunCreate, AgentRunPage, AgentRunQuery
 from dealwave.core.database import DatabaseSession
-from dealwave.core.errors import ConflictError, RateLimitError
+from dealwave.core.errors import RateLimitError
 from dealwave.core.jobs import enqueue_job
 from dealwave.core.pagination import Keyset
 from dealwave.media.models import FilePurpose
-from dealwave.media.service import claim_upload, get_upload
+from dealwave.media.service import claim_upload
 
 MAX_ACTIVE_RUN_COUNT = 10
 NEWEST_FIRST = Keyset([Run.created_at, Run.id])
@@ -60,13 +60,6 @@ async def discard_run(session: DatabaseSession, *, user: User, run_id: UUID) -> 
         await session.delete(run)
 
 
-async def claim_voice_prompt(session: DatabaseSession, *, user: User, upload_id: UUID) -> None:
-    # The run deletes its file, so it must not take one that a chat message uses.
-    if (await get_upload(session, user=user, upload_id=upload_id)).is_claimed:
-        raise ConflictError(f"upload {upload_id} is already in use")
-    await claim_upload(session, user=user, upload_id=upload_id, purpose=FilePurpose.VOICE_NOTE)
-
-
 async def create_run(session: DatabaseSession, *, user: User, request: AgentRunCreate) -> AgentRun:
     require_member(user)
     await require_ai_consent(session, user_id=user.id)
@@ -81,7 +74,9 @@ async def create_run(session: DatabaseSession, *, user: User, request: AgentRunC
             f"a user can have at most {MAX_ACTIVE_RUN_COUNT} active runs", code="too_many_runs"
         )
     if request.voice_upload_id is not None:
-        await claim_voice_prompt(session, user=user, upload_id=request.voice_upload_id)
+        await claim_upload(
+            session, user=user, upload_id=request.voice_upload_id, purpose=FilePurpose.VOICE_NOTE
+        )
 
     run = Run(
         id=request.id,
