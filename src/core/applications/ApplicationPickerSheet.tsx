@@ -1,5 +1,4 @@
 import {skipToken} from '@reduxjs/toolkit/query';
-import deburr from 'lodash-es/deburr';
 import sortBy from 'lodash-es/sortBy';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -9,6 +8,7 @@ import {AppText, Icon, ListRow, Logo, SearchField, Sheet} from '@shared/componen
 import {LIMITS} from '@shared/constants/limits.config';
 import {useDebouncedValue} from '@shared/hooks/useDebouncedValue';
 import {useTheme} from '@shared/hooks/useTheme';
+import {normalizeSearchText} from '@shared/utils/search';
 
 import {getErrorMessage} from '../api/errors';
 import {useSearchApplicationsQuery, type ApplicationCard} from '../api/generated';
@@ -43,7 +43,7 @@ function ApplicationOptions({
   const cards =
     search.currentData?.items ??
     sortBy(recentList.currentData, ({stage}) => STAGE_PRIORITIES[stage]).filter(({name}) =>
-      deburr(name).toLowerCase().includes(deburr(text).toLowerCase()),
+      normalizeSearchText(name).includes(normalizeSearchText(text)),
     );
 
   function selectCard(card: ApplicationCard | null): void {

@@ -1,6 +1,6 @@
 import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
 
-import {isRefusal, toApiError} from '../api/errors';
+import {isRefusal} from '../api/errors';
 import {api, type ApplicationCard, type Stage} from '../api/generated';
 import {sessionEnded} from '../session/sessionSlice';
 
@@ -40,7 +40,7 @@ export const undoSlice = createSlice({
   extraReducers: builder => {
     builder.addCase(sessionEnded, () => initialState);
     builder.addMatcher(api.endpoints.updateStage.matchRejected, (state, {payload, meta}) => {
-      if (isRefusal(toApiError(payload))) {
+      if (isRefusal(payload)) {
         closeChange(state, meta.arg.originalArgs.stageUpdate.changeId);
       }
     });

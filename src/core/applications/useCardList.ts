@@ -4,6 +4,7 @@ import {useMemo} from 'react';
 
 import {api, type ApplicationCard, type ApplicationPage} from '../api/generated';
 import {CURSOR_PAGING} from '../api/paging';
+import type {QueryState} from '../api/QueryView';
 import {selectOperations} from '../offlineQueue/selectors';
 import {useAppSelector} from '../store/hooks';
 import type {RootState} from '../store/types';
@@ -25,13 +26,9 @@ const {useListCardPagesInfiniteQuery} = api.injectEndpoints({
   }),
 });
 
-interface CardList {
-  currentData: ApplicationCard[] | undefined;
-  error: unknown;
-  isFetching: boolean;
+interface CardList extends QueryState<ApplicationCard[]> {
   hasNextPage: boolean;
   fetchNextPage: () => unknown;
-  refetch: () => unknown;
 }
 
 /** A paged list of cards that follows realtime events and the offline queue. */

@@ -3,11 +3,11 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
 import {getErrorMessage} from '@core/api/errors';
+import {SectionStatus} from '@core/api/SectionStatus';
 import {Button, Callout} from '@shared/components';
 import {useTheme} from '@shared/hooks/useTheme';
 
 import type {Activity} from '../hooks/useActivity';
-import {SectionStatus} from './SectionStatus';
 
 interface ActivityFooterProps {
   activity: Activity;

@@ -3,10 +3,11 @@ import {View} from 'react-native';
 
 import type {ApplicationCard} from '@core/api/generated';
 import {describeCompany} from '@core/applications/cardText';
+import {useOpenUrl} from '@core/toasts/useOpenUrl';
 import {AppText, Logo, Touchable} from '@shared/components';
 import {useTheme} from '@shared/hooks/useTheme';
 
-import {formatWebAddress, useExternalLink} from '../hooks/useExternalLink';
+import {formatWebAddress} from '../services/webAddress';
 import {LeadPicker} from './LeadPicker';
 import {StagePicker} from './StagePicker';
 
@@ -21,7 +22,7 @@ interface ApplicationHeaderProps {
 
 export function ApplicationHeader({card, website}: ApplicationHeaderProps): ReactElement {
   const {tw} = useTheme();
-  const openLink = useExternalLink();
+  const openUrl = useOpenUrl();
   const company = describeCompany(card);
   return (
     <>
@@ -43,7 +44,7 @@ export function ApplicationHeader({card, website}: ApplicationHeaderProps): Reac
               <Touchable
                 role="link"
                 hitSlop={LINK_HIT_SLOP}
-                onPress={() => openLink(website)}
+                onPress={() => openUrl(website)}
                 style={tw`max-w-full`}>
                 <AppText variant="caption" color="primary" numberOfLines={1}>
                   {formatWebAddress(website)}

@@ -3,13 +3,12 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {useDeleteApplicationMutation, type ApplicationCard} from '@core/api/generated';
+import {useFounderRoute} from '@core/applications/useFounderRoute';
 import {isInAudience, useCurrentUser} from '@core/session/useCurrentUser';
 import {useConfirmedRemoval} from '@core/toasts/useConfirmedRemoval';
 import {useToast} from '@core/toasts/useToast';
 import {ActionSheet, IconButton} from '@shared/components';
 import {useDisclosure} from '@shared/hooks/useDisclosure';
-
-import {useFounderRoute} from '../hooks/useFounderRoute';
 
 interface ApplicationMenuProps {
   card: ApplicationCard;

@@ -7,7 +7,7 @@ import {useTheme} from '@shared/hooks/useTheme';
 
 const TEXT_LINE_COUNT = 3;
 
-export function SkeletonLines(): ReactElement {
+function SkeletonLines(): ReactElement {
   const {tw} = useTheme();
   return (
     <View style={tw`grow gap-3`}>

@@ -5,8 +5,8 @@ import {ScrollView, View} from 'react-native';
 import {useDraft} from '@core/drafts/useDraft';
 import {getCommentDraftKey} from '@core/offlineQueue/operations/commentOperations';
 import {enqueueOperation} from '@core/offlineQueue/queueThunks';
+import {useCurrentMembers} from '@core/session/useCurrentMembers';
 import {useCurrentUser} from '@core/session/useCurrentUser';
-import {useFund} from '@core/session/useFund';
 import {useAppDispatch} from '@core/store/hooks';
 import {Chip, FormError, IconButton} from '@shared/components';
 import {ComposerInput} from '@shared/components/ComposerInput';
@@ -26,9 +26,9 @@ export function CommentComposer({applicationId, onSent}: CommentComposerProps): 
   const {tw} = useTheme();
   const dispatch = useAppDispatch();
   const user = useCurrentUser();
-  const members = useFund()?.members ?? [];
+  const members = useCurrentMembers();
   const [text, setText] = useDraft(getCommentDraftKey(applicationId));
-  const colleagues = members.filter(({id, status}) => id !== user.id && status !== 'removed');
+  const colleagues = members.filter(({id}) => id !== user.id);
   const suggestions = suggestMembers(text, colleagues);
   const lengthError = getLengthError(text);
 

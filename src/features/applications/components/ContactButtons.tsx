@@ -4,10 +4,9 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
 import type {ApplicationCard} from '@core/api/generated';
+import {useFounderRoute} from '@core/applications/useFounderRoute';
 import {Button} from '@shared/components';
 import {useTheme} from '@shared/hooks/useTheme';
-
-import {useFounderRoute} from '../hooks/useFounderRoute';
 
 interface ContactButtonsProps {
   card: ApplicationCard;

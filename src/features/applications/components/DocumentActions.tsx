@@ -7,6 +7,7 @@ import {
   type ApplicationCard,
   type DocumentKind,
 } from '@core/api/generated';
+import {useFounderRoute} from '@core/applications/useFounderRoute';
 import type {DocumentUpload} from '@core/uploads/useDocumentUpload';
 import {
   AppText,
@@ -21,7 +22,6 @@ import {useDisclosure} from '@shared/hooks/useDisclosure';
 import {useTheme} from '@shared/hooks/useTheme';
 
 import {DOCUMENT_KIND_STYLES, DOCUMENT_KINDS} from '../documents.config';
-import {useFounderRoute} from '../hooks/useFounderRoute';
 
 interface DocumentActionsProps {
   card: ApplicationCard;

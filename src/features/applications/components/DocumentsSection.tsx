@@ -3,6 +3,8 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import type {ApplicationCard, DocumentRequestPage} from '@core/api/generated';
+import type {QueryState} from '@core/api/QueryView';
+import {SectionStatus} from '@core/api/SectionStatus';
 import type {DocumentUpload} from '@core/uploads/useDocumentUpload';
 import {EmptyView, RowGroup, SectionHeader} from '@shared/components';
 
@@ -10,12 +12,11 @@ import type {DetailQuery} from '../hooks/useApplicationDetail';
 import {DocumentActions} from './DocumentActions';
 import {DocumentRequestCard} from './DocumentRequestCard';
 import {DocumentRow} from './DocumentRow';
-import {SectionStatus} from './SectionStatus';
 
 interface DocumentsSectionProps {
   card: ApplicationCard;
   detailQuery: DetailQuery;
-  requestsQuery: Omit<DetailQuery, 'currentData'> & {currentData?: DocumentRequestPage};
+  requestsQuery: QueryState<DocumentRequestPage>;
   upload: DocumentUpload;
 }
 

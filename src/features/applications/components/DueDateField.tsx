@@ -1,22 +1,17 @@
 import {addDays} from 'date-fns/addDays';
+import {daysInWeek} from 'date-fns/constants';
 import {format} from 'date-fns/format';
-import {formatISO} from 'date-fns/formatISO';
 import {parseISO} from 'date-fns/parseISO';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
-import {AppText, Chip} from '@shared/components';
-import {useDisclosure} from '@shared/hooks/useDisclosure';
-import {usePlatform} from '@shared/hooks/usePlatform';
+import {Chip, FieldFrame} from '@shared/components';
+import {DateTimeField} from '@shared/components/DateTimeField';
 import {useTheme} from '@shared/hooks/useTheme';
+import {formatDayKey} from '@shared/utils/days';
 
-const WEEK_DAYS = 7;
 const MAX_DUE_DAYS = 365;
-
-function formatIsoDate(date: Date): string {
-  return formatISO(date, {representation: 'date'});
-}
 
 interface DueDateFieldProps {
   value: string | null;
@@ -27,17 +22,12 @@ interface DueDateFieldProps {
 export function DueDateField({value, error, onChange}: DueDateFieldProps): ReactElement {
   const {t} = useTranslation('applications');
   const {tw} = useTheme();
-  const {DateTimeDialog} = usePlatform();
-  const dialog = useDisclosure();
   const today = new Date();
-  const nextWeek = formatIsoDate(addDays(today, WEEK_DAYS));
+  const nextWeek = formatDayKey(addDays(today, daysInWeek));
   const isCustom = value !== null && value !== nextWeek;
 
   return (
-    <View style={tw`gap-1.5`}>
-      <AppText variant="caption" weight="semibold">
-        {t('requestForm.dueDate')}
-      </AppText>
+    <FieldFrame label={t('requestForm.dueDate')} error={error}>
       <View style={tw`flex-row flex-wrap gap-2`}>
         <Chip
           label={t('requestForm.noDueDate')}
@@ -49,32 +39,23 @@ export function DueDateField({value, error, onChange}: DueDateFieldProps): React
           isSelected={value === nextWeek}
           onPress={() => onChange(nextWeek)}
         />
-        <Chip
-          icon="calendar"
-          label={isCustom ? format(parseISO(value), 'EEE d MMM') : t('requestForm.chooseDate')}
-          isSelected={isCustom}
-          onPress={dialog.onOpen}
-        />
-      </View>
-      {error !== undefined && (
-        <AppText role="alert" variant="caption" color="danger">
-          {error}
-        </AppText>
-      )}
-      {dialog.isOpen && (
-        <DateTimeDialog
+        <DateTimeField
           mode="date"
           title={t('requestForm.dueDate')}
           value={parseISO(value ?? nextWeek)}
           minimumDate={today}
           maximumDate={addDays(today, MAX_DUE_DAYS)}
-          onConfirm={date => {
-            dialog.onClose();
-            onChange(formatIsoDate(date));
-          }}
-          onCancel={dialog.onClose}
-        />
-      )}
-    </View>
+          onConfirm={date => onChange(formatDayKey(date))}>
+          {openPicker => (
+            <Chip
+              icon="calendar"
+              label={isCustom ? format(parseISO(value), 'EEE d MMM') : t('requestForm.chooseDate')}
+              isSelected={isCustom}
+              onPress={openPicker}
+            />
+          )}
+        </DateTimeField>
+      </View>
+    </FieldFrame>
   );
 }

@@ -3,8 +3,9 @@ import {useTranslation} from 'react-i18next';
 
 import {useSetLeadMutation, type ApplicationCard} from '@core/api/generated';
 import {cardReceived} from '@core/applications/receivedCardsSlice';
+import {useCurrentMembers} from '@core/session/useCurrentMembers';
 import {useCurrentUser} from '@core/session/useCurrentUser';
-import {useFund, useMember} from '@core/session/useFund';
+import {useMember} from '@core/session/useFund';
 import {useAppDispatch} from '@core/store/hooks';
 import {useToast} from '@core/toasts/useToast';
 import {Avatar, Icon, IconTile, OptionSheet} from '@shared/components';
@@ -23,7 +24,7 @@ export function LeadPicker({card}: LeadPickerProps): ReactElement {
   const {showError} = useToast();
   const sheet = useDisclosure();
   const user = useCurrentUser();
-  const members = useFund()?.members ?? [];
+  const members = useCurrentMembers();
   const lead = useMember(card.leadManagerId);
   const [setLead, {isLoading}] = useSetLeadMutation();
 
@@ -36,18 +37,16 @@ export function LeadPicker({card}: LeadPickerProps): ReactElement {
     }
   }
 
-  const memberOptions = members
-    .filter(({status}) => status !== 'removed')
-    .map(member => ({
-      value: member.id,
-      label: member.name,
-      subtitle: joinDetails(
-        t(`common:roles.${member.role}`),
-        member.id === user.id && t('you'),
-        member.status === 'invited' && t('lead.invited'),
-      ),
-      leading: <Avatar person={member} size={36} />,
-    }));
+  const memberOptions = members.map(member => ({
+    value: member.id,
+    label: member.name,
+    subtitle: joinDetails(
+      t(`common:roles.${member.role}`),
+      member.id === user.id && t('you'),
+      member.status === 'invited' && t('lead.invited'),
+    ),
+    leading: <Avatar person={member} size={36} />,
+  }));
   const noLeadOption = {
     value: null,
     label: t('lead.none'),

@@ -3,10 +3,11 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import type {ApplicationDetail} from '@core/api/generated';
+import {useOpenUrl} from '@core/toasts/useOpenUrl';
 import {ListRow, RowGroup} from '@shared/components';
 import {formatDuration} from '@shared/utils/dates';
 
-import {formatWebAddress, useExternalLink} from '../hooks/useExternalLink';
+import {formatWebAddress} from '../services/webAddress';
 
 interface LinkRowsProps {
   detail: ApplicationDetail;
@@ -15,7 +16,7 @@ interface LinkRowsProps {
 export function LinkRows({detail}: LinkRowsProps): ReactElement | null {
   const {t} = useTranslation('applications');
   const navigation = useNavigation();
-  const openLink = useExternalLink();
+  const openUrl = useOpenUrl();
   const {id: applicationId, pitchDurationSec, contactEmail, contactName} = detail;
   const {demoUrl} = detail.facts;
   if (pitchDurationSec === null && demoUrl === null && contactEmail === null) {
@@ -38,7 +39,7 @@ export function LinkRows({detail}: LinkRowsProps): ReactElement | null {
           tone="accent"
           title={t('links.demo')}
           subtitle={formatWebAddress(demoUrl)}
-          onPress={() => openLink(demoUrl)}
+          onPress={() => openUrl(demoUrl)}
         />
       )}
       {contactEmail !== null && (
@@ -48,7 +49,7 @@ export function LinkRows({detail}: LinkRowsProps): ReactElement | null {
           title={contactName ?? t('links.contact')}
           subtitle={contactEmail}
           onPress={() =>
-            openLink(`mailto:${contactEmail.split('@').map(encodeURIComponent).join('@')}`)
+            openUrl(`mailto:${contactEmail.split('@').map(encodeURIComponent).join('@')}`)
           }
         />
       )}

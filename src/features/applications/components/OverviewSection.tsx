@@ -2,6 +2,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import type {ApplicationCard} from '@core/api/generated';
+import {SectionStatus} from '@core/api/SectionStatus';
 import {ApplicationMeetings} from '@features/calendar';
 
 import type {DetailQuery} from '../hooks/useApplicationDetail';
@@ -12,7 +13,6 @@ import {LinkRows} from './LinkRows';
 import {MetricsTable} from './MetricsTable';
 import {RoundCard} from './RoundCard';
 import {ScoreCard} from './ScoreCard';
-import {SectionStatus} from './SectionStatus';
 import {SummaryCard} from './SummaryCard';
 import {TeamCard} from './TeamCard';
 
@@ -39,7 +39,7 @@ export function OverviewSection({card, detailQuery}: OverviewSectionProps): Reac
             <FactTable title={t('extraFields')} rows={detail.extraFields} />
           )}
           <LinkRows detail={detail} />
-          <ApplicationMeetings applicationId={card.id} />
+          <ApplicationMeetings card={card} />
         </>
       ) : (
         <SectionStatus query={detailQuery} errorTitle={t('detailFailed')} />

@@ -1,22 +1,18 @@
 import {useEffect} from 'react';
 
-import {isRefusal, toApiError} from '@core/api/errors';
+import {isRefusal} from '@core/api/errors';
 import {
   api,
   useGetApplicationQuery,
   type ApplicationCard,
   type ApplicationDetail,
 } from '@core/api/generated';
+import type {QueryState} from '@core/api/QueryView';
 import {useAppDispatch, useAppSelector} from '@core/store/hooks';
 
 import {selectCachedCard} from '../services/cachedCard';
 
-export interface DetailQuery {
-  currentData?: ApplicationDetail;
-  error?: unknown;
-  isFetching: boolean;
-  refetch: () => unknown;
-}
+export type DetailQuery = QueryState<ApplicationDetail>;
 
 interface ApplicationState {
   /** The detail or, until that has loaded, the card from a cached list. */
@@ -41,6 +37,6 @@ export function useApplicationDetail(applicationId: string): ApplicationState {
     }
   }, [dispatch, isStale, receivedVersion]);
 
-  const isUnavailable = isRefusal(toApiError(detailQuery.error));
+  const isUnavailable = isRefusal(detailQuery.error);
   return {card: isUnavailable ? undefined : card, detailQuery};
 }

@@ -1,11 +1,8 @@
-import {useNavigation} from '@react-navigation/native';
 import {useForm, type UseFormReturn} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 
-import {applyFormError} from '@core/api/formErrors';
 import {useCreateDocumentRequestMutation} from '@core/api/generated';
-import {useToast} from '@core/toasts/useToast';
-import {useDiscardGuard} from '@shared/hooks/useDiscardGuard';
+import {useFormSubmission} from '@core/api/useFormSubmission';
 import type {StackRoutes} from '@shared/types/routes';
 
 interface RequestValues {
@@ -26,24 +23,14 @@ export function useDocumentRequestForm({
   note = '',
 }: StackRoutes['DocumentRequestForm']): DocumentRequestForm {
   const {t} = useTranslation('applications');
-  const navigation = useNavigation();
-  const {showToast} = useToast();
   const [createDocumentRequest] = useCreateDocumentRequestMutation();
   const form = useForm<RequestValues>({defaultValues: {name, note, dueDate: null}});
-  const markSaved = useDiscardGuard(form.formState.isDirty);
 
-  async function sendRequest(values: RequestValues): Promise<void> {
+  async function sendRequest(values: RequestValues): Promise<string> {
     const documentRequestCreate = {...values, applicationId, note: values.note.trim() || null};
-    try {
-      await createDocumentRequest({documentRequestCreate}).unwrap();
-    } catch (error) {
-      applyFormError(form, error);
-      return;
-    }
-    markSaved();
-    showToast(t('requestForm.sent'));
-    navigation.goBack();
+    await createDocumentRequest({documentRequestCreate}).unwrap();
+    return t('requestForm.sent');
   }
 
-  return {form, submitForm: form.handleSubmit(sendRequest)};
+  return {form, submitForm: useFormSubmission(form, sendRequest)};
 }

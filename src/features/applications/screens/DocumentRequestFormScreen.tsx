@@ -4,15 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
 import {Hint} from '@core/hints/Hint';
-import {
-  Button,
-  Callout,
-  Chip,
-  FormError,
-  FormTextField,
-  Screen,
-  ScrollContent,
-} from '@shared/components';
+import {Callout, Chip, FormTextField, Screen, ScrollContent, SubmitBar} from '@shared/components';
 import {useTheme} from '@shared/hooks/useTheme';
 import type {ScreenProps} from '@shared/types/routes';
 import {FORM_RULES} from '@shared/utils/formRules';
@@ -26,19 +18,10 @@ export function DocumentRequestFormScreen({
   const {t} = useTranslation('applications');
   const {tw} = useTheme();
   const {form, submitForm} = useDocumentRequestForm(route.params);
-  const {errors, isSubmitting} = form.formState;
   const selectedName = form.watch('name');
 
   const footer = (
-    <>
-      <FormError message={errors.root?.message} />
-      <Button
-        icon="send"
-        label={t('requestForm.send')}
-        isLoading={isSubmitting}
-        onPress={submitForm}
-      />
-    </>
+    <SubmitBar control={form.control} label={t('requestForm.send')} onSubmit={submitForm} />
   );
 
   return (

@@ -1,15 +1,11 @@
-import deburr from 'lodash-es/deburr';
 import escapeRegExp from 'lodash-es/escapeRegExp';
 import sortBy from 'lodash-es/sortBy';
 
 import type {Member} from '@core/api/generated';
+import {normalizeSearchText} from '@shared/utils/search';
 
 /** An "@" that starts a word, and what follows it up to the end of the text. */
 const PARTIAL_MENTION_PATTERN = /(^|\s)@([^@\n]*)$/;
-
-function normalizeName(name: string): string {
-  return deburr(name).toLowerCase();
-}
 
 /** Returns the members with a word in their name that starts as the mention being typed does. */
 export function suggestMembers(text: string, members: Member[]): Member[] {
@@ -18,7 +14,7 @@ export function suggestMembers(text: string, members: Member[]): Member[] {
     return [];
   }
   return members.filter(({name}) =>
-    ` ${normalizeName(name)}`.includes(` ${normalizeName(typedName)}`),
+    ` ${normalizeSearchText(name)}`.includes(` ${normalizeSearchText(typedName)}`),
   );
 }
 

@@ -1,3 +1,4 @@
+import {daysInWeek} from 'date-fns/constants';
 import {differenceInCalendarDays} from 'date-fns/differenceInCalendarDays';
 import {format} from 'date-fns/format';
 
@@ -6,7 +7,6 @@ import {i18n} from '@shared/i18n';
 import {formatShortDate} from '@shared/utils/dates';
 
 const RECENT_CHANGE_DAYS = 30;
-const WEEK_DAYS = 7;
 
 interface ScoreChange {
   direction: 'up' | 'down';
@@ -18,7 +18,7 @@ function describePeriod(changedAt: string, ageDays: number): string {
   if (ageDays <= 1) {
     return i18n.t(`applications:score.${ageDays === 1 ? 'sinceYesterday' : 'today'}`);
   }
-  const day = ageDays < WEEK_DAYS ? format(changedAt, 'EEEE') : formatShortDate(changedAt);
+  const day = ageDays < daysInWeek ? format(changedAt, 'EEEE') : formatShortDate(changedAt);
   return i18n.t('applications:score.since', {day});
 }
 

@@ -39,16 +39,6 @@ export function PassedCard({
   const byline = isImported
     ? t('passed.imported')
     : joinDetails(actorName, formatTimeAgo(card.stageChangedAt));
-  const restoreButton = (
-    <IconButton
-      icon="archive-restore"
-      label={t('passed.restore', {name: card.name})}
-      variant="tinted"
-      size={40}
-      hitSlop={2}
-      onPress={onRestore}
-    />
-  );
 
   return (
     <Card style={tw`mb-2 gap-2.5 p-3`}>
@@ -81,13 +71,20 @@ export function PassedCard({
             />
           )}
         </View>
-        {hasHint ? (
-          <Hint id="passed" title={t('hints.passed.title')} body={t('hints.passed.body')}>
-            {restoreButton}
-          </Hint>
-        ) : (
-          restoreButton
-        )}
+        <Hint
+          id="passed"
+          isEnabled={hasHint}
+          title={t('hints.passed.title')}
+          body={t('hints.passed.body')}>
+          <IconButton
+            icon="archive-restore"
+            label={t('passed.restore', {name: card.name})}
+            variant="tinted"
+            size={40}
+            hitSlop={2}
+            onPress={onRestore}
+          />
+        </Hint>
       </View>
     </Card>
   );

@@ -42,13 +42,13 @@ export function PassedScreen(): ReactElement {
         )}
       />
       {cardToRestore && <MoveSheet card={cardToRestore} onClose={() => setCardToRestore(null)} />}
-      {cardToExplain?.latestChangeId && (
+      {cardToExplain?.latestChangeId ? (
         <PassReasonSheet
           card={cardToExplain}
           changeId={cardToExplain.latestChangeId}
           onClose={() => setCardToExplain(null)}
         />
-      )}
+      ) : null}
     </Screen>
   );
 }

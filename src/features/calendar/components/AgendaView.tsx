@@ -5,6 +5,7 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {AgendaList, CalendarProvider} from 'react-native-calendars';
 
+import {SectionStatus} from '@core/api/SectionStatus';
 import {AppText, Button, FLOATING_BUTTON_CLEARANCE, SectionHeader} from '@shared/components';
 import {usePullToRefresh} from '@shared/hooks/usePullToRefresh';
 import {useTheme} from '@shared/hooks/useTheme';
@@ -15,7 +16,6 @@ import {useAgenda, type AgendaRow} from '../hooks/useAgenda';
 import {formatDayHeading} from '../services/meetingText';
 import type {CalendarViewProps} from './calendarView';
 import {EmptyDayCard} from './EmptyDayCard';
-import {LoadState} from './LoadState';
 import {MeetingRow} from './MeetingRow';
 
 /** Keeps the visible rows in place when earlier days are inserted above them. */
@@ -86,7 +86,7 @@ function AgendaPages({attendeeId, selectedDay, onSelectDay}: CalendarViewProps):
     />
   );
   const footer = agenda.unloadedMonth ? (
-    <LoadState error={agenda.unloadedMonth.error} onRetry={agenda.refetch} />
+    <SectionStatus query={agenda.unloadedMonth} />
   ) : (
     <View style={tw`items-center gap-2 pt-3`}>
       <AppText variant="caption" color="secondary">

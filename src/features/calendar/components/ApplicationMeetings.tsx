@@ -3,7 +3,9 @@ import partition from 'lodash-es/partition';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import {useGetOpenProposalQuery, type MeetingItem} from '@core/api/generated';
+import {useGetOpenProposalQuery, type ApplicationCard, type MeetingItem} from '@core/api/generated';
+import {SectionStatus} from '@core/api/SectionStatus';
+import {useFounderRoute} from '@core/applications/useFounderRoute';
 import {ListRow, RowGroup, SectionHeader} from '@shared/components';
 import {useCurrentTime} from '@shared/hooks/useCurrentTime';
 import {joinDetails} from '@shared/utils/text';
@@ -11,12 +13,10 @@ import {joinDetails} from '@shared/utils/text';
 import {CLOCK_INTERVAL_MS} from '../calendar.config';
 import {useApplicationMeetings} from '../hooks/useApplicationMeetings';
 import {useMeetingTimeFormat} from '../hooks/useMeetingTimeFormat';
-import {useOpenProposeTimes} from '../hooks/useOpenProposeTimes';
 import {useSyncState} from '../hooks/useSyncState';
 import {hasEnded} from '../services/meetingDays';
 import {formatMinutes, getShortTitle} from '../services/meetingText';
 import {DateTile} from './DateTile';
-import {LoadState} from './LoadState';
 import {OpenProposalCard} from './OpenProposalCard';
 import {SyncBadge} from './SyncBadge';
 
@@ -44,15 +44,17 @@ function ApplicationMeetingRow({meeting, isPast}: ApplicationMeetingRowProps): R
 }
 
 interface ApplicationMeetingsProps {
-  applicationId: string;
+  card: ApplicationCard;
 }
 
 /** An application's meetings and its open proposal, for fund members. */
-export function ApplicationMeetings({applicationId}: ApplicationMeetingsProps): ReactElement {
+export function ApplicationMeetings({card}: ApplicationMeetingsProps): ReactElement {
   const {t} = useTranslation('calendar');
   const currentTime = useCurrentTime(CLOCK_INTERVAL_MS);
-  const openProposeTimes = useOpenProposeTimes(applicationId);
-  const {currentData: meetings, error, refetch} = useApplicationMeetings(applicationId);
+  const openFounderRoute = useFounderRoute(card);
+  const applicationId = card.id;
+  const meetingsQuery = useApplicationMeetings(applicationId);
+  const meetings = meetingsQuery.currentData;
   const proposal = useGetOpenProposalQuery({applicationId}).currentData?.proposal;
   const [rowLimit, setRowLimit] = useState(COLLAPSED_ROW_COUNT);
   const [past, upcoming] = partition(meetings, meeting => hasEnded(meeting, currentTime));
@@ -62,7 +64,7 @@ export function ApplicationMeetings({applicationId}: ApplicationMeetingsProps): 
     <>
       <SectionHeader title={t('application.title')} />
       {proposal && <OpenProposalCard applicationId={applicationId} proposal={proposal} />}
-      {!meetings && <LoadState error={error} onRetry={refetch} />}
+      {!meetings && <SectionStatus query={meetingsQuery} />}
       {meetings && (meetings.length > 0 || !proposal) && (
         <RowGroup>
           {shownMeetings.map(meeting => (
@@ -84,7 +86,7 @@ export function ApplicationMeetings({applicationId}: ApplicationMeetingsProps): 
               tone="primary"
               title={t('propose.title')}
               subtitle={t('propose.help')}
-              onPress={openProposeTimes}
+              onPress={() => openFounderRoute('ProposeTimes')}
             />
           )}
         </RowGroup>

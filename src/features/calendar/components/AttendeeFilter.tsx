@@ -1,12 +1,12 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 
+import {useCurrentMembers} from '@core/session/useCurrentMembers';
 import {useCurrentUser} from '@core/session/useCurrentUser';
 import {Avatar, Chip, IconTile, OptionSheet} from '@shared/components';
 import {useDisclosure} from '@shared/hooks/useDisclosure';
 import {useTheme} from '@shared/hooks/useTheme';
 
-import {useCurrentMembers} from '../hooks/useAttendees';
 import {getFirstName} from '../services/meetingText';
 
 interface AttendeeFilterProps {

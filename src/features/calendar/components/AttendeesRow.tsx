@@ -3,11 +3,12 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
+import {useCurrentMembers} from '@core/session/useCurrentMembers';
 import {useCurrentUser} from '@core/session/useCurrentUser';
 import {Avatar, AvatarStack, Button, Icon, ListRow, Sheet} from '@shared/components';
 import {useDisclosure} from '@shared/hooks/useDisclosure';
 
-import {useAttendees, useCurrentMembers} from '../hooks/useAttendees';
+import {useAttendees} from '../hooks/useAttendees';
 
 interface AttendeesRowProps {
   attendeeIds: string[];

@@ -1,3 +1,4 @@
+import {daysInWeek} from 'date-fns/constants';
 import {differenceInCalendarDays} from 'date-fns/differenceInCalendarDays';
 import {format} from 'date-fns/format';
 import type {ReactElement} from 'react';
@@ -11,7 +12,6 @@ import {useClockFormat} from '@shared/hooks/useClockFormat';
 import {useTheme} from '@shared/hooks/useTheme';
 
 import {useAttendees} from '../hooks/useAttendees';
-import {DAYS_PER_WEEK} from '../hooks/useWeekDays';
 import {hasEnded} from '../services/meetingDays';
 import {getFirstName} from '../services/meetingText';
 
@@ -45,7 +45,7 @@ export function AvailabilityNotice({
 
   function formatNearbyTime(instant: string): string {
     const dayCount = differenceInCalendarDays(instant, startAt);
-    const day = format(instant, dayCount < DAYS_PER_WEEK ? 'EEE' : 'd MMM');
+    const day = format(instant, dayCount < daysInWeek ? 'EEE' : 'd MMM');
     return dayCount === 0 ? formatClock(instant) : `${day} ${formatClock(instant)}`;
   }
 

@@ -4,6 +4,7 @@ import {useRef, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {RefreshControl, ScrollView, View} from 'react-native';
 
+import {SectionStatus} from '@core/api/SectionStatus';
 import {FLOATING_BUTTON_CLEARANCE} from '@shared/components';
 import {usePullToRefresh} from '@shared/hooks/usePullToRefresh';
 import {useTheme} from '@shared/hooks/useTheme';
@@ -14,7 +15,6 @@ import {useCalendarDays} from '../hooks/useCalendarDays';
 import {useMoveMeeting} from '../hooks/useMoveMeeting';
 import {layOutMeetings} from '../services/timelineLayout';
 import type {CalendarViewProps} from './calendarView';
-import {LoadState} from './LoadState';
 import {NowLine} from './NowLine';
 import {SeriesScopeSheet} from './SeriesScopeSheet';
 import {SwipePager} from './SwipePager';
@@ -32,7 +32,7 @@ export function DayView({attendeeId, selectedDay, onSelectDay}: CalendarViewProp
   const {meetingsByDay, getMonthStatus, refetch} = useCalendarDays(attendeeId, selectedDay);
   const refreshProps = usePullToRefresh(refetch);
   const {moveMeeting, scopePrompt} = useMoveMeeting();
-  const {isLoaded, error} = getMonthStatus(selectedDay);
+  const monthStatus = getMonthStatus(selectedDay);
   const dayKey = formatDayKey(selectedDay);
 
   function scrollToStart(): void {
@@ -45,7 +45,7 @@ export function DayView({attendeeId, selectedDay, onSelectDay}: CalendarViewProp
     <>
       <View style={tw`gap-3 px-4 py-1`}>
         <WeekStrip selectedDay={selectedDay} itemsByDay={meetingsByDay} onSelectDay={onSelectDay} />
-        {!isLoaded && <LoadState error={error} onRetry={refetch} />}
+        {!monthStatus.isLoaded && <SectionStatus query={monthStatus} />}
       </View>
       <ScrollView
         ref={scrollRef}

@@ -6,13 +6,13 @@ import {
   useGetCalendarFeedLinkQuery,
   useRevokeCalendarFeedLinkMutation,
 } from '@core/api/generated';
+import {SectionStatus} from '@core/api/SectionStatus';
+import {useConfirmedRemoval} from '@core/toasts/useConfirmedRemoval';
+import {useOpenUrl} from '@core/toasts/useOpenUrl';
 import {useToast} from '@core/toasts/useToast';
-import {AppText, Button, Card, useConfirm} from '@shared/components';
+import {AppText, Button, Card} from '@shared/components';
 import {usePlatform} from '@shared/hooks/usePlatform';
 import {useTheme} from '@shared/hooks/useTheme';
-
-import {useOpenUrl} from '../hooks/useOpenUrl';
-import {LoadState} from './LoadState';
 
 /** The member's private subscription URL. */
 export function FeedLinkCard(): ReactElement {
@@ -20,28 +20,25 @@ export function FeedLinkCard(): ReactElement {
   const {tw} = useTheme();
   const {sharing} = usePlatform();
   const {showError} = useToast();
-  const requestConfirmation = useConfirm();
+  const confirmRemoval = useConfirmedRemoval();
   const openUrl = useOpenUrl();
-  const {data: link, error, isFetching, refetch} = useGetCalendarFeedLinkQuery();
+  const linkQuery = useGetCalendarFeedLinkQuery();
   const [createLink, creation] = useCreateCalendarFeedLinkMutation();
   const [revokeLink, revocation] = useRevokeCalendarFeedLinkMutation();
 
-  async function confirmRevocation(): Promise<void> {
-    const isConfirmed = await requestConfirmation({
+  function confirmRevocation(): void {
+    confirmRemoval({
       title: t('settings.revokeTitle'),
       message: t('settings.revokeMessage'),
       confirmLabel: t('settings.revokeLink'),
-      isDestructive: true,
+      onConfirm: () => revokeLink().unwrap(),
     });
-    if (isConfirmed) {
-      await revokeLink().unwrap().catch(showError);
-    }
   }
 
-  if (!link) {
-    return <LoadState error={error} onRetry={refetch} />;
+  if (!linkQuery.data) {
+    return <SectionStatus query={linkQuery} />;
   }
-  const {url} = link;
+  const {url} = linkQuery.data;
   return (
     <Card style={tw`gap-3`}>
       <AppText variant="caption" color="secondary">
@@ -75,7 +72,7 @@ export function FeedLinkCard(): ReactElement {
           variant="tinted"
           icon="link"
           label={t('settings.createLink')}
-          isLoading={creation.isLoading || (creation.isSuccess && isFetching)}
+          isLoading={creation.isLoading || (creation.isSuccess && linkQuery.isFetching)}
           onPress={() => createLink().unwrap().catch(showError)}
         />
       )}

@@ -1,9 +1,9 @@
 import type {ComponentProps, ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 
+import {useOpenUrl} from '@core/toasts/useOpenUrl';
 import {Button} from '@shared/components';
 
-import {useOpenUrl} from '../hooks/useOpenUrl';
 import {findCallUrl} from '../services/meetingText';
 
 interface JoinButtonProps extends Omit<ComponentProps<typeof Button>, 'label'> {

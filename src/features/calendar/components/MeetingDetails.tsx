@@ -2,6 +2,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {useGetMeetingBriefQuery, type MeetingItem} from '@core/api/generated';
+import {SectionStatus} from '@core/api/SectionStatus';
 import {useAppDispatch} from '@core/store/hooks';
 import {MeetingRecordings} from '@features/meetings';
 import {ScrollContent, SectionHeader} from '@shared/components';
@@ -9,7 +10,6 @@ import {ScrollContent, SectionHeader} from '@shared/components';
 import {updateMeeting} from '../services/meetingThunks';
 import {BriefCard} from './BriefCard';
 import {CancelMeetingButton} from './CancelMeetingButton';
-import {LoadState} from './LoadState';
 import {MeetingFacts} from './MeetingFacts';
 import {MeetingHeader} from './MeetingHeader';
 import {MeetingNotes} from './MeetingNotes';
@@ -50,7 +50,7 @@ export function MeetingDetails({
           {brief.currentData ? (
             <BriefCard application={application} brief={brief.currentData} />
           ) : (
-            <LoadState error={brief.error} onRetry={brief.refetch} />
+            <SectionStatus query={brief} />
           )}
         </>
       )}

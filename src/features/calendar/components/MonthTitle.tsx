@@ -3,10 +3,10 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {AppText, Touchable} from '@shared/components';
+import {DateTimeField} from '@shared/components/DateTimeField';
 import {useTheme} from '@shared/hooks/useTheme';
 
 import {useIsNarrow} from '../hooks/useIsNarrow';
-import {DateTimeField} from './DateTimeField';
 
 interface MonthTitleProps {
   day: Date;

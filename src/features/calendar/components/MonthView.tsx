@@ -1,6 +1,7 @@
 import type {ReactElement} from 'react';
 import {View} from 'react-native';
 
+import {SectionStatus} from '@core/api/SectionStatus';
 import {ScrollContent, SectionHeader} from '@shared/components';
 import {useTheme} from '@shared/hooks/useTheme';
 import {formatDayKey} from '@shared/utils/days';
@@ -9,14 +10,13 @@ import {useCalendarDays} from '../hooks/useCalendarDays';
 import {formatDayHeading} from '../services/meetingText';
 import type {CalendarViewProps} from './calendarView';
 import {EmptyDayCard} from './EmptyDayCard';
-import {LoadState} from './LoadState';
 import {MeetingRow} from './MeetingRow';
 import {MonthGrid} from './MonthGrid';
 
 export function MonthView({attendeeId, selectedDay, onSelectDay}: CalendarViewProps): ReactElement {
   const {tw} = useTheme();
   const {meetingsByDay, getMonthStatus, refetch} = useCalendarDays(attendeeId, selectedDay);
-  const {isLoaded, error} = getMonthStatus(selectedDay);
+  const monthStatus = getMonthStatus(selectedDay);
   const meetings = meetingsByDay[formatDayKey(selectedDay)] ?? [];
 
   return (
@@ -27,8 +27,8 @@ export function MonthView({attendeeId, selectedDay, onSelectDay}: CalendarViewPr
         {meetings.map(meeting => (
           <MeetingRow key={meeting.id} meeting={meeting} day={selectedDay} dayMeetings={meetings} />
         ))}
-        {!isLoaded && <LoadState error={error} onRetry={refetch} />}
-        {isLoaded && meetings.length === 0 && <EmptyDayCard day={selectedDay} />}
+        {!monthStatus.isLoaded && <SectionStatus query={monthStatus} />}
+        {monthStatus.isLoaded && meetings.length === 0 && <EmptyDayCard day={selectedDay} />}
       </View>
     </ScrollContent>
   );

@@ -4,8 +4,8 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
 import {useWithdrawProposalMutation, type ProposalItem} from '@core/api/generated';
-import {useToast} from '@core/toasts/useToast';
-import {Badge, Button, Card, ListRow, useConfirm} from '@shared/components';
+import {useConfirmedRemoval} from '@core/toasts/useConfirmedRemoval';
+import {Badge, Button, Card, ListRow} from '@shared/components';
 import {useTheme} from '@shared/hooks/useTheme';
 
 import {useMeetingTimeFormat} from '../hooks/useMeetingTimeFormat';
@@ -19,22 +19,18 @@ export function OpenProposalCard({applicationId, proposal}: OpenProposalCardProp
   const {t} = useTranslation('calendar');
   const {tw} = useTheme();
   const navigation = useNavigation();
-  const requestConfirmation = useConfirm();
-  const {showError} = useToast();
+  const confirmRemoval = useConfirmedRemoval();
   const formatMeetingTime = useMeetingTimeFormat();
   const [withdrawProposal, {isLoading}] = useWithdrawProposalMutation();
   const hasOpenSlots = proposal.openSlots.length > 0;
 
-  async function confirmWithdrawal(): Promise<void> {
-    const isConfirmed = await requestConfirmation({
+  function confirmWithdrawal(): void {
+    confirmRemoval({
       title: t('propose.withdrawTitle'),
       message: t('propose.withdrawMessage'),
       confirmLabel: t('propose.withdraw'),
-      isDestructive: true,
+      onConfirm: () => withdrawProposal({applicationId}).unwrap(),
     });
-    if (isConfirmed) {
-      await withdrawProposal({applicationId}).unwrap().catch(showError);
-    }
   }
 
   return (

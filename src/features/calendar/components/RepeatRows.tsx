@@ -5,6 +5,7 @@ import {useTranslation} from 'react-i18next';
 
 import type {Frequency} from '@core/api/generated';
 import {ListRow} from '@shared/components';
+import {DateTimeField} from '@shared/components/DateTimeField';
 import {formatShortDate} from '@shared/utils/dates';
 import {formatDayKey} from '@shared/utils/days';
 
@@ -12,7 +13,6 @@ import type {MeetingFormState} from '../hooks/useMeetingForm';
 import {describeFrequency} from '../services/meetingText';
 import {getLatestUntilDate, validateOptions} from '../services/meetingValidation';
 import {ChoiceRow} from './ChoiceRow';
-import {DateTimeField} from './DateTimeField';
 
 const FREQUENCY_OPTIONS: (Frequency | null)[] = [null, 'weekly', 'biweekly', 'monthly'];
 const DEFAULT_SERIES_MONTH_COUNT = 3;

@@ -8,17 +8,17 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
 import {useSearchFreeTimesQuery} from '@core/api/generated';
+import {SectionStatus} from '@core/api/SectionStatus';
 import {Hint} from '@core/hints/Hint';
 import {useToast} from '@core/toasts/useToast';
 import {AppText, Card, Chip, Icon, Touchable} from '@shared/components';
+import {DateTimeField} from '@shared/components/DateTimeField';
 import {useClockFormat} from '@shared/hooks/useClockFormat';
 import {useTheme} from '@shared/hooks/useTheme';
 import {formatDayKey} from '@shared/utils/days';
 
 import {MAX_PROPOSED_SLOT_COUNT} from '../calendar.config';
 import {formatDayHeading} from '../services/meetingText';
-import {DateTimeField} from './DateTimeField';
-import {LoadState} from './LoadState';
 import {WeekStrip} from './WeekStrip';
 
 interface SlotPickerProps {
@@ -36,12 +36,12 @@ export function SlotPicker({slots, onChange, ...meetingQuery}: SlotPickerProps):
   const formatClock = useClockFormat();
   const [pressedDay, setPressedDay] = useState<Date>();
   const searchStart = pressedDay ? startOfDay(pressedDay) : startOfTomorrow();
-  const {currentData, error, refetch} = useSearchFreeTimesQuery({
+  const freeTimes = useSearchFreeTimesQuery({
     ...meetingQuery,
     startAt: searchStart.toISOString(),
   });
-  const day = startOfDay(pressedDay ?? currentData?.starts[0] ?? searchStart);
-  const freeStarts = currentData?.starts.filter(start => isSameDay(start, day));
+  const day = startOfDay(pressedDay ?? freeTimes.currentData?.starts[0] ?? searchStart);
+  const freeStarts = freeTimes.currentData?.starts.filter(start => isSameDay(start, day));
 
   function toggleSlot(slot: string): void {
     const nextSlots = xor(slots, [slot]).sort();
@@ -64,7 +64,7 @@ export function SlotPicker({slots, onChange, ...meetingQuery}: SlotPickerProps):
           onSelectDay={setPressedDay}
         />
       </Hint>
-      {!freeStarts && <LoadState error={error} onRetry={refetch} />}
+      {!freeStarts && <SectionStatus query={freeTimes} />}
       {freeStarts && (
         <Card style={tw`pt-1`}>
           <DateTimeField mode="date" title={t('goToDate')} value={day} onConfirm={setPressedDay}>

@@ -1,5 +1,4 @@
-import {useNavigation} from '@react-navigation/native';
-import {useEffect, type ReactElement, type ReactNode} from 'react';
+import type {ReactElement, ReactNode} from 'react';
 import {Gesture, GestureDetector} from 'react-native-gesture-handler';
 import Animated, {useAnimatedStyle, useSharedValue, withSpring} from 'react-native-reanimated';
 import {scheduleOnRN} from 'react-native-worklets';
@@ -19,7 +18,6 @@ export interface SwipePagerProps {
 
 /** Follows a sideways swipe, then slides the next period in from the opposite side. */
 export function SwipePager({onPage, children}: SwipePagerProps): ReactElement {
-  const navigation = useNavigation();
   const offsetX = useSharedValue(0);
   const slideStyle = useAnimatedStyle(() => ({
     opacity: Math.max(0, 1 - Math.abs(offsetX.get()) / FADE_DISTANCE),
@@ -38,9 +36,6 @@ export function SwipePager({onPage, children}: SwipePagerProps): ReactElement {
       }
       offsetX.set(withSpring(0, SPRING));
     });
-
-  // iOS 26 goes back on a right swipe anywhere on the screen; this limits it to the left edge.
-  useEffect(() => navigation.setOptions({fullScreenGestureEnabled: false}), [navigation]);
 
   return (
     <GestureDetector gesture={swipeGesture} touchAction="pan-y">

@@ -1,14 +1,8 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 
+import {SYNC_MARKS, type SyncState} from '@core/offlineQueue/syncState';
 import {Badge} from '@shared/components';
-
-import type {SyncState} from '../hooks/useSyncState';
-
-export const SYNC_MARKS = {
-  pending: {icon: 'cloud-off', tone: 'warning'},
-  failed: {icon: 'circle-alert', tone: 'danger'},
-} as const;
 
 interface SyncBadgeProps {
   state: SyncState;

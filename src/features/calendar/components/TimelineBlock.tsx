@@ -5,6 +5,7 @@ import {GestureDetector} from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
 
 import type {MeetingItem} from '@core/api/generated';
+import {SYNC_MARKS} from '@core/offlineQueue/syncState';
 import {AppText, Icon} from '@shared/components';
 import {TapTarget} from '@shared/components/TapTarget';
 import {ELEVATIONS, TONES} from '@shared/constants/theme.config';
@@ -18,7 +19,6 @@ import {useTimeRangeFormat} from '../hooks/useMeetingTimeFormat';
 import {useSyncState} from '../hooks/useSyncState';
 import {describeLocation, getShortTitle} from '../services/meetingText';
 import type {TimelinePlacement} from '../services/timelineLayout';
-import {SYNC_MARKS} from './SyncBadge';
 
 const APPLICATION_TONES = ['danger', 'accent', 'warning', 'success'] as const;
 const TWO_LINE_MIN = 40;

@@ -8,6 +8,7 @@ import {View} from 'react-native';
 
 import {getEndTime} from '@core/meetings/meetingCache';
 import {AppText, Button, Card, Chip, Icon, Touchable} from '@shared/components';
+import {DateTimeField} from '@shared/components/DateTimeField';
 import {useClockFormat} from '@shared/hooks/useClockFormat';
 import {useTheme} from '@shared/hooks/useTheme';
 import {combineDayAndTime, MINUTES_PER_DAY} from '@shared/utils/days';
@@ -16,7 +17,6 @@ import {DURATION_OPTIONS_MIN} from '../calendar.config';
 import type {MeetingFormState} from '../hooks/useMeetingForm';
 import {formatLongDay, formatMinutes} from '../services/meetingText';
 import {AvailabilityNotice} from './AvailabilityNotice';
-import {DateTimeField} from './DateTimeField';
 import {DurationChips} from './DurationChips';
 
 interface TimingCardProps {

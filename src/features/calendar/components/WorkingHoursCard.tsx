@@ -8,12 +8,12 @@ import {useSetWorkingHoursMutation, type WorkingHours} from '@core/api/generated
 import {Hint} from '@core/hints/Hint';
 import {useToast} from '@core/toasts/useToast';
 import {Chip, ListRow, RowGroup} from '@shared/components';
+import {DateTimeField} from '@shared/components/DateTimeField';
 import {useClockFormat} from '@shared/hooks/useClockFormat';
 import {useTheme} from '@shared/hooks/useTheme';
 import {buildTimeOfDay, getMinuteOfDay, MINUTES_PER_DAY} from '@shared/utils/days';
 
 import {useWeekDays} from '../hooks/useWeekDays';
-import {DateTimeField} from './DateTimeField';
 import {TimeZoneRow} from './TimeZoneRow';
 
 const BOUNDARIES = [

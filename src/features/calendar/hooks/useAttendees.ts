@@ -1,9 +1,5 @@
 import type {Member} from '@core/api/generated';
-import {useFund} from '@core/session/useFund';
-
-export function useCurrentMembers(): Member[] {
-  return useFund()?.members.filter(({status}) => status !== 'removed') ?? [];
-}
+import {useCurrentMembers} from '@core/session/useCurrentMembers';
 
 export function useAttendees(attendeeIds: string[]): Member[] {
   const members = useCurrentMembers();

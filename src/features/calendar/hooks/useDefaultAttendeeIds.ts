@@ -1,9 +1,8 @@
 import uniq from 'lodash-es/uniq';
 
 import type {ApplicationCard} from '@core/api/generated';
+import {useCurrentMembers} from '@core/session/useCurrentMembers';
 import {useCurrentUser} from '@core/session/useCurrentUser';
-
-import {useCurrentMembers} from './useAttendees';
 
 /** The signed-in member and the lead manager of `card`. */
 export function useDefaultAttendeeIds(card: ApplicationCard | undefined): string[] {

@@ -1,11 +1,11 @@
 import {useGetMeetingQuery, type MeetingItem} from '@core/api/generated';
+import type {QueryState} from '@core/api/QueryView';
 import {applyMeetingChange, isTargetOfChange} from '@core/meetings/meetingChanges';
 import {useAppSelector} from '@core/store/hooks';
 
 import {selectCachedMeeting, selectMeetingChanges} from '../services/meetingSelectors';
-import type {QueryResult} from './queryResult';
 
-interface MeetingResult extends QueryResult<MeetingItem> {
+interface MeetingResult extends QueryState<MeetingItem> {
   /** True while the meeting exists only in the offline queue. */
   isUnsent: boolean;
 }

@@ -6,6 +6,7 @@ import {useEffect, useMemo} from 'react';
 import {shallowEqual} from 'react-redux';
 
 import type {MeetingItem} from '@core/api/generated';
+import type {QueryState} from '@core/api/QueryView';
 import {meetingsApi} from '@core/meetings/meetingCache';
 import {useAppDispatch, useAppSelector} from '@core/store/hooks';
 
@@ -17,10 +18,8 @@ import {
 
 const {listAllMeetings} = meetingsApi.endpoints;
 
-export interface MonthStatus {
+export interface MonthStatus extends QueryState<MeetingItem[]> {
   isLoaded: boolean;
-  /** Set when the month has no cached data and its request failed. */
-  error?: unknown;
 }
 
 export interface MonthMeetings {
@@ -63,7 +62,7 @@ export function useMonthMeetings(firstDay: Date | number, lastDay: Date | number
   function getMonthStatus(day: Date): MonthStatus {
     const result = results[queries.findIndex(({start}) => isSameMonth(start, day))];
     const isLoaded = result?.data !== undefined;
-    return {isLoaded, error: !isLoaded && result?.isError ? result.error : undefined};
+    return {isLoaded, error: result?.error, isFetching: result?.isLoading ?? false, refetch};
   }
 
   function refetch(): Promise<unknown> {

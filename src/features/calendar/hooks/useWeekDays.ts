@@ -1,10 +1,9 @@
 import {addDays} from 'date-fns/addDays';
+import {daysInWeek} from 'date-fns/constants';
 import {startOfWeek} from 'date-fns/startOfWeek';
 import range from 'lodash-es/range';
 
 import {usePlatform} from '@shared/hooks/usePlatform';
-
-export const DAYS_PER_WEEK = 7;
 
 // Hermes has no `Intl.Locale.getWeekInfo`, so these are the regions of Unicode CLDR's week data.
 const SUNDAY_REGIONS =
@@ -25,5 +24,5 @@ export function useWeekStart(): 0 | 1 | 6 {
 /** The seven days of the week that contains `day`. */
 export function useWeekDays(day = new Date()): Date[] {
   const firstDay = startOfWeek(day, {weekStartsOn: useWeekStart()});
-  return range(DAYS_PER_WEEK).map(index => addDays(firstDay, index));
+  return range(daysInWeek).map(index => addDays(firstDay, index));
 }

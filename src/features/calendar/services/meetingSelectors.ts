@@ -16,7 +16,7 @@ const {getMeeting, listAllMeetings} = meetingsApi.endpoints;
 interface CachedList {
   data?: MeetingItem[];
   error?: unknown;
-  isError: boolean;
+  isLoading: boolean;
 }
 
 type ApiRootState = {api: ReturnType<typeof meetingsApi.reducer>};

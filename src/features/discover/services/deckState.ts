@@ -3,7 +3,7 @@ import type {ApplicationCard} from '@core/api/generated';
 // Enough for the cards that are still flying out during rapid swipes.
 const MAX_DECISION_COUNT = 2;
 
-export type CardPosition = 'top' | 'next' | 'taken' | 'passed';
+type CardPosition = 'top' | 'next' | 'taken' | 'passed';
 
 export interface Decision {
   /** The card as it was shown while it was on top. */

@@ -80,7 +80,6 @@ export const applications = {
     pitch: 'Video pitch',
     demo: 'Product demo',
     contact: 'Contact',
-    openFailed: 'No app on this phone can open this link.',
   },
   documents: {
     files: 'Files',

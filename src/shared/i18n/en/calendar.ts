@@ -8,7 +8,6 @@ export const calendar = {
   join: 'Join',
   record: 'Record',
   videoCall: 'Video call',
-  linkFailed: 'No app on this phone can open that link.',
   filter: {
     title: 'Show meetings',
     mine: 'Mine',

@@ -1,7 +1,8 @@
 import {useNavigation} from '@react-navigation/native';
 
-import type {ApplicationCard} from '@core/api/generated';
 import type {StackRoutes} from '@shared/types/routes';
+
+import type {ApplicationCard} from '../api/generated';
 
 type FounderRoute = NonNullable<StackRoutes['InviteFounder']['nextRoute']>;
 

@@ -2,15 +2,15 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
-import {getErrorMessage, isConnectionError, toApiError} from '@core/api/errors';
-import {AppText, Button, Card, IconTile, Skeleton} from '@shared/components';
+import {AppText, Button, Card, IconTile, ListSkeleton} from '@shared/components';
 import {useTheme} from '@shared/hooks/useTheme';
 
-import {SkeletonLines} from './ApplicationSkeleton';
+import {getErrorMessage, isConnectionError, toApiError} from './errors';
+import type {QueryState} from './QueryView';
 
 interface SectionStatusProps {
-  query: {error?: unknown; isFetching: boolean; refetch: () => unknown};
-  errorTitle: string;
+  query: QueryState<unknown>;
+  errorTitle?: string;
 }
 
 /** Stands in for one part of the screen that is loading or failed, while the rest stays usable. */
@@ -20,11 +20,9 @@ export function SectionStatus({query, errorTitle}: SectionStatusProps): ReactEle
 
   if (!query.error || query.isFetching) {
     return (
-      <Skeleton>
-        <Card>
-          <SkeletonLines />
-        </Card>
-      </Skeleton>
+      <View style={tw`-mx-4`}>
+        <ListSkeleton rowCount={2} />
+      </View>
     );
   }
   const icon = isConnectionError(toApiError(query.error)) ? 'wifi-off' : 'triangle-alert';
@@ -33,7 +31,7 @@ export function SectionStatus({query, errorTitle}: SectionStatusProps): ReactEle
       <View style={tw`flex-row items-center gap-3`}>
         <IconTile icon={icon} tone="warning" />
         <View style={tw`flex-1`}>
-          <AppText weight="medium">{errorTitle}</AppText>
+          <AppText weight="medium">{errorTitle ?? t('loadFailed')}</AppText>
           <AppText variant="caption" color="secondary">
             {getErrorMessage(query.error)}
           </AppText>

@@ -1,8 +1,8 @@
 import type {ReactElement, ReactNode} from 'react';
 
-import {useDisclosure} from '@shared/hooks/useDisclosure';
-import {usePlatform} from '@shared/hooks/usePlatform';
-import type {DateTimeDialogProps} from '@shared/types/platform';
+import {useDisclosure} from '../hooks/useDisclosure';
+import {usePlatform} from '../hooks/usePlatform';
+import type {DateTimeDialogProps} from '../types/platform';
 
 interface DateTimeFieldProps extends Omit<DateTimeDialogProps, 'onCancel'> {
   /** Renders the control that opens the picker. */
