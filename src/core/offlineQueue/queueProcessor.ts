@@ -46,6 +46,8 @@ export function startQueueProcessor(
     } catch (cause) {
       return handleFailure(operation, cause);
     }
+    // The result is stored first: a restart in between then only repeats an idempotent request.
+    await flushStorage();
     dispatch(removeOperations([operation]));
     return 'done';
   }

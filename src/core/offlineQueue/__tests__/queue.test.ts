@@ -68,6 +68,20 @@ it('stores an operation before sending it', async () => {
   expect(storedQueue).toContain('moveStage');
 });
 
+it('keeps an operation until its result is stored', async () => {
+  stubStageUpdate({...FIRST_CARD, name: 'Confirmed', version: 2});
+  const storage = createMemoryStorage();
+  const stallWrite = jest.fn(() => new Promise(() => {}));
+  const setItem = (key, value) =>
+    value.includes('Confirmed') ? stallWrite() : storage.setItem(key, value);
+  const {store} = await startRuntime({storage: {...storage, setItem}});
+
+  store.dispatch(moveStage(FIRST_CARD, 'in_review'));
+
+  await waitFor(() => expect(stallWrite).toHaveBeenCalled());
+  expect(selectOperations(store.getState())).toHaveLength(1);
+});
+
 it('drops the later moves of a card after a conflict', async () => {
   const requests = stubStageUpdate(buildErrorResponse(409, 'stage_conflict'));
   const {store} = await startRuntime();
