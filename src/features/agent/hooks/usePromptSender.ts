@@ -9,7 +9,7 @@ import {usePlatform} from '@shared/hooks/usePlatform';
 import type {LocalFile} from '@shared/types/platform/files';
 import {createId} from '@shared/utils/ids';
 
-export interface PromptInput {
+interface PromptInput {
   /** Sending the same id again cannot start a second run. */
   id?: string;
   prompt?: string;
