@@ -43,6 +43,7 @@ export function createFakePlatform(storedTokens) {
       appendChunk: jest.fn(async () => jest.fn()),
       persistFile: jest.fn(async file => file),
       deleteFile: jest.fn(async () => {}),
+      deleteDownloads: jest.fn(async () => {}),
     },
     pickers: {pickDocument: jest.fn(async () => null), pickImage: jest.fn(async () => null)},
     sharing: {

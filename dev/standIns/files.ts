@@ -33,4 +33,7 @@ export const files: FileService = {
     const cache = await caches.open(CACHE_NAME);
     await cache.delete(getCacheKey(file));
   },
+
+  // A page cannot reach the files that the browser has downloaded.
+  deleteDownloads: () => Promise.resolve(),
 };

@@ -43,3 +43,7 @@ async def test_sign_out_keeps_other_devices_signed_in(manager_client, create_cli
     await manager_client.post("/auth/logout")
 
     assert (await second_device.get("/me")).status_code == 200
+
+
+async def test_signed_in_response_is_not_cacheable(manager_client):
+    assert (await manager_client.get("/applications")).headers["cache-control"] == "no-store"

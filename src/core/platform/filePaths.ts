@@ -6,6 +6,10 @@ export function getPersistentDirectory(): string {
   return `${BlobUtil.fs.dirs.DocumentDir}/${PERSISTENT_DIRECTORY_NAME}`;
 }
 
+export function getDownloadDirectory(): string {
+  return `${BlobUtil.fs.dirs.CacheDir}/downloads`;
+}
+
 export async function ensurePersistentDirectory(): Promise<void> {
   if (!(await BlobUtil.fs.isDir(getPersistentDirectory()))) {
     await BlobUtil.fs.mkdir(getPersistentDirectory());

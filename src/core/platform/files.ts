@@ -7,6 +7,7 @@ import {
   convertPathToUri,
   convertUriToPath,
   ensurePersistentDirectory,
+  getDownloadDirectory,
   getPersistentDirectory,
 } from './filePaths';
 
@@ -43,4 +44,5 @@ export const files: FileService = {
   },
 
   deleteFile: file => deletePath(convertUriToPath(file.uri)),
+  deleteDownloads: () => deletePath(getDownloadDirectory()),
 };

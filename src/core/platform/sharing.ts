@@ -5,11 +5,11 @@ import Share from 'react-native-share';
 import type {RemoteFile, SharingService} from '@shared/types/platform/files';
 import {createId} from '@shared/utils/ids';
 
-import {convertPathToUri} from './filePaths';
+import {convertPathToUri, getDownloadDirectory} from './filePaths';
 
 /** Resolves to the `file://` URI of a copy that has the file's own name. */
 async function downloadFile({url, name}: RemoteFile): Promise<string> {
-  const path = `${BlobUtil.fs.dirs.CacheDir}/downloads/${createId()}/${name.replace(/[/\\]/g, '_')}`;
+  const path = `${getDownloadDirectory()}/${createId()}/${name.replace(/[/\\]/g, '_')}`;
   const response = await BlobUtil.config({path}).fetch('GET', url);
   const {status} = response.info();
   if (status !== 200) {

@@ -21,6 +21,7 @@ export function endSession(): AppThunk {
     dispatch(sessionEnded());
     dispatch(api.util.resetApiState());
     platform.widgets.clearSnapshot();
+    Promise.allSettled([platform.files.deleteDownloads()]);
   };
 }
 

@@ -1,6 +1,6 @@
 from typing import Annotated
 
-from fastapi import Depends
+from fastapi import Depends, Response
 from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
 
 from dealwave.accounts.models import User
@@ -25,7 +25,11 @@ async def get_access_claims(
 CurrentClaims = Annotated[AccessClaims, Depends(get_access_claims)]
 
 
-async def get_current_user(session: RequestSession, claims: CurrentClaims) -> User:
+async def get_current_user(
+    session: RequestSession, claims: CurrentClaims, response: Response
+) -> User:
+    # Keeps the user's data out of the phone's HTTP cache, which a sign-out does not clear.
+    response.headers["Cache-Control"] = "no-store"
     return await get_session_user(session, claims=claims)
 
 

@@ -54,6 +54,14 @@ it('signs out when the refresh token is rejected', async () => {
   expect(selectUser(store.getState())).toBeNull();
 });
 
+it('deletes downloaded documents when the session ends', async () => {
+  stubApi('POST /auth/refresh', buildErrorResponse(401, 'unauthorized'));
+
+  const {platform} = await sendExpiredRequests(1);
+
+  expect(platform.files.deleteDownloads).toHaveBeenCalled();
+});
+
 it.each([
   ['a network error', () => HttpResponse.error()],
   ['a server error', () => buildErrorResponse(503, 'internal_error')],

@@ -21,6 +21,8 @@ export interface FileService {
   /** Moves the file to storage that survives restarts and that the system does not purge. */
   persistFile(file: LocalFile): Promise<LocalFile>;
   deleteFile(file: LocalFile): Promise<void>;
+  /** Deletes the copies that `SharingService` downloaded. */
+  deleteDownloads(): Promise<void>;
 }
 
 /** Each method resolves to null when the user cancels. */
