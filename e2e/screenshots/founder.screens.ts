@@ -22,7 +22,7 @@ test('founder application', async ({openApp}) => {
   await captureScreen(page.getByRole('dialog'), 'founder-score');
   await page.getByRole('button', {name: 'Close'}).click();
 
-  await page.getByRole('button', {name: /months of runway/}).click();
+  await page.getByRole('button', {name: /paying customers/}).click();
   await captureScreen(page.getByRole('textbox', {name: 'Runway'}), 'founder-edit-numbers');
 
   await page.getByRole('tab', {name: 'Team'}).click();
