@@ -6,8 +6,18 @@ import {useTheme} from '../hooks/useTheme';
 import {AppText} from './AppText';
 import {Touchable} from './Touchable';
 
-const PAGE_LOOK = {track: 'bg-muted', thumb: 'bg-raised', text: 'secondary', selectedText: 'text'} as const;
-const MEDIA_LOOK = {track: 'bg-black/35', thumb: 'bg-on-fill', text: 'onFill', selectedText: 'overlay'} as const;
+const PAGE_LOOK = {
+  track: 'bg-muted',
+  thumb: 'bg-raised',
+  text: 'secondary',
+  selectedText: 'text',
+} as const;
+const MEDIA_LOOK = {
+  track: 'bg-black/35',
+  thumb: 'bg-on-fill',
+  text: 'onFill',
+  selectedText: 'overlay',
+} as const;
 
 interface SegmentedControlProps<Value> {
   options: {value: Value; label: string}[];

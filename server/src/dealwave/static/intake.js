@@ -10,7 +10,9 @@ function findSizeError(input) {
   }
   const allFiles = fileInputs.flatMap(fileInput => [...fileInput.files]);
   const totalBytes = allFiles.reduce((sum, file) => sum + file.size, 0);
-  return totalBytes > MAX_TOTAL_MB * MEGABYTE ? `Attach at most ${MAX_TOTAL_MB} MB here. You can add more in the app.` : '';
+  return totalBytes > MAX_TOTAL_MB * MEGABYTE
+    ? `Attach at most ${MAX_TOTAL_MB} MB here. You can add more in the app.`
+    : '';
 }
 
 for (const input of fileInputs) {
