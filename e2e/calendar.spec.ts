@@ -5,7 +5,7 @@ import {expect, test} from './support/fixtures';
 import {waitForEmail} from './support/inbox';
 
 const DAY_MS = 24 * 60 * 60 * 1000;
-const HOUR_HEIGHT = 72;
+const HOUR_HEIGHT = 90;
 
 test.use({timezoneId: 'UTC'});
 

@@ -8,10 +8,10 @@ export const REMINDER_OPTIONS_MIN = [5, 10, 30, 60, 24 * 60];
 export const MAX_PROPOSED_SLOT_COUNT = 5;
 
 export const TIMELINE = {
-  pointsPerMinute: 1.2,
+  pointsPerMinute: 1.5,
   gutterWidth: 46,
   slotMin: 30,
   dragStepMin: 15,
   /** A shorter meeting is drawn this long, so that its title fits. */
-  minBlockMin: 25,
+  minBlockMin: 30,
 } as const;
