@@ -19,7 +19,7 @@ RequestRuntime = Annotated[Runtime, Depends(get_runtime)]
 
 
 async def open_request_session(runtime: RequestRuntime) -> AsyncIterator[DatabaseSession]:
-    async with runtime.begin_transaction() as session:
+    async with runtime.request_slots, runtime.begin_transaction() as session:
         yield session
 
 

@@ -1,5 +1,6 @@
 """The connections of one process (API, worker or CLI) and its transaction boundary."""
 
+import asyncio
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 
@@ -27,6 +28,8 @@ class Runtime:
         self.settings = settings
         self.integrations = integrations
         self.engine = create_database_engine(settings)
+        # The pool lets a new request overtake waiting ones; this semaphore serves them in order.
+        self.request_slots = asyncio.Semaphore(settings.database_pool_size)
         self.redis: Redis = Redis.from_url(
             settings.redis_url,
             decode_responses=True,

@@ -1,10 +1,11 @@
-from collections.abc import Callable, Coroutine
+from collections.abc import AsyncIterator, Callable, Coroutine
 from typing import Annotated
 from uuid import uuid4
 
 from fastapi import APIRouter, Depends, Form, Request, Response
 from fastapi.routing import APIRoute
 from limits import RateLimitItemPerHour
+from starlette.datastructures import FormData
 
 from dealwave.auth.tokens import generate_token, hash_token
 from dealwave.core.dependencies import RequestRuntime, RequestSession
@@ -69,20 +70,27 @@ async def show_form(visit: Annotated[FormVisit, Depends(start_visit)]) -> Respon
     return visit.render_form()
 
 
-@router.post("")
-async def post_answers(
-    slug: str, request: Request, session: RequestSession, runtime: RequestRuntime
-) -> Response:
+async def read_form_data(request: Request, runtime: RequestRuntime) -> AsyncIterator[FormData]:
     client_address = request.client.host if request.client else ""
     await runtime.rate_limiter.count_attempt(FORM_POST_LIMIT, client_address)
-    # The body is read before the first query, so a slow upload holds no database connection.
     async with request.form() as form_data:
-        visit = await start_visit(slug, session)
-        token = str(form_data.get("token", ""))
-        draft = await find_draft(session, fund=visit.fund, token=token)
-        if draft is not None and not draft.is_submitted:
-            visit = FormVisit(session.settings, visit.fund, draft, token)
-        return await steps.process_answers(session, runtime.rate_limiter, visit, form_data)
+        yield form_data
+
+
+@router.post("")
+async def post_answers(
+    slug: str,
+    # Declared before the session, so that a slow upload holds no request slot.
+    form_data: Annotated[FormData, Depends(read_form_data)],
+    session: RequestSession,
+    runtime: RequestRuntime,
+) -> Response:
+    visit = await start_visit(slug, session)
+    token = str(form_data.get("token", ""))
+    draft = await find_draft(session, fund=visit.fund, token=token)
+    if draft is not None and not draft.is_submitted:
+        visit = FormVisit(session.settings, visit.fund, draft, token)
+    return await steps.process_answers(session, runtime.rate_limiter, visit, form_data)
 
 
 @router.get("/{token}")
