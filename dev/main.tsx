@@ -2,12 +2,14 @@ import {createRoot} from 'react-dom/client';
 
 import {PhonePreview} from './PhonePreview';
 import {PreviewShell} from './PreviewShell';
+import {applyBrowserFontScale} from './standIns/fontScale';
 import {completeReactNativeWeb} from './standIns/reactNativeWeb';
 import './preview.css';
 
 const MAX_PHONE_WIDTH = 500;
 
 completeReactNativeWeb();
+applyBrowserFontScale();
 
 const rootElement = document.getElementById('root');
 if (rootElement) {

@@ -1,6 +1,6 @@
 import {expect, test} from '../support/fixtures';
 
-/** Saves `build/screenshots/<theme>-<width>/<name>.png` once `locator` is visible and at rest. */
+/** Saves `build/screenshots/<project>/<name>.png` once `locator` is visible and at rest. */
 export async function captureScreen(locator, name) {
   const page = locator.page();
   await expect(locator).toBeVisible();
