@@ -1,10 +1,10 @@
-import {BottomSheetModalProvider} from '@gorhom/bottom-sheet';
 import {DefaultTheme, NavigationContainer} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 
 import {selectUser} from '@core/session/sessionSlice';
 import {CurrentUserContext} from '@core/session/useCurrentUser';
 import {useAppSelector} from '@core/store/hooks';
+import {SheetProvider} from '@shared/components';
 import {usePlatform} from '@shared/hooks/usePlatform';
 import {useTheme} from '@shared/hooks/useTheme';
 
@@ -33,9 +33,7 @@ export function RootNavigator(): ReactElement {
         theme={theme}
         onReady={device.hideSplashScreen}>
         <CurrentUserContext value={user}>
-          <BottomSheetModalProvider>
-            {user ? <SignedInNavigator /> : <SignedOutNavigator />}
-          </BottomSheetModalProvider>
+          <SheetProvider>{user ? <SignedInNavigator /> : <SignedOutNavigator />}</SheetProvider>
         </CurrentUserContext>
       </NavigationContainer>
     </ErrorBoundary>

@@ -64,7 +64,7 @@ function UndoCountdown({change}: UndoCountdownProps): ReactElement {
           size={18}
           color={isPass ? 'overlaySecondary' : 'successFill'}
         />
-        <AppText variant="caption" color="onFill" numberOfLines={2} style={tw`flex-1`}>
+        <AppText variant="caption" color="onFill" style={tw`flex-1 py-2.5`}>
           <AppText variant="caption" weight="semibold" color="onFill">
             {truncate(change.card.name, {length: MAX_NAME_LENGTH, omission: '…'})}
           </AppText>{' '}

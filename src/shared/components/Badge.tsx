@@ -18,7 +18,7 @@ export function Badge({label, tone = 'neutral', icon}: BadgeProps): ReactElement
   return (
     <View
       style={[
-        tw`shrink flex-row items-center gap-1 rounded-full px-2.5 py-1`,
+        tw`max-w-full shrink flex-row items-center gap-1 rounded-2xl px-2.5 py-1`,
         {backgroundColor: colors[background]},
       ]}>
       {icon && <Icon name={icon} size={13} color={foreground} />}
@@ -26,7 +26,7 @@ export function Badge({label, tone = 'neutral', icon}: BadgeProps): ReactElement
         variant="label"
         weight="semibold"
         color={foreground}
-        numberOfLines={1}
+        numberOfLines={2}
         style={tw`shrink`}>
         {label}
       </AppText>

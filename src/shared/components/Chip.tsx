@@ -27,13 +27,13 @@ export function Chip({
       aria-selected={isSelected}
       hitSlop={4}
       style={[
-        tw`min-h-9 max-w-full flex-row items-center justify-center gap-1.5 rounded-full border px-3`,
+        tw`min-h-9 max-w-full flex-row items-center justify-center gap-1.5 rounded-[20px] border px-3 py-1`,
         isSelected ? tw`border-text bg-text` : tw`border-border bg-surface`,
         style,
       ]}
       {...touchableProps}>
       {icon && <Icon name={icon} size={15} color={color} />}
-      <AppText variant="caption" weight="medium" color={color} numberOfLines={1} style={tw`shrink`}>
+      <AppText variant="caption" weight="medium" color={color} numberOfLines={2} style={tw`shrink`}>
         {label}
       </AppText>
       {trailingIcon && <Icon name={trailingIcon} size={15} color={color} />}

@@ -46,17 +46,21 @@ export function ListRow({
       {icon && tone && <IconTile icon={icon} tone={tone} />}
       {icon && !tone && <Icon name={icon} color={isDestructive ? 'danger' : 'secondary'} />}
       <View style={tw`flex-1`}>
-        <AppText weight="medium" color={isDestructive ? 'danger' : 'text'} numberOfLines={2}>
+        <AppText weight="medium" color={isDestructive ? 'danger' : 'text'} numberOfLines={3}>
           {title}
         </AppText>
         {subtitle ? (
-          <AppText variant="caption" color="secondary" numberOfLines={3}>
+          <AppText variant="caption" color="secondary" numberOfLines={6}>
             {subtitle}
           </AppText>
         ) : null}
       </View>
       {value ? (
-        <AppText variant="caption" color="secondary" numberOfLines={1} style={tw`max-w-[45%]`}>
+        <AppText
+          variant="caption"
+          color="secondary"
+          numberOfLines={2}
+          style={tw`max-w-[45%] text-right`}>
           {value}
         </AppText>
       ) : null}

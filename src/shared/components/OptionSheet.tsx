@@ -1,8 +1,8 @@
-import deburr from 'lodash-es/deburr';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
+import {normalizeSearchText} from '../utils/search';
 import {AppText} from './AppText';
 import {Icon} from './Icon';
 import {ListRow, type ListRowProps} from './ListRow';
@@ -23,10 +23,6 @@ interface OptionSheetProps<Value> extends Omit<SheetProps, 'children'> {
   onSelect: (value: Value) => void;
 }
 
-function normalizeText(text: string): string {
-  return deburr(text).trim().toLowerCase();
-}
-
 function OptionList<Value>({
   options,
   value,
@@ -35,9 +31,8 @@ function OptionList<Value>({
 }: OptionSheetProps<Value>): ReactElement {
   const {t} = useTranslation();
   const [searchText, setSearchText] = useState('');
-  const matches = options.filter(({label}) =>
-    normalizeText(label).includes(normalizeText(searchText)),
-  );
+  const query = normalizeSearchText(searchText.trim());
+  const matches = options.filter(({label}) => normalizeSearchText(label).includes(query));
 
   return (
     <>

@@ -23,8 +23,8 @@ function ScoreBar({category, score, isMissing}: ScoreBarProps): ReactElement {
       accessible
       aria-label={`${label}: ${isMissing ? t('score.notProvided') : score}`}
       style={tw`min-h-8 flex-1`}>
-      <View style={tw`flex-row gap-1`}>
-        <AppText variant="label" color="secondary" numberOfLines={1} style={tw`flex-1`}>
+      <View style={tw`flex-row flex-wrap justify-between gap-x-0.5`}>
+        <AppText variant="label" color="secondary">
           {label}
         </AppText>
         {!isMissing && (
@@ -34,7 +34,7 @@ function ScoreBar({category, score, isMissing}: ScoreBarProps): ReactElement {
         )}
       </View>
       {isMissing ? (
-        <AppText variant="label" weight="medium" numberOfLines={1}>
+        <AppText variant="label" weight="medium">
           {t('score.notProvided')}
         </AppText>
       ) : (

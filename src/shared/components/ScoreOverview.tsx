@@ -1,12 +1,13 @@
 import type {ReactElement} from 'react';
-import {useWindowDimensions, View} from 'react-native';
+import {View} from 'react-native';
 
+import {useScaledWindowWidth} from '../hooks/useScaledWindowWidth';
 import {useTheme} from '../hooks/useTheme';
 import type {ScoreCategory} from '../utils/scores';
 import {ScoreBars} from './ScoreBars';
 import {ScoreRing} from './ScoreRing';
 
-// Window widths divided by the font scale. Below each, the ring gives way to the bars' labels.
+// Scaled window widths. Below each, the ring gives way to the bars' labels.
 const MIN_LARGE_RING_WIDTH = 380;
 const MIN_ROW_LAYOUT_WIDTH = 350;
 
@@ -21,9 +22,9 @@ interface ScoreOverviewProps {
 /** The animated ring with the six category bars. */
 export function ScoreOverview({application}: ScoreOverviewProps): ReactElement {
   const {tw} = useTheme();
-  const {width, fontScale} = useWindowDimensions();
-  const isRow = width / fontScale >= MIN_ROW_LAYOUT_WIDTH;
-  const hasSmallRing = isRow && width / fontScale < MIN_LARGE_RING_WIDTH;
+  const width = useScaledWindowWidth();
+  const isRow = width >= MIN_ROW_LAYOUT_WIDTH;
+  const hasSmallRing = isRow && width < MIN_LARGE_RING_WIDTH;
   const {scoreTotal, scores, missingCategories} = application;
   return (
     <View style={tw.style('items-center gap-3.5', isRow && 'flex-row')}>

@@ -11,7 +11,7 @@ export interface ScreenHeaderProps {
   /** `tab` has a large title; `back` and `close` have the matching button. */
   header?: 'tab' | 'back' | 'close';
   title?: string;
-  /** Replaces the title text. */
+  /** Replaces the title text beside the `back` or `close` button. */
   titleContent?: ReactNode;
   actions?: ReactNode;
 }
@@ -25,22 +25,32 @@ export function ScreenHeader({
   const {t} = useTranslation();
   const {tw} = useTheme();
   const navigation = useNavigation();
+  const rowStyle = tw`min-h-14 flex-row items-center gap-2 px-4 pb-2 pt-1`;
+
+  if (header === 'tab') {
+    // The title is already the largest text, so it does not scale. Actions that do not fit wrap.
+    return (
+      <View style={[rowStyle, tw`flex-wrap content-center`]}>
+        <AppText role="heading" variant="title" maxFontSizeMultiplier={1} style={tw`grow`}>
+          {title}
+        </AppText>
+        {actions ? <View style={tw`shrink flex-row items-center gap-2`}>{actions}</View> : null}
+      </View>
+    );
+  }
   const titleText = title ? (
-    <AppText role="heading" variant={header === 'tab' ? 'title' : 'subheading'} numberOfLines={1}>
+    <AppText role="heading" variant="subheading" numberOfLines={2}>
       {title}
     </AppText>
   ) : null;
-
   return (
-    <View style={tw`min-h-14 flex-row items-center gap-2 px-4 pb-2 pt-1`}>
-      {header !== 'tab' && (
-        <IconButton
-          icon={header === 'back' ? 'chevron-left' : 'x'}
-          label={t(`actions.${header}`)}
-          onPress={() => navigation.goBack()}
-          style={tw`mr-1`}
-        />
-      )}
+    <View style={rowStyle}>
+      <IconButton
+        icon={header === 'back' ? 'chevron-left' : 'x'}
+        label={t(`actions.${header}`)}
+        onPress={() => navigation.goBack()}
+        style={tw`mr-1`}
+      />
       <View style={tw`flex-1`}>{titleContent ?? titleText}</View>
       {actions}
     </View>

@@ -1,10 +1,13 @@
 import type {ReactElement} from 'react';
 import {View} from 'react-native';
 
-import {ELEVATIONS} from '../constants/theme.config';
+import {ELEVATIONS, MAX_FONT_SCALE} from '../constants/theme.config';
 import {useTheme} from '../hooks/useTheme';
 import {AppText} from './AppText';
 import {Touchable} from './Touchable';
+
+// Leaves room for the title and the buttons in a header.
+const MAX_COMPACT_FONT_SCALE = 1.3;
 
 const PAGE_LOOK = {
   track: 'bg-muted',
@@ -50,15 +53,15 @@ export function SegmentedControl<Value extends string | number>({
             onPress={() => onChange(option.value)}
             style={[
               tw`min-h-[34px] items-center justify-center rounded-full`,
-              isCompact ? tw`px-3.5` : tw`flex-1 px-1`,
+              isCompact ? tw`min-w-15 px-2.5` : tw`shrink grow px-1.5 py-1`,
               isSelected && [tw.style(look.thumb), ELEVATIONS.low],
             ]}>
             <AppText
               variant="caption"
               weight="semibold"
               color={isSelected ? look.selectedText : look.text}
-              numberOfLines={1}
-              adjustsFontSizeToFit>
+              maxFontSizeMultiplier={isCompact ? MAX_COMPACT_FONT_SCALE : MAX_FONT_SCALE}
+              style={tw`text-center`}>
               {option.label}
             </AppText>
           </Touchable>

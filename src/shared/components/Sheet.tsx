@@ -9,18 +9,18 @@ import {
   useContext,
   useEffect,
   useRef,
-  type PropsWithChildren,
   type ReactElement,
   type ReactNode,
 } from 'react';
 import {useTranslation} from 'react-i18next';
-import {Keyboard, StyleSheet, View} from 'react-native';
+import {Keyboard, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {useHardwareBack} from '../hooks/useHardwareBack';
 import {ColorSchemeContext, useTheme} from '../hooks/useTheme';
 import {AppText} from './AppText';
 import {IconButton} from './IconButton';
+import {SheetContainer} from './SheetProvider';
 import {SheetScrollView} from './SheetScrollView';
 
 export const InsideSheetContext = createContext(false);
@@ -36,19 +36,6 @@ export interface SheetProps {
 
 function SheetBackdrop(props: BottomSheetBackdropProps): ReactElement {
   return <BottomSheetBackdrop {...props} appearsOnIndex={0} disappearsOnIndex={-1} />;
-}
-
-/** VoiceOver skips only the siblings of a modal view, so this must be the sheet's outermost one. */
-function SheetContainer({children}: PropsWithChildren): ReactElement {
-  return (
-    <View
-      accessibilityViewIsModal
-      collapsable={false}
-      pointerEvents="box-none"
-      style={StyleSheet.absoluteFill}>
-      {children}
-    </View>
-  );
 }
 
 function PresentedSheet({

@@ -31,6 +31,7 @@ export {SearchField} from './SearchField';
 export {SectionHeader} from './SectionHeader';
 export {SegmentedControl} from './SegmentedControl';
 export {Sheet} from './Sheet';
+export {SheetProvider} from './SheetProvider';
 export {Skeleton, ListSkeleton} from './Skeleton';
 export {SubmitBar} from './SubmitBar';
 export {SwitchRow} from './SwitchRow';

@@ -50,7 +50,7 @@ export function PassedCard({
         />
       </Touchable>
       <View style={tw`flex-row items-center gap-2`}>
-        <View style={tw`flex-1 flex-row gap-1.5`}>
+        <View style={tw`flex-1 flex-row flex-wrap gap-2`}>
           {!isImported && (
             <Chip
               icon={card.passReason ? undefined : 'plus'}
@@ -59,7 +59,7 @@ export function PassedCard({
               }
               accessibilityHint={t('passed.reasonTitle')}
               onPress={onEditReason}
-              style={tw`shrink px-2.5`}
+              style={tw`px-2.5`}
             />
           )}
           {!card.isPrivate && (
@@ -67,7 +67,7 @@ export function PassedCard({
               icon={card.hasPassNote ? 'mail-check' : 'mail'}
               label={t(card.hasPassNote ? 'passed.noteSent' : 'passed.writeNote')}
               onPress={() => navigation.navigate('PassNote', {applicationId: card.id})}
-              style={tw`shrink px-2.5`}
+              style={tw`px-2.5`}
             />
           )}
         </View>

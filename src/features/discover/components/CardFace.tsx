@@ -5,16 +5,19 @@ import {View, type LayoutChangeEvent} from 'react-native';
 import type {ApplicationCard} from '@core/api/generated';
 import {CardBadges} from '@core/applications/CardBadges';
 import {AppText, ScoreBars} from '@shared/components';
+import {useFontScale} from '@shared/hooks/useFontScale';
 import {usePlatform} from '@shared/hooks/usePlatform';
+import {useScaledWindowWidth} from '@shared/hooks/useScaledWindowWidth';
 import {useTheme} from '@shared/hooks/useTheme';
 import {getScoreTone} from '@shared/utils/scores';
 
-import {useFontScale} from '../hooks/useFontScale';
 import {BADGE_ROW_HEIGHT, getCardDensity} from '../services/cardDensity';
 import {CardFindings} from './CardFindings';
 import {CardFooter} from './CardFooter';
 import {CardHeader} from './CardHeader';
 import {CardMetrics} from './CardMetrics';
+
+const MIN_THREE_COLUMN_WIDTH = 360;
 
 interface CardFaceProps {
   card: ApplicationCard;
@@ -27,6 +30,7 @@ function CardFaceView({card, height, onOpen}: CardFaceProps): ReactElement {
   const {colors, tw} = useTheme();
   const {Gradient} = usePlatform();
   const fontScale = useFontScale();
+  const scoreColumnCount = useScaledWindowWidth() >= MIN_THREE_COLUMN_WIDTH ? 3 : 2;
   const [badgeRowCount, setBadgeRowCount] = useState(1);
   const {isCompact, summaryLineCount, hasMetrics} = getCardDensity(
     height / fontScale,
@@ -66,7 +70,7 @@ function CardFaceView({card, height, onOpen}: CardFaceProps): ReactElement {
         <ScoreBars
           scores={card.scores}
           missingCategories={card.missingCategories}
-          columnCount={3}
+          columnCount={scoreColumnCount}
         />
       </View>
       <CardFindings strengths={card.strengths} risks={card.risks} />

@@ -4,9 +4,8 @@ import {View, type LayoutChangeEvent} from 'react-native';
 import type {ApplicationCard} from '@core/api/generated';
 import {FindingList} from '@shared/components/FindingList';
 import {TEXT_VARIANTS} from '@shared/constants/theme.config';
+import {useFontScale} from '@shared/hooks/useFontScale';
 import {useTheme} from '@shared/hooks/useTheme';
-
-import {useFontScale} from '../hooks/useFontScale';
 
 const DEFAULT_ROW_COUNT = 3;
 const ROW_GAP = 8;
