@@ -1,7 +1,9 @@
+import logging
+
 import pytest
 from pydantic import ValidationError
 
-from dealwave.core.logs import redact_urls
+from dealwave.core.logs import configure_logging, redact_urls
 from dealwave.core.settings import Settings
 
 ROW_ID = "123e4567-e89b-12d3-a456-426614174000"
@@ -25,3 +27,13 @@ def test_missing_or_placeholder_secret_is_refused(secret_key):
 )
 def test_logs_omit_url_credentials_and_queries(message, expected):
     assert redact_urls(None, "info", {"event": message}) == {"event": expected}
+
+
+def test_disabled_access_log_stays_disabled(monkeypatch):
+    access_logger = logging.getLogger("uvicorn.access")
+    monkeypatch.setattr(access_logger, "handlers", [])
+    monkeypatch.setattr(logging.root, "handlers", [])
+
+    configure_logging(logging.root.level)
+
+    assert access_logger.handlers == []

@@ -38,4 +38,7 @@ def configure_logging(level: int = logging.INFO) -> None:
     )
     logging.basicConfig(handlers=[handler], level=level, force=True)
     for logger_name in ("uvicorn", "uvicorn.access"):
-        logging.getLogger(logger_name).handlers = [handler]
+        uvicorn_logger = logging.getLogger(logger_name)
+        # `--no-access-log` leaves that logger without a handler, and it must stay so.
+        if uvicorn_logger.handlers:
+            uvicorn_logger.handlers = [handler]
