@@ -5,6 +5,7 @@ import pytest
 
 from dealwave.applications.models import Stage
 from tests.support.requests import update_stage
+from tests.support.state import execute_statements
 
 
 async def undo_change(client, response):
@@ -43,6 +44,55 @@ async def test_replayed_change_has_no_second_effect(manager_client, application)
     replay = await update_stage(manager_client, application.id, stage="passed", change_id=change_id)
 
     assert replay.json() == first.json()
+
+
+async def test_replay_after_an_undo_does_not_move_again(manager_client, application):
+    change_id = uuid4()
+    move = await update_stage(manager_client, application.id, stage="passed", change_id=change_id)
+    await undo_change(manager_client, move)
+
+    replay = await update_stage(manager_client, application.id, stage="passed", change_id=change_id)
+
+    assert replay.json()["stage"] == "new"
+
+
+async def test_simultaneous_replays_both_succeed(manager_client, application):
+    fields = {"stage": "passed", "change_id": uuid4()}
+
+    responses = await asyncio.gather(
+        update_stage(manager_client, application.id, **fields),
+        update_stage(manager_client, application.id, **fields),
+    )
+
+    assert [response.json()["version"] for response in responses] == [2, 2]
+
+
+async def test_change_id_of_another_application_is_a_conflict(
+    manager_client, application, create_application
+):
+    change_id = uuid4()
+    other_application = await create_application(name="Other")
+    await update_stage(manager_client, other_application.id, stage="passed", change_id=change_id)
+
+    response = await update_stage(
+        manager_client, application.id, stage="passed", change_id=change_id
+    )
+
+    assert response.status_code == 409
+
+
+async def test_move_to_the_current_stage_records_no_change(manager_client, application):
+    response = await update_stage(manager_client, application.id, stage="new")
+
+    assert response.json()["latestChangeId"] is None
+
+
+async def test_deleted_application_cannot_be_moved(manager_client, application, runtime):
+    await execute_statements(runtime, "UPDATE applications SET deleted_at = now();")
+
+    response = await update_stage(manager_client, application.id, stage="passed")
+
+    assert response.status_code == 404
 
 
 async def test_stale_expected_stage_is_a_conflict(manager_client, create_application):

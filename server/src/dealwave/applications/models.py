@@ -49,7 +49,7 @@ class AssessmentSource(StrEnum):
 
 
 class Application(Entity):
-    """Every change locks the row (`get_application`) and ends with `publish_application`."""
+    """A change to the entity locks it (`get_application`) and ends with `publish_application`."""
 
     __tablename__ = "applications"
     __table_args__ = (

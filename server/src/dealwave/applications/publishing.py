@@ -1,5 +1,7 @@
 """Announcing a changed application to open screens."""
 
+from uuid import UUID
+
 from dealwave.applications.cards import load_card
 from dealwave.applications.events import ApplicationUpdatedEvent, FounderApplicationUpdatedEvent
 from dealwave.applications.models import Application
@@ -9,6 +11,11 @@ from dealwave.core.database import DatabaseSession
 from dealwave.core.events import publish_event
 
 
+def publish_card(session: DatabaseSession, card: ApplicationCard, *, fund_id: UUID) -> None:
+    event = ApplicationUpdatedEvent(application=card)
+    publish_event(session, event, audience="fund", audience_id=fund_id)
+
+
 async def publish_application(
     session: DatabaseSession, application: Application
 ) -> ApplicationCard:
@@ -16,8 +23,7 @@ async def publish_application(
     application.version += 1
     application.updated_at = get_current_time()
     card = await load_card(session, application_id=application.id)
-    event = ApplicationUpdatedEvent(application=card)
-    publish_event(session, event, audience="fund", audience_id=application.fund_id)
+    publish_card(session, card, fund_id=application.fund_id)
     return card
 
 

@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, and_, false, select
+from sqlalchemy import BindParameter, ColumnElement, Select, and_, false, select
 
 from dealwave.accounts.models import Role, User
 from dealwave.accounts.permissions import require_member
@@ -11,16 +11,19 @@ from dealwave.applications.models import Application
 from dealwave.core.database import DatabaseSession
 from dealwave.core.errors import NotFoundError
 
+IS_NOT_DELETED = Application.deleted_at.is_(None)
+
+
+def build_fund_condition(fund_id: UUID | BindParameter[UUID]) -> ColumnElement[bool]:
+    return and_(Application.fund_id == fund_id, IS_NOT_DELETED)
+
 
 def build_visibility_condition(user: User) -> ColumnElement[bool]:
     if user.removed_at is not None:
         return false()
-    is_in_scope = (
-        Application.startup_id.in_(select_startup_ids(user.email))
-        if user.role is Role.FOUNDER
-        else Application.fund_id == user.fund_id
-    )
-    return and_(is_in_scope, Application.deleted_at.is_(None))
+    if user.role is Role.FOUNDER:
+        return and_(Application.startup_id.in_(select_startup_ids(user.email)), IS_NOT_DELETED)
+    return build_fund_condition(require_member(user))
 
 
 def select_visible_applications(user: User) -> Select[Application]:

@@ -5,11 +5,13 @@ from uuid import UUID
 from sqlalchemy import select
 
 from dealwave.accounts.models import User
-from dealwave.applications.cards import load_card
+from dealwave.accounts.permissions import require_member
+from dealwave.applications.cards import build_card, load_card
 from dealwave.applications.models import Application, PassReason, Stage, StageChange
-from dealwave.applications.publishing import publish_application
+from dealwave.applications.publishing import publish_application, publish_card
 from dealwave.applications.schemas import ApplicationCard, StageUpdate
 from dealwave.applications.scope import get_fund_application
+from dealwave.applications.stage_statement import MOVE_APPLICATION
 from dealwave.core.clock import get_current_time
 from dealwave.core.database import DatabaseSession
 from dealwave.core.errors import ConflictError, NotFoundError
@@ -25,48 +27,46 @@ async def build_stage_conflict(
     return ConflictError(message, code="stage_conflict", details=details)
 
 
-def set_latest_change(application: Application, change: StageChange | None) -> None:
-    application.latest_change_id = change.id if change else None
-    application.stage_changed_at = change.created_at if change else application.created_at
-    application.stage_changed_by_id = change.actor_id if change else None
-    application.pass_reason = change.pass_reason if change else None
+async def load_unmoved_card(
+    session: DatabaseSession, *, user: User, application_id: UUID, update: StageUpdate
+) -> ApplicationCard:
+    """Return the card for a repeated or empty `update`, or raise the reason for its refusal."""
+    application = await get_fund_application(session, user=user, application_id=application_id)
+    stored_change = await session.get(StageChange, update.change_id)
+    if stored_change is not None and stored_change.application_id != application_id:
+        raise ConflictError(f"changeId {update.change_id} belongs to another application")
+    is_empty_move = application.stage is update.expected_stage is update.stage
+    if stored_change is None and not is_empty_move:
+        message = f"expectedStage is '{update.expected_stage}', but stage is '{application.stage}'"
+        raise await build_stage_conflict(session, application, message)
+    return await load_card(session, application_id=application_id)
 
 
 async def update_stage(
     session: DatabaseSession, *, user: User, application_id: UUID, update: StageUpdate
 ) -> ApplicationCard:
-    application = await get_fund_application(
-        session, user=user, application_id=application_id, for_update=True
-    )
-    stored_change = await session.get(StageChange, update.change_id)
-    if stored_change is not None and stored_change.application_id != application_id:
-        raise ConflictError(f"changeId {update.change_id} belongs to another application")
-    if stored_change is None and application.stage is not update.expected_stage:
-        message = f"expectedStage is '{update.expected_stage}', but stage is '{application.stage}'"
-        raise await build_stage_conflict(session, application, message)
-    if stored_change is not None or application.stage is update.stage:
-        return await load_card(session, application_id=application_id)
-
-    is_take = update.stage not in (Stage.NEW, Stage.PASSED)
-    change = StageChange(
-        id=update.change_id,
-        created_at=get_current_time(),
-        application_id=application.id,
-        fund_id=application.fund_id,
-        actor_id=user.id,
-        from_stage=application.stage,
-        to_stage=update.stage,
-        previous_change_id=application.latest_change_id,
-        previous_activity_at=application.last_activity_at,
-        has_assigned_lead=is_take and application.lead_manager_id is None,
-    )
-    session.add(change)
-    application.stage = update.stage
-    application.last_activity_at = change.created_at
-    set_latest_change(application, change)
-    if change.has_assigned_lead:
-        application.lead_manager_id = user.id
-    return await publish_application(session, application)
+    parameters = {
+        "target_id": application_id,
+        "target_stage": update.stage,
+        "expected_stage": update.expected_stage,
+        "is_take": update.stage not in (Stage.NEW, Stage.PASSED),
+        "change_id": update.change_id,
+        "user_id": user.id,
+        "user_fund_id": user.fund_id,
+        "current_time": get_current_time(),
+    }
+    await session.flush()
+    # `session.execute` would copy the statement and compute its cache key on every call.
+    connection = await session.connection()
+    row = (await connection.execute(MOVE_APPLICATION, parameters)).one_or_none()
+    if row is None:
+        return await load_unmoved_card(
+            session, user=user, application_id=application_id, update=update
+        )
+    card = build_card(session.settings, row)
+    # Raises for a removed member, which rolls the move back.
+    publish_card(session, card, fund_id=require_member(user))
+    return card
 
 
 async def lock_stage_change(
@@ -81,6 +81,13 @@ async def lock_stage_change(
         session, user=user, application_id=application_id, for_update=True
     )
     return await session.get_one(StageChange, change_id), application
+
+
+def restore_latest_change(application: Application, change: StageChange | None) -> None:
+    application.latest_change_id = change.id if change else None
+    application.stage_changed_at = change.created_at if change else application.created_at
+    application.stage_changed_by_id = change.actor_id if change else None
+    application.pass_reason = change.pass_reason if change else None
 
 
 async def undo_stage_change(
@@ -98,7 +105,7 @@ async def undo_stage_change(
         previous_change = await session.get_one(StageChange, change.previous_change_id)
     change.undone_at = get_current_time()
     application.stage = change.from_stage
-    set_latest_change(application, previous_change)
+    restore_latest_change(application, previous_change)
     if change.has_assigned_lead and application.lead_manager_id == user.id:
         application.lead_manager_id = None
     if application.last_activity_at == change.created_at:
