@@ -196,8 +196,10 @@ async def spreadsheet_rows(director_client, run_jobs):
     workbook = build_workbook({"Deals": [["Company"], [FUND_MARKER]]})
     previewed_url = await importer.preview_file(workbook)
     finished_url = await importer.import_file(workbook)
+    ambiguous_url = await importer.analyze_file("Company\nČapek".encode("cp1250"))
     return {
         "import_id": previewed_url.removeprefix("/imports/"),
+        "ambiguous_import_id": ambiguous_url.removeprefix("/imports/"),
         "finished_import_id": finished_url.removeprefix("/imports/"),
         "export_id": get_field(await director_client.post("/exports", json={"format": "csv"})),
     }

@@ -7,9 +7,9 @@ AMBIGUOUS_CONTENT = "Company,Date\nAcme,03/04/2025"
 
 @pytest.fixture
 def run_import_command(invoke_command, fund, tmp_path):
-    async def run_import_command(content, *options):
+    async def run_import_command(content, *options, encoding="utf-8"):
         path = tmp_path / "deals.csv"
-        path.write_text(content, encoding="utf-8")
+        path.write_text(content, encoding=encoding)
         return await invoke_command("import-applications", str(path), "--fund", fund.slug, *options)
 
     return run_import_command
@@ -71,3 +71,18 @@ async def test_column_option_replaces_the_guess(run_import_command, importer):
     await run_import_command("Name,Venture\nAnn Lee,Acme", "--column", "Venture=name")
 
     assert await importer.list_names() == ["Acme"]
+
+
+async def test_ambiguous_encoding_stops_with_each_reading(run_import_command):
+    result = await run_import_command("Company\nTřebíč", encoding="cp1250")
+
+    assert result.stderr == (
+        "Error: the file's encoding is ambiguous: its words read ['Třebíč'] in windows-1250 or "
+        "['Tøebíè'] in windows-1252; pass one of these names as --encoding\n"
+    )
+
+
+async def test_encoding_option_settles_an_ambiguous_file(run_import_command, importer):
+    await run_import_command("Company\nČapek", "--encoding", "windows-1250", encoding="cp1250")
+
+    assert await importer.list_names() == ["Čapek"]

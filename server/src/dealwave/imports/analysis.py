@@ -7,6 +7,7 @@ from uuid import UUID
 from dealwave.accounts.models import Fund
 from dealwave.applications.models import Stage
 from dealwave.core.database import DatabaseSession
+from dealwave.imports.code_pages import CodePage
 from dealwave.imports.dates import infer_column_date_order
 from dealwave.imports.errors import SpreadsheetError
 from dealwave.imports.fields import (
@@ -111,7 +112,9 @@ async def analyze_table(session: DatabaseSession, *, fund_id: UUID, table: Table
     ]
     return ImportMapping(
         analysis=TableAnalysis(
-            columns=[analysis for analysis, _ in columns], sheet_names=list(table.sheet_names)
+            columns=[analysis for analysis, _ in columns],
+            sheet_names=list(table.sheet_names),
+            encoding_choices=list(table.encoding_choices),
         ),
         options=ImportOptions(
             columns=[options for _, options in columns],
@@ -121,6 +124,17 @@ async def analyze_table(session: DatabaseSession, *, fund_id: UUID, table: Table
             default_stage=Stage.NEW,
         ),
     )
+
+
+def validate_encoding(analysis: TableAnalysis, encoding: CodePage | None) -> None:
+    if analysis.encoding_choices and encoding is None:
+        readings = (
+            f"{choice.examples} in {choice.encoding}" for choice in analysis.encoding_choices
+        )
+        raise SpreadsheetError(
+            f"the file's encoding is ambiguous: its words read {' or '.join(readings)}",
+            code="import_ambiguous_encoding",
+        )
 
 
 def validate_column(column: ColumnAnalysis, options: ColumnOptions) -> None:
@@ -140,7 +154,8 @@ def validate_column(column: ColumnAnalysis, options: ColumnOptions) -> None:
         )
 
 
-def validate_mapping(mapping: ImportMapping) -> None:
+def validate_mapping(mapping: ImportMapping, encoding: CodePage | None) -> None:
+    validate_encoding(mapping.analysis, encoding)
     columns = mapping.analysis.columns
     field_counts = Counter(options.field for options in mapping.options.columns)
     if field_counts.total() != len(columns):

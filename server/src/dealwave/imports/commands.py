@@ -8,6 +8,7 @@ from dealwave.applications.models import Stage
 from dealwave.core.amount_parsing import DecimalMark
 from dealwave.core.command_runner import exit_with_error, report_errors, run_command
 from dealwave.core.runtime import Runtime
+from dealwave.imports.code_pages import CodePage
 from dealwave.imports.dates import DateOrder
 from dealwave.imports.errors import SpreadsheetError
 from dealwave.imports.local_files import ImportResult, OptionOverrides, import_local_file
@@ -18,6 +19,7 @@ from dealwave.media.service import validate_file_size
 
 REMEDY_BY_ERROR_CODE = {
     "import_ambiguous_date": "; pass --date-order day_first or --date-order month_first",
+    "import_ambiguous_encoding": "; pass one of these names as --encoding",
     "import_ambiguous_number": "; pass --decimal-mark '.' or --decimal-mark ','",
     "import_name_missing": "; pass --column 'HEADER=name'",
 }
@@ -25,13 +27,13 @@ REMEDY_BY_ERROR_CODE = {
 commands = typer.Typer()
 
 
-def read_file(path: Path, sheet_name: str | None) -> Table:
+def read_file(path: Path, sheet_name: str | None, encoding: CodePage | None) -> Table:
     size_bytes = path.stat().st_size
     if size_bytes == 0:
         exit_with_error(f"the file '{path}' is empty")
     with report_errors():
         validate_file_size(FilePurpose.SPREADSHEET, size_bytes)
-        table = read_table(path, sheet_name)
+        table = read_table(path, sheet_name, encoding)
     if sheet_name is None and len(table.sheet_names) > 1:
         notice = f"Reading sheet '{table.sheet_name}' of {table.sheet_names}; see --sheet."
         typer.echo(notice, err=True)
@@ -61,6 +63,9 @@ def import_applications(
     stage: Annotated[Stage, typer.Option(help="For rows without a known stage.")] = Stage.NEW,
     date_order: Annotated[DateOrder | None, typer.Option(help="Decides 03/04/2026.")] = None,
     decimal_mark: Annotated[DecimalMark | None, typer.Option(help="Decides 1.250.")] = None,
+    encoding: Annotated[
+        CodePage | None, typer.Option(help="Of a CSV file that is not Unicode.")
+    ] = None,
     sheet: Annotated[str | None, typer.Option(help="The workbook's sheet to read.")] = None,
     column: Annotated[
         list[str] | None, typer.Option(metavar="HEADER=FIELD", help="Map a column; repeatable.")
@@ -72,6 +77,7 @@ def import_applications(
         assignments = [assignment.rpartition("=") for assignment in column or []]
         overrides = OptionOverrides(
             field_by_label={label: field for label, _, field in assignments},
+            encoding=encoding,
             currency=currency,
             stage=stage,
             date_order=date_order,
@@ -90,7 +96,7 @@ def import_applications(
             error.message += REMEDY_BY_ERROR_CODE.get(error.code, "")
             raise
 
-    table = read_file(file, sheet)
+    table = read_file(file, sheet, encoding)
     # Otherwise each collection rescans the loaded modules and the table, a sixth of the run time.
     gc.freeze()
     result = run_command(run_import)

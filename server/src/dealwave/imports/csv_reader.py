@@ -1,17 +1,14 @@
 import csv
 from collections.abc import Iterator
+from dataclasses import replace
 from io import StringIO
-from math import inf
 
-from charset_normalizer import from_bytes
-
+from dealwave.imports.code_pages import CodePage
+from dealwave.imports.decoding import decode_content
 from dealwave.imports.errors import SpreadsheetError
 from dealwave.imports.table import Table, build_table, score_grid
 from dealwave.imports.text import clean_text, unescape_formula
 
-# Other Latin code pages are left out: they are mistaken for Windows-1252, the most common one.
-ENCODINGS = ["utf_8", "utf_16", "utf_32", "cp1252", "cp1251", "cp932", "gb18030", "cp949"]
-ENCODING_SAMPLE_COUNT = 200
 DELIMITERS = ",;\t|"
 DELIMITER_SAMPLE_LENGTH = 50_000
 
@@ -47,12 +44,6 @@ def iterate_csv_rows(text: str) -> Iterator[list[str]]:
         ) from error
 
 
-def read_csv(content: bytes) -> Table:
-    # The detector's measure of noise expects prose, and would reject or outrank "€1M" in UTF-8.
-    matches = from_bytes(
-        content, steps=ENCODING_SAMPLE_COUNT, threshold=inf, cp_isolation=ENCODINGS
-    )
-    decoded = min(matches, key=lambda match: match.encoding != "utf_8", default=None)
-    if decoded is None:
-        raise SpreadsheetError("the file is neither CSV text nor an XLSX workbook")
-    return build_table(iterate_csv_rows(str(decoded)))
+def read_csv(content: bytes, encoding: CodePage | None) -> Table:
+    text, encoding_choices = decode_content(content, encoding)
+    return replace(build_table(iterate_csv_rows(text)), encoding_choices=encoding_choices)

@@ -15,6 +15,7 @@ from dealwave.core.runtime import Runtime
 from dealwave.core.schemas import Amount, CurrencyCode, Schema
 from dealwave.funds.service import get_fund_by_slug
 from dealwave.imports.analysis import analyze_table, validate_mapping
+from dealwave.imports.code_pages import CodePage
 from dealwave.imports.dates import DateOrder
 from dealwave.imports.errors import SpreadsheetError
 from dealwave.imports.fields import REPEATABLE_FIELDS, ImportField
@@ -31,6 +32,7 @@ class OptionOverrides(Schema):
     """`date_order` and `decimal_mark` apply to the columns that do not prove their own."""
 
     field_by_label: dict[str, ImportField] = Field(default_factory=dict)
+    encoding: CodePage | None = None
     currency: CurrencyCode | None = None
     stage: Stage = Stage.NEW
     date_order: DateOrder | None = None
@@ -145,7 +147,7 @@ async def import_local_file(
         mapping = await analyze_table(session, fund_id=fund.id, table=table)
         options = mapping.options
         apply_overrides(options, table.labels, overrides)
-        validate_mapping(mapping)
+        validate_mapping(mapping, overrides.encoding)
         if is_dry_run:
             return await predict_result(session, fund_id=fund.id, table=table, options=options)
         record = SpreadsheetImport(
@@ -153,6 +155,7 @@ async def import_local_file(
             file_id=await store_spreadsheet(session, path),
             file_name=path.name,
             sheet_name=table.sheet_name,
+            encoding=overrides.encoding,
             state=ImportState.IMPORTING,
             options=options.model_dump(mode="json"),
             row_count=len(table.rows),

@@ -7,6 +7,7 @@ from sqlalchemy.orm import Mapped, mapped_column
 
 from dealwave.core.clock import get_current_time
 from dealwave.core.models import Base, Entity, JsonObject
+from dealwave.imports.code_pages import CodePage
 
 
 class ImportState(StrEnum):
@@ -44,6 +45,8 @@ class SpreadsheetImport(Entity):
     file_id: Mapped[UUID]
     file_name: Mapped[str]
     sheet_name: Mapped[str | None]
+    # Null unless a user chose it.
+    encoding: Mapped[CodePage | None]
     state: Mapped[ImportState] = mapped_column(index=True)
     # Incremented for each requested step, so that a superseded job stores nothing.
     revision: Mapped[int] = mapped_column(default=0)

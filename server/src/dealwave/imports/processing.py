@@ -45,7 +45,8 @@ async def lock_fund_imports(runtime: Runtime, fund_id: UUID) -> AsyncIterator[No
 
 
 def read_import_table(runtime: Runtime, record: SpreadsheetImport) -> Table:
-    return read_table(get_file_path(runtime.storage, record.file_id), record.sheet_name)
+    path = get_file_path(runtime.storage, record.file_id)
+    return read_table(path, record.sheet_name, record.encoding)
 
 
 async def plan_remaining_rows(

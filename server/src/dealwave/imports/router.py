@@ -11,6 +11,7 @@ from dealwave.imports import service
 from dealwave.imports.schemas import (
     ImportCreate,
     ImportDetail,
+    ImportEncodingUpdate,
     ImportMapping,
     ImportOptions,
     ImportPage,
@@ -56,6 +57,16 @@ async def select_import_sheet(
 ) -> ImportDetail:
     record = await service.select_sheet(
         session, user=user, import_id=import_id, sheet_name=body.sheet_name
+    )
+    return ImportDetail.model_validate(record)
+
+
+@router.put("/imports/{import_id}/encoding", tags=["imports"])
+async def select_import_encoding(
+    import_id: UUID, body: ImportEncodingUpdate, session: RequestSession, user: CurrentUser
+) -> ImportDetail:
+    record = await service.select_encoding(
+        session, user=user, import_id=import_id, encoding=body.encoding
     )
     return ImportDetail.model_validate(record)
 

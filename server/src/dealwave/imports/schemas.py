@@ -6,7 +6,9 @@ from dealwave.applications.models import Stage
 from dealwave.core.amount_parsing import DecimalMark
 from dealwave.core.pagination import Page, PageQuery
 from dealwave.core.schemas import Amount, CurrencyCode, Schema
+from dealwave.imports.code_pages import CodePage
 from dealwave.imports.dates import DateOrder
+from dealwave.imports.decoding import EncodingChoice
 from dealwave.imports.fields import ImportField
 from dealwave.imports.models import ImportState, RowOutcome
 from dealwave.scoring.facts import Round
@@ -18,6 +20,10 @@ class ImportCreate(Schema):
 
 class ImportSheetUpdate(Schema):
     sheet_name: str
+
+
+class ImportEncodingUpdate(Schema):
+    encoding: CodePage
 
 
 class ColumnValue(Schema):
@@ -40,8 +46,11 @@ class ColumnAnalysis(Schema):
 
 
 class TableAnalysis(Schema):
+    """`encoding_choices` is empty unless the file's encoding is ambiguous."""
+
     columns: list[ColumnAnalysis]
     sheet_names: list[str]
+    encoding_choices: list[EncodingChoice]
 
 
 class ColumnOptions(Schema):
@@ -120,6 +129,7 @@ class ImportSummary(Schema):
     created_at: datetime
     file_name: str
     sheet_name: str | None
+    encoding: CodePage | None
     state: ImportState
     failure: ImportFailure | None
     row_count: int

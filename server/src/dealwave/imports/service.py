@@ -16,6 +16,7 @@ from dealwave.core.errors import ConflictError, FieldError, NotFoundError
 from dealwave.core.jobs import enqueue_job
 from dealwave.core.pagination import Keyset, PageQuery
 from dealwave.imports.analysis import validate_mapping
+from dealwave.imports.code_pages import CodePage
 from dealwave.imports.models import ImportRow, ImportState, RowOutcome, SpreadsheetImport
 from dealwave.imports.schemas import (
     ImportMapping,
@@ -109,11 +110,24 @@ async def select_sheet(
     return record
 
 
+async def select_encoding(
+    session: DatabaseSession, *, user: User, import_id: UUID, encoding: CodePage
+) -> SpreadsheetImport:
+    record = await get_import(session, user=user, import_id=import_id, for_update=True)
+    choices = get_mapping(record).analysis.encoding_choices
+    if all(choice.encoding is not encoding for choice in choices):
+        raise FieldError({"encoding": "Choose one of the spellings offered for this file."})
+    record.encoding = encoding
+    request_step(session, record, ImportState.ANALYZING)
+    return record
+
+
 async def preview_import(
     session: DatabaseSession, *, user: User, import_id: UUID, options: ImportOptions
 ) -> SpreadsheetImport:
     record = await get_import(session, user=user, import_id=import_id, for_update=True)
-    validate_mapping(ImportMapping(analysis=get_mapping(record).analysis, options=options))
+    mapping = ImportMapping(analysis=get_mapping(record).analysis, options=options)
+    validate_mapping(mapping, record.encoding)
     record.options = options.model_dump(mode="json")
     request_step(session, record, ImportState.PREVIEWING)
     return record

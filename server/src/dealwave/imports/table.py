@@ -6,6 +6,7 @@ from dataclasses import dataclass
 from itertools import islice
 
 from dealwave.core.schemas import MAX_NAME_LENGTH
+from dealwave.imports.decoding import EncodingChoice
 from dealwave.imports.errors import SpreadsheetError
 from dealwave.imports.fields import ImportField, match_header
 from dealwave.imports.text import build_key
@@ -34,6 +35,7 @@ class Table:
     rows: list[Row]
     sheet_name: str | None = None
     sheet_names: Sequence[str] = ()
+    encoding_choices: Sequence[EncodingChoice] = ()
 
 
 def score_header(cells: Sequence[str]) -> tuple[int, int]:

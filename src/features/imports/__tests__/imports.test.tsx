@@ -9,6 +9,7 @@ const DETAIL = {
   createdAt: '2027-01-08T10:00:00Z',
   fileName: 'Deals.csv',
   sheetName: null,
+  encoding: null,
   state: 'analyzed',
   failure: null,
   preview: null,
@@ -22,16 +23,21 @@ const DETAIL = {
 };
 const NAME_COLUMN = {label: 'Name', field: 'name'};
 const AMBIGUOUS_COLUMN = {label: 'Ask', field: 'ask_amount', ambiguousNumber: '1.250'};
+const ENCODING_CHOICES = [
+  {encoding: 'windows-1252', examples: ['Èapek']},
+  {encoding: 'windows-1250', examples: ['Čapek']},
+];
 
 function renderImport(changes) {
   stubApi('GET /imports/:id', {...DETAIL, ...changes});
   return renderApp({path: `imports/${DETAIL.id}`, profile: buildUser({role: 'director'})});
 }
 
-async function renderReview(columns) {
+async function renderReview(columns, encodingChoices = []) {
   stubApi('GET /imports/:id/mapping', {
     analysis: {
       sheetNames: [],
+      encodingChoices,
       columns: columns.map(column => ({examples: [], values: [], ...column})),
     },
     options: {
@@ -68,6 +74,22 @@ it('does not continue without a name column', async () => {
   await renderReview([{label: 'Venture', field: 'extra'}]);
 
   expect(screen.getByRole('button', {name: 'Continue'})).toBeDisabled();
+});
+
+it('does not continue while the encoding is ambiguous', async () => {
+  await renderReview([NAME_COLUMN], ENCODING_CHOICES);
+
+  expect(screen.getByRole('button', {name: 'Continue'})).toBeDisabled();
+});
+
+it('reads the file again in the encoding of the chosen spelling', async () => {
+  const {user} = await renderReview([NAME_COLUMN], ENCODING_CHOICES);
+  const requests = stubApi('PUT /imports/:id/encoding', {...DETAIL, state: 'analyzing'});
+
+  await user.press(screen.getByRole('radio', {name: /Čapek/}));
+
+  await screen.findByText('Reading your file');
+  expect(requests[0].body).toEqual({encoding: 'windows-1250'});
 });
 
 it('moves a field from its previous column to the chosen one', async () => {

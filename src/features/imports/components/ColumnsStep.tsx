@@ -10,6 +10,7 @@ import {joinDetails} from '@shared/utils/text';
 import {useImportRequest} from '../hooks/useImportRequest';
 import {isRepeatableField} from '../services/mapping';
 import {ChoiceRow} from './ChoiceRow';
+import {EncodingQuestion} from './EncodingQuestion';
 import {FieldSheet} from './FieldSheet';
 import {MatchRow} from './MatchRow';
 import {StepFrame, type StepProps} from './StepFrame';
@@ -40,7 +41,17 @@ export function ColumnsStep(props: StepProps): ReactElement {
   const {mapping, onChange} = props.draft;
   const fieldSheet = useDisclosure();
   const [editedIndex, setEditedIndex] = useState(0);
-  const hasName = mapping.options.columns.some(column => column.field === 'name');
+  const hasEncodingQuestion = mapping.analysis.encodingChoices.length > 0;
+  const isEncodingOpen = hasEncodingQuestion && !props.detail.encoding;
+  const blockingMessage = getBlockingMessage();
+
+  function getBlockingMessage(): string | undefined {
+    if (isEncodingOpen) {
+      return t('questions.open');
+    }
+    const hasName = mapping.options.columns.some(column => column.field === 'name');
+    return hasName ? undefined : t('errors.import_name_missing');
+  }
 
   function renderColumn({label, examples}: ColumnAnalysis, index: number): ReactElement {
     const field = mapping.options.columns[index]?.field ?? 'extra';
@@ -75,16 +86,17 @@ export function ColumnsStep(props: StepProps): ReactElement {
     <StepFrame
       {...props}
       step="columns"
-      blockingMessage={hasName ? undefined : t('errors.import_name_missing')}
+      blockingMessage={blockingMessage}
       mainButton={
         <Button
           label={t('steps.next')}
-          disabled={!hasName}
+          disabled={blockingMessage !== undefined}
           onPress={() => props.onStepChange('values')}
         />
       }>
+      {hasEncodingQuestion && <EncodingQuestion {...props} />}
       {mapping.analysis.sheetNames.length > 1 && <SheetChoice {...props} />}
-      <RowGroup>{mapping.analysis.columns.map(renderColumn)}</RowGroup>
+      {!isEncodingOpen && <RowGroup>{mapping.analysis.columns.map(renderColumn)}</RowGroup>}
       <FieldSheet {...fieldSheet} mapping={mapping} onChange={onChange} columnIndex={editedIndex} />
     </StepFrame>
   );

@@ -1,54 +1,62 @@
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
-import type {ColumnOptions} from '@core/api/generated';
 import {AppText, Card, IconTile, Touchable} from '@shared/components';
 import {useTheme} from '@shared/hooks/useTheme';
 
-import {isAnswered, type FormatQuestion} from '../services/questions';
+import {isAnswered, type Answer} from '../services/questions';
 
-interface QuestionCardProps {
-  question: FormatQuestion;
-  onAnswer: (changes: Partial<ColumnOptions>) => void;
+interface QuestionCardProps<Value> {
+  title: string;
+  note?: string;
+  answers: Answer<Value>[];
+  onAnswer: (value: Value) => void;
 }
 
-export function QuestionCard({question, onAnswer}: QuestionCardProps): ReactElement {
-  const {t} = useTranslation('imports');
+export function QuestionCard<Value>({
+  title,
+  note,
+  answers,
+  onAnswer,
+}: QuestionCardProps<Value>): ReactElement {
   const {tw} = useTheme();
-  const questionText = t('questions.title', {label: question.label, example: question.example});
   return (
     <Card style={tw`gap-3`}>
       <View style={tw`flex-row items-center gap-3`}>
-        {isAnswered(question) ? (
+        {isAnswered(answers) ? (
           <IconTile icon="check" tone="success" />
         ) : (
           <IconTile icon="circle-question-mark" tone="warning" />
         )}
         <AppText weight="semibold" style={tw`flex-1`}>
-          {questionText}
+          {title}
         </AppText>
       </View>
-      <View role="radiogroup" aria-label={questionText} style={tw`flex-row gap-2`}>
-        {question.readings.map(({title, subtitle, changes, isSelected}) => (
+      <View role="radiogroup" aria-label={title} style={tw`gap-2`}>
+        {answers.map(answer => (
           <Touchable
-            key={subtitle}
+            key={answer.subtitle}
             role="radio"
-            aria-checked={isSelected}
-            onPress={() => onAnswer(changes)}
+            aria-checked={answer.isSelected}
+            onPress={() => onAnswer(answer.value)}
             style={tw.style(
-              'flex-1 rounded-[14px] border px-3 py-2.5',
-              isSelected ? 'border-primary bg-primary-tint' : 'border-border',
+              'rounded-[14px] border px-3 py-2.5',
+              answer.isSelected ? 'border-primary bg-primary-tint' : 'border-border',
             )}>
-            <AppText weight="semibold" color={isSelected ? 'primary' : 'text'}>
-              {title}
+            <AppText weight="semibold" color={answer.isSelected ? 'primary' : 'text'}>
+              {answer.title}
             </AppText>
             <AppText variant="caption" color="secondary">
-              {subtitle}
+              {answer.subtitle}
             </AppText>
           </Touchable>
         ))}
       </View>
+      {note ? (
+        <AppText variant="caption" color="secondary">
+          {note}
+        </AppText>
+      ) : null}
     </Card>
   );
 }

@@ -63,7 +63,7 @@ export function ValuesStep(props: StepProps): ReactElement {
   const {mapping, onChange, isSubmitting, requestPreview} = props.draft;
   const {options} = mapping;
   const questions = listFormatQuestions(mapping);
-  const isComplete = questions.every(isAnswered);
+  const isComplete = questions.every(question => isAnswered(question.answers));
   const stageOptions = STAGES.map(stage => ({value: stage, label: t(`common:stages.${stage}`)}));
 
   return (
@@ -82,7 +82,8 @@ export function ValuesStep(props: StepProps): ReactElement {
       {questions.map(question => (
         <QuestionCard
           key={question.columnIndex}
-          question={question}
+          title={question.title}
+          answers={question.answers}
           onAnswer={changes => onChange(updateColumn(options, question.columnIndex, changes))}
         />
       ))}

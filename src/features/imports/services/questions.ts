@@ -11,17 +11,19 @@ const DECIMAL_FIELDS: ImportField[] = [
   'monthly_growth_percent',
 ];
 
-interface Reading {
+export interface Answer<Value> {
   title: string;
   subtitle: string;
-  changes: Partial<ColumnOptions>;
+  value: Value;
+  isSelected: boolean;
 }
 
-export interface FormatQuestion {
+type Reading = Omit<Answer<Partial<ColumnOptions>>, 'isSelected'>;
+
+interface FormatQuestion {
   columnIndex: number;
-  label: string;
-  example: string;
-  readings: (Reading & {isSelected: boolean})[];
+  title: string;
+  answers: Answer<Partial<ColumnOptions>>[];
 }
 
 function formatDay(day: number, month: number): string {
@@ -35,12 +37,12 @@ function listDateReadings(example: string): Reading[] {
     {
       title: formatDay(first, second),
       subtitle: i18n.t('imports:questions.day_first'),
-      changes: {dateOrder: 'day_first'},
+      value: {dateOrder: 'day_first'},
     },
     {
       title: formatDay(second, first),
       subtitle: i18n.t('imports:questions.month_first'),
-      changes: {dateOrder: 'month_first'},
+      value: {dateOrder: 'month_first'},
     },
   ];
 }
@@ -52,12 +54,12 @@ function listNumberReadings(digits: string): Reading[] {
     {
       title: digits.replace(mark, ''),
       subtitle: i18n.t('imports:questions.thousands'),
-      changes: {decimalMark: mark === ',' ? '.' : ','},
+      value: {decimalMark: mark === ',' ? '.' : ','},
     },
     {
       title: i18n.t('imports:questions.between', {lower: integerPart, upper: integerPart + 1}),
       subtitle: i18n.t('imports:questions.decimal'),
-      changes: {decimalMark: mark},
+      value: {decimalMark: mark},
     },
   ];
 }
@@ -71,13 +73,13 @@ export function listFormatQuestions({analysis, options}: ImportMapping): FormatQ
     if (!column || !example || !(isDate || DECIMAL_FIELDS.includes(column.field))) {
       return [];
     }
-    const readings = (isDate ? listDateReadings(example) : listNumberReadings(example)).map(
-      reading => ({...reading, isSelected: isMatch(column, reading.changes)}),
+    const answers = (isDate ? listDateReadings(example) : listNumberReadings(example)).map(
+      reading => ({...reading, isSelected: isMatch(column, reading.value)}),
     );
-    return [{columnIndex, label, example, readings}];
+    return [{columnIndex, title: i18n.t('imports:questions.title', {label, example}), answers}];
   });
 }
 
-export function isAnswered(question: FormatQuestion): boolean {
-  return question.readings.some(reading => reading.isSelected);
+export function isAnswered(answers: Answer<unknown>[]): boolean {
+  return answers.some(answer => answer.isSelected);
 }
