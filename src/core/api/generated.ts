@@ -728,6 +728,17 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ['imports'],
       }),
+      selectImportEncoding: build.mutation<
+        SelectImportEncodingApiResponse,
+        SelectImportEncodingApiArg
+      >({
+        query: queryArg => ({
+          url: `/imports/${encodeURIComponent(String(queryArg.importId))}/encoding`,
+          method: 'PUT',
+          body: queryArg.importEncodingUpdate,
+        }),
+        invalidatesTags: ['imports'],
+      }),
       previewImport: build.mutation<PreviewImportApiResponse, PreviewImportApiArg>({
         query: queryArg => ({
           url: `/imports/${encodeURIComponent(String(queryArg.importId))}/preview`,
@@ -1550,6 +1561,11 @@ export type SelectImportSheetApiResponse = /** status 200 Successful Response */
 export type SelectImportSheetApiArg = {
   importId: string;
   importSheetUpdate: ImportSheetUpdate;
+};
+export type SelectImportEncodingApiResponse = /** status 200 Successful Response */ ImportDetail;
+export type SelectImportEncodingApiArg = {
+  importId: string;
+  importEncodingUpdate: ImportEncodingUpdate;
 };
 export type PreviewImportApiResponse = /** status 200 Successful Response */ ImportDetail;
 export type PreviewImportApiArg = {
@@ -2812,6 +2828,21 @@ export type FundProfileUpdate = {
 export type Health = {
   status: 'ok';
 };
+export type CodePage =
+  | 'windows-1252'
+  | 'windows-1250'
+  | 'windows-1254'
+  | 'mac-roman'
+  | 'windows-1255'
+  | 'windows-1251'
+  | 'windows-1253'
+  | 'windows-1257'
+  | 'windows-1256'
+  | 'cp850'
+  | 'cp932'
+  | 'cp949'
+  | 'gb18030'
+  | 'cp950';
 export type ImportState =
   | 'analyzing'
   | 'analyzed'
@@ -2833,6 +2864,7 @@ export type ImportSummary = {
   createdAt: string;
   fileName: string;
   sheetName: string | null;
+  encoding: CodePage | null;
   state: ImportState;
   failure: ImportFailure | null;
   rowCount: number;
@@ -2884,6 +2916,7 @@ export type ImportDetail = {
   createdAt: string;
   fileName: string;
   sheetName: string | null;
+  encoding: CodePage | null;
   state: ImportState;
   failure: ImportFailure | null;
   rowCount: number;
@@ -2911,9 +2944,14 @@ export type ColumnAnalysis = {
   ambiguousDate: string | null;
   ambiguousNumber: string | null;
 };
+export type EncodingChoice = {
+  encoding: CodePage;
+  examples: string[];
+};
 export type TableAnalysis = {
   columns: ColumnAnalysis[];
   sheetNames: string[];
+  encodingChoices: EncodingChoice[];
 };
 export type ImportField =
   | 'name'
@@ -2970,6 +3008,9 @@ export type ImportMapping = {
 };
 export type ImportSheetUpdate = {
   sheetName: string;
+};
+export type ImportEncodingUpdate = {
+  encoding: CodePage;
 };
 export type RowReportPage = {
   items: RowReport[];
@@ -3616,6 +3657,7 @@ export const {
   useGetImportMappingQuery,
   useLazyGetImportMappingQuery,
   useSelectImportSheetMutation,
+  useSelectImportEncodingMutation,
   usePreviewImportMutation,
   useStartImportMutation,
   useUndoImportMutation,
