@@ -3,6 +3,7 @@ from uuid import UUID
 import pytest
 
 from dealwave.accounts.models import Role
+from dealwave.core.clock import get_current_time
 from dealwave.core.models import Base
 from tests.support.chats import send_content
 from tests.support.discussions import (
@@ -96,7 +97,12 @@ async def test_relinked_meeting_of_a_deleted_application_invites_no_founder(
 ):
     application = await create_application(founder=founder_client)
     other_application = await create_application(founder=other_founder_client)
-    meeting = await create_meeting(director_client, application=application, invitesFounders=True)
+    meeting = await create_meeting(
+        director_client,
+        application=application,
+        invitesFounders=True,
+        startAt=get_current_time().isoformat(),
+    )
     await director_client.delete(f"/applications/{application.id}")
 
     await update_meeting(director_client, meeting, applicationId=str(other_application.id))

@@ -33,6 +33,16 @@ async def test_series_edit_keeps_the_rows_and_their_own_notes(manager_client):
     assert await list_field(manager_client, "notes") == ["", "", "Bring the report"]
 
 
+async def test_series_edit_of_notes_keeps_the_own_notes_of_a_later_occurrence(manager_client):
+    series = await create_series(manager_client, notes="Agenda")
+    await update_meeting(manager_client, series[2], notes="Bring the report")
+
+    await update_meeting(manager_client, series[0], scope="following", notes="New agenda")
+
+    notes = await list_field(manager_client, "notes")
+    assert notes == ["New agenda", "New agenda", "Bring the report"]
+
+
 @pytest.mark.parametrize(("scope", "expected_indexes"), [("single", [0, 2]), ("following", [0])])
 async def test_cancel_removes_the_occurrences_in_its_scope(manager_client, scope, expected_indexes):
     series = await create_series(manager_client)

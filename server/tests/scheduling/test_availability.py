@@ -1,6 +1,12 @@
 import pytest
 
-from tests.support.meetings import build_instant, create_meeting, post_meeting
+from tests.support.meetings import (
+    WEEKLY_FOR_THREE_WEEKS,
+    build_instant,
+    create_meeting,
+    create_series,
+    post_meeting,
+)
 
 
 async def check_availability(client, attendees, start_at, **params):
@@ -88,3 +94,60 @@ async def test_empty_working_hours_get_a_field_error(manager_client, fields):
     response = await manager_client.put("/me/working-hours", json=hours)
 
     assert response.json()["fields"].keys() == fields.keys()
+
+
+async def test_series_reports_who_is_busy_during_a_later_occurrence(
+    manager_client, colleague_client
+):
+    await create_meeting(colleague_client, startAt=build_instant("10:15", "2040-01-23"))
+
+    availability = await check_availability(
+        manager_client,
+        [manager_client, colleague_client],
+        build_instant("10:00"),
+        **WEEKLY_FOR_THREE_WEEKS,
+    )
+
+    assert availability["laterConflicts"] == [
+        {
+            "startAt": build_instant("10:00", "2040-01-23"),
+            "busyUserIds": [str(colleague_client.user.id)],
+        }
+    ]
+
+
+async def test_later_occurrences_are_checked_at_their_local_time_after_a_clock_change(
+    manager_client,
+):
+    meeting = await create_meeting(manager_client, startAt="2040-03-26T09:00:00+02:00")
+    rule = {"frequency": "weekly", "untilDate": "2040-04-02", "timeZone": "Europe/Berlin"}
+
+    availability = await check_availability(
+        manager_client, [manager_client], "2040-03-19T09:00:00+01:00", **rule
+    )
+
+    assert [item["startAt"] for item in availability["laterConflicts"]] == [meeting["startAt"]]
+
+
+async def test_edited_series_does_not_conflict_with_itself(manager_client):
+    first, *_ = await create_series(manager_client)
+
+    availability = await check_availability(
+        manager_client,
+        [manager_client],
+        first["startAt"],
+        ignoredMeetingId=first["id"],
+        **WEEKLY_FOR_THREE_WEEKS,
+    )
+
+    assert availability["laterConflicts"] == []
+
+
+async def test_later_conflicts_reveal_nothing_about_another_fund(manager_client, other_fund_client):
+    first, *_ = await create_series(other_fund_client)
+
+    availability = await check_availability(
+        manager_client, [other_fund_client], first["startAt"], **WEEKLY_FOR_THREE_WEEKS
+    )
+
+    assert availability["laterConflicts"] == []

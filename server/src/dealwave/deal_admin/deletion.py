@@ -14,6 +14,7 @@ from dealwave.chats.models import Message
 from dealwave.core.database import DatabaseSession
 from dealwave.core.events import publish_event
 from dealwave.media.service import delete_files
+from dealwave.meetings.cancellation import cancel_application_meetings
 from dealwave.meetings.models import Meeting
 
 
@@ -41,4 +42,5 @@ async def delete_application(session: DatabaseSession, *, user: User, applicatio
     fund_id = require_director_or_admin(user)
     publish_event(session, ApplicationsInvalidatedEvent(), audience="fund", audience_id=fund_id)
     publish_to_founders(session, application)
+    await cancel_application_meetings(session, user=user, application_id=application_id)
     await purge_application(session, application_id=application_id)

@@ -19,14 +19,14 @@ from dealwave.meetings.participants import (
     Participant,
     load_entries_by_participant,
 )
-from dealwave.meetings.wording import describe_entry, format_period
+from dealwave.meetings.wording import describe_entry, format_day, format_period
 from dealwave.notifications.models import EmailPolicy, NotificationKind
 from dealwave.notifications.service import NotificationContent, notify_users
 
 FREQUENCY_LABELS = {
-    Frequency.WEEKLY: "weekly",
-    Frequency.BIWEEKLY: "fortnightly",
-    Frequency.MONTHLY: "monthly",
+    Frequency.WEEKLY: "every week",
+    Frequency.BIWEEKLY: "every two weeks",
+    Frequency.MONTHLY: "every month",
 }
 
 
@@ -62,19 +62,25 @@ def build_announcement(
     return Announcement(AnnouncementKind.CANCELLATION, participant, removed_entries, current)
 
 
+def describe_announcement(announcement: Announcement) -> list[str]:
+    time_zone = announcement.participant.time_zone
+    changed_entries, current_entries = announcement.changed_entries, announcement.current_entries
+    paragraphs = describe_entry(changed_entries[0], time_zone)
+    if len(changed_entries) > 1:
+        paragraphs.append(f"This covers {len(changed_entries)} meetings, starting with this one.")
+    if len(current_entries) > 1 and (frequency := current_entries[-1].frequency):
+        last_day = format_day(current_entries[-1].start_at, time_zone)
+        paragraphs.append(f"The series repeats {FREQUENCY_LABELS[frequency]} until {last_day}.")
+    return paragraphs
+
+
 async def build_email(
     session: DatabaseSession, announcement: Announcement, series: Sequence[Meeting]
 ) -> EmailContent:
     first = series[0]
     organizer = await session.get_one(User, first.organizer_id)
     fund = await session.get_one(Fund, first.fund_id)
-    first_entry, *later_entries = announcement.changed_entries
-    paragraphs = describe_entry(first_entry, announcement.participant.time_zone)
-    if later_entries and first.frequency:
-        paragraphs.append(
-            f"This covers {len(announcement.changed_entries)} "
-            f"{FREQUENCY_LABELS[first.frequency]} meetings, starting with this one."
-        )
+    paragraphs = describe_announcement(announcement)
     method = "REQUEST" if announcement.current_entries else "CANCEL"
     icalendar_text = build_itip_message(
         method,
@@ -105,14 +111,14 @@ async def send_email(
     enqueue_email(session, content, recipient=participant.email)
 
 
-def build_notification(announcement: Announcement, version: int) -> NotificationContent:
+def build_notification(announcement: Announcement, first: Meeting) -> NotificationContent:
     entry = announcement.changed_entries[0]
     return NotificationContent(
         kind=NotificationKind.MEETING,
         title=announcement.subject,
         body=format_period(entry.start_at, entry.end_at, announcement.participant.time_zone),
         link_path=announcement.participant.build_link_path(entry.meeting_id),
-        deduplication_key=f"meeting:{entry.meeting_id}:{version}",
+        deduplication_key=f"meeting:{first.id}:{first.version}",
         application_id=announcement.participant.founder_application_id,
         email_policy=EmailPolicy.NONE,
     )
@@ -124,6 +130,7 @@ async def announce_change(
     *,
     previous_entries: EntriesByParticipant,
     actor_id: UUID | None,
+    notifies_founders: bool = True,
 ) -> None:
     """The actor gets the email, which their own calendar needs, and no notification."""
     publish_event(session, MeetingsChangedEvent(), audience="fund", audience_id=series[0].fund_id)
@@ -138,8 +145,10 @@ async def announce_change(
         user_id = participant.user_id
         if user_id is None or user_id == actor_id:
             continue
-        content = build_notification(announcement, series[0].version)
-        await notify_users(session, content, user_ids=[user_id])
-        if participant.founder_application_id:
+        is_founder = participant.founder_application_id is not None
+        if notifies_founders or not is_founder:
+            content = build_notification(announcement, series[0])
+            await notify_users(session, content, user_ids=[user_id])
+        if is_founder:
             event = FounderMeetingsChangedEvent()
             publish_event(session, event, audience="user", audience_id=user_id)

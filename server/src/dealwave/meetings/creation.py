@@ -1,7 +1,6 @@
 """Creating a meeting or a series."""
 
 from datetime import datetime
-from uuid import UUID
 from zoneinfo import ZoneInfo
 
 from dealwave.accounts.models import User
@@ -12,23 +11,12 @@ from dealwave.core.clock import get_current_time
 from dealwave.core.database import DatabaseSession
 from dealwave.meetings.announcements import announce_change
 from dealwave.meetings.models import Meeting
-from dealwave.meetings.recurrence import expand_series
+from dealwave.meetings.recurrence import derive_occurrence_id, expand_series
 from dealwave.meetings.reminders import schedule_reminder
 from dealwave.meetings.schemas import MeetingCreate
 from dealwave.meetings.scope import select_visible_meetings
+from dealwave.meetings.series import assign_recurrence
 from dealwave.meetings.validation import validate_attendees, validate_founder_invitation
-
-UUID_GROUP_MODULUS = 0x10000
-
-
-def derive_occurrence_id(series_id: UUID, index: int) -> UUID:
-    """Add `index` to the second group of `series_id`.
-
-    The app derives the same ids, so that it can edit an occurrence of a series created offline.
-    """
-    groups = str(series_id).split("-")
-    groups[1] = f"{(int(groups[1], 16) + index) % UUID_GROUP_MODULUS:04x}"
-    return UUID("-".join(groups))
 
 
 def build_occurrence(
@@ -48,26 +36,21 @@ def build_occurrence(
         location=request.location,
         notes=request.notes,
         reminder_min=request.reminder_min,
-        occurrence_index=index,
     )
-    if request.recurrence:
-        meeting.series_id = request.id
-        meeting.frequency = request.recurrence.frequency
-        meeting.until_date = request.recurrence.until_date
-        meeting.original_start_at = start_at
     schedule_reminder(meeting)
     return meeting
 
 
 def build_series(organizer: User, request: MeetingCreate) -> list[Meeting]:
-    starts = [request.start_at]
-    if request.recurrence:
-        zone = ZoneInfo(request.time_zone or organizer.time_zone)
-        starts = expand_series(request.start_at, request.recurrence, zone)
-    return [
+    if request.recurrence is None:
+        return [build_occurrence(organizer, request, index=0, start_at=request.start_at)]
+    zone = ZoneInfo(request.time_zone or organizer.time_zone)
+    series = [
         build_occurrence(organizer, request, index=index, start_at=start_at)
-        for index, start_at in enumerate(starts)
+        for index, start_at in enumerate(expand_series(request.start_at, request.recurrence, zone))
     ]
+    assign_recurrence(series, request.recurrence)
+    return series
 
 
 async def link_application(session: DatabaseSession, *, user: User, request: MeetingCreate) -> None:

@@ -4,7 +4,6 @@ from collections.abc import Sequence
 from dataclasses import replace
 from datetime import datetime, timedelta
 from uuid import UUID
-from zoneinfo import ZoneInfo
 
 from icalendar import Calendar, Event, vCalAddress, vRecur, vText
 
@@ -12,8 +11,8 @@ from dealwave.meetings.models import Frequency, Meeting
 from dealwave.meetings.participants import CalendarEntry, Participant
 from dealwave.meetings.recurrence import build_rule_text
 
-# Wider than the longest series, so that a VTIMEZONE covers all of its occurrences.
-TIME_ZONE_COVERAGE = timedelta(days=400)
+# A VTIMEZONE needs the clock change that precedes the first occurrence.
+TIME_ZONE_MARGIN = timedelta(days=400)
 
 
 class LiteralText(vText):
@@ -53,7 +52,7 @@ def build_series_events(
     Occurrences without an entry are excluded, and those that differ from the rule are overridden.
     """
     first = series[0]
-    zone = ZoneInfo(first.time_zone)
+    zone = first.zone
     rule_starts: dict[UUID, datetime] = {
         meeting.id: meeting.original_start_at or meeting.start_at for meeting in series
     }
@@ -111,6 +110,6 @@ def build_itip_message(
         attendee = build_address(recipient.email, recipient.name)
         event.add("attendee", attendee, parameters={"RSVP": "FALSE"})
         calendar.add_component(event)
-    first_date = (first.original_start_at or first.start_at).date()
-    calendar.add_missing_timezones(first_date - TIME_ZONE_COVERAGE, first_date + TIME_ZONE_COVERAGE)
+    dates = [(meeting.original_start_at or meeting.start_at).date() for meeting in series]
+    calendar.add_missing_timezones(dates[0] - TIME_ZONE_MARGIN, dates[-1] + TIME_ZONE_MARGIN)
     return str(calendar.to_ical(), "utf-8")

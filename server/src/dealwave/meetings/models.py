@@ -1,6 +1,7 @@
 from datetime import date, datetime, timedelta
 from enum import StrEnum
 from uuid import UUID
+from zoneinfo import ZoneInfo
 
 from sqlalchemy import ForeignKey, Index, text
 from sqlalchemy.orm import Mapped, mapped_column
@@ -62,6 +63,17 @@ class Meeting(Entity):
     @property
     def end_at(self) -> datetime:
         return self.start_at + timedelta(minutes=self.duration_min)
+
+    @property
+    def zone(self) -> ZoneInfo:
+        return ZoneInfo(self.time_zone)
+
+    @property
+    def local_date(self) -> date:
+        return self.start_at.astimezone(self.zone).date()
+
+    def overlaps(self, start_at: datetime, end_at: datetime) -> bool:
+        return self.start_at < end_at and self.end_at > start_at
 
 
 class MeetingChange(Base):

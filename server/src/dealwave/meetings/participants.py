@@ -12,7 +12,7 @@ from dealwave.accounts.models import StartupFounder, User
 from dealwave.accounts.service import derive_name_from_email, select_members
 from dealwave.applications.models import Application
 from dealwave.core.database import DatabaseSession
-from dealwave.meetings.models import Meeting
+from dealwave.meetings.models import Frequency, Meeting
 
 
 @dataclass(frozen=True)
@@ -24,6 +24,7 @@ class CalendarEntry:
     start_at: datetime
     end_at: datetime
     location: str
+    frequency: Frequency | None
 
 
 @dataclass(frozen=True)
@@ -48,7 +49,12 @@ EntriesByParticipant = dict[Participant, list[CalendarEntry]]
 
 def build_entry(meeting: Meeting) -> CalendarEntry:
     return CalendarEntry(
-        meeting.id, meeting.title, meeting.start_at, meeting.end_at, meeting.location
+        meeting.id,
+        meeting.title,
+        meeting.start_at,
+        meeting.end_at,
+        meeting.location,
+        meeting.frequency,
     )
 
 

@@ -5,7 +5,7 @@ from fastapi import APIRouter, Query
 
 from dealwave.auth.dependencies import CurrentUser
 from dealwave.core.dependencies import RequestSession
-from dealwave.meetings import creation, editing, items
+from dealwave.meetings import cancellation, creation, editing, items
 from dealwave.meetings.schemas import (
     MeetingChangeRequest,
     MeetingCreate,
@@ -57,5 +57,7 @@ async def update_meeting(
 async def cancel_meeting(
     meeting_id: UUID, body: MeetingChangeRequest, session: RequestSession, user: CurrentUser
 ) -> MeetingItem:
-    meeting = await editing.cancel_meeting(session, user=user, meeting_id=meeting_id, request=body)
+    meeting = await cancellation.cancel_meeting(
+        session, user=user, meeting_id=meeting_id, request=body
+    )
     return await items.load_item(session, meeting)

@@ -77,7 +77,11 @@ class MeetingChangeRequest(Schema):
 
 
 class MeetingUpdate(MeetingChangeRequest):
-    """An omitted field keeps its value. Null clears `application_id` and `reminder_min`."""
+    """An omitted field keeps its value.
+
+    Null clears `application_id`, `reminder_min` and `recurrence`.
+    With `recurrence`, the change applies to the following occurrences whatever `scope` is.
+    """
 
     title: Name | None = None
     start_at: Instant | None = None
@@ -88,6 +92,11 @@ class MeetingUpdate(MeetingChangeRequest):
     location: Location | None = None
     notes: Notes | None = None
     reminder_min: ReminderMin | None = None
+    recurrence: Recurrence | None = None
+
+    @property
+    def has_recurrence(self) -> bool:
+        return "recurrence" in self.model_fields_set
 
 
 class MeetingListQuery(PageQuery):

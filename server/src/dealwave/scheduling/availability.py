@@ -19,11 +19,13 @@ from dealwave.meetings.scope import build_overlap_condition
 from dealwave.scheduling.models import MemberWorkingHours
 from dealwave.scheduling.schemas import (
     Availability,
+    AvailabilityQuery,
     BusyAttendee,
     FreeTimeQuery,
     FreeTimes,
     WorkingHours,
 )
+from dealwave.scheduling.series_conflicts import find_later_conflicts
 from dealwave.scheduling.working_hours import build_working_hours, is_within_working_hours
 
 SEARCH_HORIZON = timedelta(days=21)
@@ -53,10 +55,7 @@ def find_busy_until(
     meetings: Sequence[Meeting], start_at: datetime, end_at: datetime
 ) -> datetime | None:
     """Return the latest end of the `meetings` that overlap the period, if any does."""
-    return max(
-        (item.end_at for item in meetings if item.start_at < end_at and item.end_at > start_at),
-        default=None,
-    )
+    return max((item.end_at for item in meetings if item.overlaps(start_at, end_at)), default=None)
 
 
 def round_up(instant: datetime, interval: timedelta) -> datetime:
@@ -133,7 +132,7 @@ async def find_free_times(
 
 
 async def check_availability(
-    session: DatabaseSession, *, user: User, query: FreeTimeQuery
+    session: DatabaseSession, *, user: User, query: AvailabilityQuery
 ) -> Availability:
     calendars = await load_calendars(session, user=user, query=query)
     period = (query.start_at, query.start_at + timedelta(minutes=query.duration_min))
@@ -147,4 +146,5 @@ async def check_availability(
             calendar.user_id for calendar in calendars if not calendar.is_working(*period)
         ],
         suggestions=list(islice(iterate_free_starts(calendars, query), SUGGESTION_COUNT)),
+        later_conflicts=await find_later_conflicts(session, user=user, query=query),
     )

@@ -10,6 +10,7 @@ from dealwave.core.dependencies import RequestSession
 from dealwave.scheduling import availability, booking, pick_page, proposals, working_hours
 from dealwave.scheduling.schemas import (
     Availability,
+    AvailabilityQuery,
     FounderMeeting,
     FounderSchedule,
     FreeTimeQuery,
@@ -42,7 +43,7 @@ async def list_time_zones() -> list[str]:
 
 @router.get("/availability", tags=["meetings"])
 async def search_availability(
-    query: Annotated[FreeTimeQuery, Query()], session: RequestSession, user: CurrentUser
+    query: Annotated[AvailabilityQuery, Query()], session: RequestSession, user: CurrentUser
 ) -> Availability:
     return await availability.check_availability(session, user=user, query=query)
 

@@ -1,10 +1,11 @@
-from datetime import datetime
+from datetime import date, datetime
 from typing import Annotated
 from uuid import UUID
 
 from pydantic import Field
 
-from dealwave.core.schemas import Name, Schema
+from dealwave.core.schemas import Name, Schema, TimeZoneName
+from dealwave.meetings.models import Frequency
 from dealwave.meetings.schemas import AttendeeIds, DurationMin, Instant, Location
 
 MINUTES_PER_DAY = 24 * 60
@@ -29,6 +30,14 @@ class FreeTimeQuery(Schema):
     ignored_meeting_id: UUID | None = None
 
 
+class AvailabilityQuery(FreeTimeQuery):
+    """With `frequency` and `until_date`, the later occurrences are checked too."""
+
+    frequency: Frequency | None = None
+    until_date: date | None = None
+    time_zone: TimeZoneName | None = None
+
+
 class FreeTimes(Schema):
     starts: list[datetime]
 
@@ -38,10 +47,18 @@ class BusyAttendee(Schema):
     busy_until: datetime
 
 
+class OccurrenceConflict(Schema):
+    start_at: datetime
+    busy_user_ids: list[UUID]
+
+
 class Availability(Schema):
+    """All fields but `later_conflicts` describe the first occurrence."""
+
     busy_attendees: list[BusyAttendee]
     off_hours_user_ids: list[UUID]
     suggestions: list[datetime]
+    later_conflicts: list[OccurrenceConflict]
 
 
 class ProposalCreate(Schema):

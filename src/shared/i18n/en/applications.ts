@@ -23,8 +23,9 @@ export const applications = {
     delete: 'Delete application',
     deleteTitle: 'Delete {{name}}?',
     deleteMessage:
-      'Its documents, comments and chat are deleted too, for your fund and for the founders. This cannot be undone.',
-    deletePrivateMessage: 'Its documents and comments are deleted too. This cannot be undone.',
+      'Its documents, comments and chat are deleted too, for your fund and for the founders. Its upcoming meetings are cancelled, and everyone invited is told. This cannot be undone.',
+    deletePrivateMessage:
+      'Its documents and comments are deleted too, and its upcoming meetings are cancelled. This cannot be undone.',
     deleted: '{{name}} was deleted.',
   },
   score: {
