@@ -1,15 +1,10 @@
-import {addMonths} from 'date-fns/addMonths';
-import {addWeeks} from 'date-fns/addWeeks';
 import {isSameDay} from 'date-fns/isSameDay';
-import range from 'lodash-es/range';
 import unionBy from 'lodash-es/unionBy';
 
 import {combineDayAndTime, formatDayKey} from '@shared/utils/days';
 
-import type {Frequency, MeetingItem, SeriesScope} from '../api/generated';
-
-const MAX_OCCURRENCE_COUNT = 53;
-const UUID_GROUP_MODULUS = 0x10000;
+import type {MeetingItem, Recurrence, SeriesScope} from '../api/generated';
+import {addPeriods, buildLaterOccurrences, markAsFirstOccurrence} from './recurrence';
 
 export type MeetingEdits = Partial<
   Pick<
@@ -24,6 +19,7 @@ export type MeetingEdits = Partial<
     | 'location'
     | 'notes'
     | 'reminderMin'
+    | 'recurrence'
   >
 >;
 
@@ -47,36 +43,6 @@ export type MeetingChange =
   | {kind: 'updateMeeting'; payload: UpdateMeetingPayload}
   | {kind: 'cancelMeeting'; payload: CancelMeetingPayload};
 
-function addPeriods(startAt: string, frequency: Frequency, periodCount: number): string {
-  if (frequency === 'monthly') {
-    return addMonths(startAt, periodCount).toISOString();
-  }
-  return addWeeks(startAt, frequency === 'biweekly' ? 2 * periodCount : periodCount).toISOString();
-}
-
-/** Adds `index` to the second group of `seriesId`, as the server's `derive_occurrence_id` does. */
-function deriveOccurrenceId(seriesId: string, index: number): string {
-  const [firstGroup, secondGroup = '', ...laterGroups] = seriesId.split('-');
-  const sum = (parseInt(secondGroup, 16) + index) % UUID_GROUP_MODULUS;
-  return [firstGroup, sum.toString(16).padStart(4, '0'), ...laterGroups].join('-');
-}
-
-function expandSeries(meeting: MeetingItem): MeetingItem[] {
-  const {recurrence} = meeting;
-  if (!recurrence) {
-    return [meeting];
-  }
-  return range(MAX_OCCURRENCE_COUNT)
-    .map(index => ({
-      ...meeting,
-      id: deriveOccurrenceId(meeting.id, index),
-      seriesId: meeting.id,
-      occurrenceIndex: index,
-      startAt: addPeriods(meeting.startAt, recurrence.frequency, index),
-    }))
-    .filter(({startAt}) => formatDayKey(startAt) <= recurrence.untilDate);
-}
-
 function computeMovedStart(target: MeetingItem, {meeting, edits}: UpdateMeetingPayload): string {
   if (!edits.startAt || !meeting.recurrence) {
     return edits.startAt ?? target.startAt;
@@ -93,27 +59,88 @@ export function isTargetOfChange(target: MeetingItem, {kind, payload}: MeetingCh
   if (target.id === meeting.id) {
     return true;
   }
-  const coversFollowing = kind === 'createMeeting' || payload.scope === 'following';
+  if (kind !== 'createMeeting' && payload.scope === 'single') {
+    return false;
+  }
+  // A new meeting or a new frequency starts a series that has the id of `meeting`.
+  if (target.seriesId === meeting.id) {
+    return true;
+  }
   return (
-    coversFollowing &&
-    target.seriesId === (meeting.seriesId ?? meeting.id) &&
+    meeting.seriesId !== null &&
+    target.seriesId === meeting.seriesId &&
     target.occurrenceIndex > meeting.occurrenceIndex
   );
 }
 
+/** An occurrence keeps notes that differ from those of the edited one. */
+function applyEdits(target: MeetingItem, payload: UpdateMeetingPayload): MeetingItem {
+  const {meeting, edits} = payload;
+  const hasOwnNotes = target.id !== meeting.id && target.notes !== meeting.notes;
+  return {
+    ...target,
+    ...edits,
+    notes: hasOwnNotes ? target.notes : (edits.notes ?? target.notes),
+    startAt: computeMovedStart(target, payload),
+  };
+}
+
+function markAsCancelled(meeting: MeetingItem): MeetingItem {
+  return {...meeting, isCancelled: true};
+}
+
+/** An occurrence on a date of the new rule is reused, and the others are cancelled. */
+function restartSeries(targets: MeetingItem[], payload: UpdateMeetingPayload): MeetingItem[] {
+  const first = markAsFirstOccurrence(applyEdits(payload.meeting, payload));
+  const reusableTargets = targets.filter(({id, isCancelled}) => id !== first.id && !isCancelled);
+  const laterOccurrences = buildLaterOccurrences({...first, notes: ''}, payload.changeId).map(
+    occurrence => {
+      const {seriesId, occurrenceIndex, startAt} = occurrence;
+      const target = reusableTargets.find(other => isSameDay(other.startAt, startAt));
+      return target
+        ? {...applyEdits(target, payload), seriesId, occurrenceIndex, startAt}
+        : occurrence;
+    },
+  );
+  return unionBy([first], laterOccurrences, targets.map(markAsCancelled), 'id');
+}
+
+function changeSeriesEnd(
+  targets: MeetingItem[],
+  payload: UpdateMeetingPayload,
+  {untilDate}: Recurrence,
+): MeetingItem[] {
+  const {meeting, changeId} = payload;
+  const previousOccurrenceCount = buildLaterOccurrences(meeting, changeId).length;
+  const template = {...applyEdits(meeting, payload), notes: ''};
+  const addedOccurrences = buildLaterOccurrences(template, changeId).slice(previousOccurrenceCount);
+  const editedTargets = targets
+    .map(target => applyEdits(target, payload))
+    .map(target => (formatDayKey(target.startAt) > untilDate ? markAsCancelled(target) : target));
+  return unionBy(editedTargets, addedOccurrences, 'id');
+}
+
+function updateTargets(targets: MeetingItem[], payload: UpdateMeetingPayload): MeetingItem[] {
+  const {recurrence} = payload.edits;
+  if (recurrence === undefined) {
+    return targets.map(target => applyEdits(target, payload));
+  }
+  return recurrence && recurrence.frequency === payload.meeting.recurrence?.frequency
+    ? changeSeriesEnd(targets, payload, recurrence)
+    : restartSeries(targets, payload);
+}
+
 /** Predicts the server's result, in the device's time zone. Applying it twice changes nothing. */
 export function applyMeetingChange(meetings: MeetingItem[], change: MeetingChange): MeetingItem[] {
+  const {meeting} = change.payload;
   if (change.kind === 'createMeeting') {
-    return unionBy(meetings, expandSeries(change.payload.meeting), 'id');
+    const first = markAsFirstOccurrence(meeting);
+    return unionBy(meetings, [first], buildLaterOccurrences(first, first.id), 'id');
   }
-  return unionBy(meetings, [change.payload.meeting], 'id').map(meeting => {
-    if (!isTargetOfChange(meeting, change)) {
-      return meeting;
-    }
-    if (change.kind === 'cancelMeeting') {
-      return {...meeting, isCancelled: true};
-    }
-    const startAt = computeMovedStart(meeting, change.payload);
-    return {...meeting, ...change.payload.edits, startAt};
-  });
+  const targets = unionBy(meetings, [meeting], 'id').filter(item => isTargetOfChange(item, change));
+  const changedTargets =
+    change.kind === 'cancelMeeting'
+      ? targets.map(markAsCancelled)
+      : updateTargets(targets, change.payload);
+  return unionBy(changedTargets, meetings, 'id');
 }

@@ -9,6 +9,7 @@ export const MAX_PROPOSED_SLOT_COUNT = 5;
 
 export const TIMELINE = {
   pointsPerMinute: 1.5,
+  topPadding: 16,
   gutterWidth: 46,
   slotMin: 30,
   dragStepMin: 15,

@@ -1,10 +1,12 @@
-import {fireEvent, fireEventAsync, screen, waitFor} from '@testing-library/react-native';
+import {act, fireEvent, fireEventAsync, screen, waitFor} from '@testing-library/react-native';
 import {addDays} from 'date-fns/addDays';
 import {addMinutes} from 'date-fns/addMinutes';
 import {addMonths} from 'date-fns/addMonths';
 import {format} from 'date-fns/format';
 import {startOfMonth} from 'date-fns/startOfMonth';
 import {Linking} from 'react-native';
+import {State} from 'react-native-gesture-handler';
+import {fireGestureHandler, getByGestureTestId} from 'react-native-gesture-handler/jest-utils';
 
 import {setMinuteOfDay} from '@shared/utils/days';
 import {buildErrorResponse, stubApi} from '@testing/apiServer';
@@ -156,6 +158,78 @@ describe('agenda', () => {
   });
 });
 
+describe('day timeline', () => {
+  const HOUR_HEIGHT = 90;
+
+  async function dragMeeting(y, translationY) {
+    const meeting = buildMeeting({startAt: buildTodayAt(10), durationMin: 60});
+    const updateRequests = stubApi('PATCH /meetings/:id', meeting);
+    const {user} = await renderCalendar([meeting]);
+    await user.press(await screen.findByRole('tab', {name: 'Day'}));
+    await findButton(/^Partner meeting/);
+    await act(async () =>
+      fireGestureHandler(getByGestureTestId(`drag-${meeting.id}`), [
+        {state: State.ACTIVE, y},
+        {state: State.ACTIVE, translationY},
+        {state: State.END, translationY},
+      ]),
+    );
+    await waitFor(() => expect(updateRequests).toHaveLength(1));
+    return updateRequests[0].body;
+  }
+
+  it('moves a meeting that is dragged by its top', async () => {
+    expect(await dragMeeting(10, HOUR_HEIGHT)).toMatchObject({startAt: buildTodayAt(11)});
+  });
+
+  it('resizes a meeting that is dragged by its lower edge', async () => {
+    expect(await dragMeeting(HOUR_HEIGHT - 5, HOUR_HEIGHT / 2)).toMatchObject({durationMin: 90});
+  });
+
+  it('keeps a resized meeting at least 15 minutes long', async () => {
+    expect(await dragMeeting(HOUR_HEIGHT - 5, -2 * HOUR_HEIGHT)).toMatchObject({durationMin: 15});
+  });
+});
+
+describe('series form', () => {
+  async function renderSeriesForm() {
+    const recurrence = {frequency: 'weekly', untilDate: '2040-03-26'};
+    const meeting = buildMeeting({seriesId: 'series-1', occurrenceIndex: 1, recurrence});
+    stubApi('GET /meetings/:id', meeting);
+    const updateRequests = stubApi('PATCH /meetings/:id', meeting);
+    const {user} = await renderApp({path: `calendar/meeting?meetingId=${meeting.id}`});
+    await user.press(await findButton(/Repeat/));
+    await user.press(await findButton('Every month'));
+    return {user, updateRequests};
+  }
+
+  it('saves a new frequency for the following meetings after a confirmation', async () => {
+    const {user, updateRequests} = await renderSeriesForm();
+    await user.press(await findButton('Save changes'));
+
+    await user.press(await findButton('Change meetings'));
+
+    const recurrence = {frequency: 'monthly', untilDate: '2040-03-26'};
+    await waitFor(() =>
+      expect(updateRequests[0].body).toMatchObject({scope: 'following', recurrence}),
+    );
+  });
+
+  it('names who is busy during a later meeting', async () => {
+    const conflict = {startAt: new Date(2040, 1, 9, 10), busyUserIds: [COLLEAGUE.id]};
+    stubApi('GET /availability', ({query}) => ({
+      busyAttendees: [],
+      offHoursUserIds: [],
+      suggestions: [],
+      laterConflicts: query.frequency === 'monthly' ? [conflict] : [],
+    }));
+
+    await renderSeriesForm();
+
+    expect(await screen.findByText('9 Feb 2040 (Colin)')).toBeOnTheScreen();
+  });
+});
+
 describe('meeting form', () => {
   it('asks for a title', async () => {
     const {user} = await renderForm();
@@ -176,7 +250,7 @@ describe('meeting form', () => {
       addDays(new Date(), -1).toISOString(),
     );
 
-    expect(screen.getByText('Choose an end date after the first meeting.')).toBeOnTheScreen();
+    expect(screen.getByText('The repeat cannot end before this meeting.')).toBeOnTheScreen();
   });
 
   it('does not invite the founders of a private application', async () => {

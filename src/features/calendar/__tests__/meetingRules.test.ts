@@ -5,6 +5,7 @@ import {buildMeeting} from '@testing/meetingBuilders';
 import {groupMeetingsByDay} from '../services/meetingDays';
 import {resolveMeetings} from '../services/meetingSelectors';
 import {findCallUrl} from '../services/meetingText';
+import {getEdgeScrollSpeed} from '../services/timelineDrag';
 import {layOutMeetings} from '../services/timelineLayout';
 
 function buildMeetingAt(localTime, durationMin, overrides = {}) {
@@ -76,6 +77,63 @@ describe('a series that waits in the offline queue', () => {
     ]);
 
     expect(formatStarts(meetings)).toEqual(['01-09 10:00', '01-17 15:00', '01-24 15:00']);
+  });
+});
+
+describe('a change of recurrence that waits in the offline queue', () => {
+  const changeId = '6ba7b810-0010-41d1-80b4-00c04fd430c8';
+
+  function buildChange(meeting, recurrence) {
+    const payload = {meeting, changeId, scope: 'following', edits: {recurrence}};
+    return {kind: 'updateMeeting', payload};
+  }
+
+  function buildWeeklySeries() {
+    return buildPendingSeries('2040-01-09T10:00', 'weekly', '2040-01-23');
+  }
+
+  it.each([
+    [{frequency: 'weekly', untilDate: '2040-01-31'}, ['01-09', '01-16', '01-23', '01-30']],
+    [{frequency: 'weekly', untilDate: '2040-01-22'}, ['01-09', '01-16']],
+    [{frequency: 'monthly', untilDate: '2040-02-29'}, ['01-09', '01-16', '02-16']],
+    [null, ['01-09', '01-16']],
+  ])('applies %j from the edited occurrence on', (recurrence, expectedDays) => {
+    const series = buildWeeklySeries();
+
+    const meetings = resolveMeetings(series, [buildChange(series[1], recurrence)]);
+
+    expect(formatStarts(meetings)).toEqual(expectedDays.map(day => `${day} 10:00`));
+  });
+
+  it('reuses an occurrence on a new date and derives the other ids as the server does', () => {
+    const series = buildWeeklySeries();
+    const change = buildChange(series[0], {frequency: 'biweekly', untilDate: '2040-02-06'});
+
+    const ids = resolveMeetings(series, [change]).map(({id}) => id);
+
+    expect(ids).toEqual([series[0].id, series[2].id, '6ba7b810-0012-41d1-80b4-00c04fd430c8']);
+  });
+
+  it.each(['weekly', 'biweekly'])(
+    'changes nothing in a cache that has the %s result',
+    frequency => {
+      const series = buildPendingSeries('2040-01-09T10:00', 'weekly', '2040-01-30');
+      const change = buildChange(series[1], {frequency, untilDate: '2040-02-29'});
+      const expectedMeetings = resolveMeetings(series, [change]);
+
+      expect(resolveMeetings(expectedMeetings, [change])).toEqual(expectedMeetings);
+    },
+  );
+});
+
+describe('getEdgeScrollSpeed', () => {
+  it.each([
+    ['up at the top edge', 300, 10, -1],
+    ['down at the bottom edge', 300, 590, 1],
+    ['nowhere in the middle', 100, 300, 0],
+    ['nowhere while a block within an edge is only held', 590, 592, 0],
+  ])('scrolls %s', (_name, startY, fingerY, expectedSign) => {
+    expect(Math.sign(getEdgeScrollSpeed(startY, fingerY, 600))).toBe(expectedSign);
   });
 });
 

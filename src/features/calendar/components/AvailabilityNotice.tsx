@@ -5,43 +5,32 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
-import {useSearchAvailabilityQuery, type Availability, type MeetingItem} from '@core/api/generated';
+import type {Availability, MeetingItem} from '@core/api/generated';
 import {useCurrentUser} from '@core/session/useCurrentUser';
 import {Callout, Chip} from '@shared/components';
 import {useClockFormat} from '@shared/hooks/useClockFormat';
 import {useTheme} from '@shared/hooks/useTheme';
 
-import {useAttendees} from '../hooks/useAttendees';
-import {hasEnded} from '../services/meetingDays';
-import {getFirstName} from '../services/meetingText';
+import {useAttendeeNames} from '../hooks/useAttendeeNames';
 
 interface AvailabilityNoticeProps {
   meeting: MeetingItem;
+  availability: Availability;
   onSelectStart: (startAt: string) => void;
 }
 
 /** Says who is busy or off work and offers free times. It warns and never blocks a save. */
 export function AvailabilityNotice({
-  meeting,
+  meeting: {startAt, attendeeIds},
+  availability,
   onSelectStart,
 }: AvailabilityNoticeProps): ReactElement | null {
   const {t} = useTranslation('calendar');
   const {tw} = useTheme();
   const user = useCurrentUser();
   const formatClock = useClockFormat();
-  const {id, startAt, durationMin, attendeeIds} = meeting;
-  const attendees = useAttendees(attendeeIds);
-  const isPast = hasEnded(meeting, Date.now());
-  const {data: availability, isError} = useSearchAvailabilityQuery(
-    {startAt, durationMin, attendeeIds, ignoredMeetingId: id},
-    {skip: isPast},
-  );
+  const formatNames = useAttendeeNames();
   const isAlone = attendeeIds.every(attendeeId => attendeeId === user.id);
-
-  function getName(userId: string): string {
-    const name = attendees.find(attendee => attendee.id === userId)?.name ?? '';
-    return userId === user.id ? t('availability.you') : getFirstName(name);
-  }
 
   function formatNearbyTime(instant: string): string {
     const dayCount = differenceInCalendarDays(instant, startAt);
@@ -52,18 +41,15 @@ export function AvailabilityNotice({
   function describeProblem({busyAttendees, offHoursUserIds}: Availability): string {
     const sentences = busyAttendees.map(({userId, busyUntil}) =>
       t(userId === user.id ? 'availability.youAreBusy' : 'availability.busy', {
-        name: getName(userId),
+        name: formatNames([userId]),
         time: formatNearbyTime(busyUntil),
       }),
     );
-    const names = offHoursUserIds.map(getName).join(', ');
+    const names = formatNames(offHoursUserIds);
     return sentences.join(' ') || (names && t('availability.offHours', {names}));
   }
 
-  if (isPast || isError) {
-    return <Callout tone="neutral" message={t(`availability.${isPast ? 'past' : 'unknown'}`)} />;
-  }
-  const problem = availability && describeProblem(availability);
+  const problem = describeProblem(availability);
   if (!problem) {
     return null;
   }

@@ -1,8 +1,9 @@
 import {addDays} from 'date-fns/addDays';
 import {isToday} from 'date-fns/isToday';
-import {useRef, type ReactElement} from 'react';
+import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {RefreshControl, ScrollView, View} from 'react-native';
+import {RefreshControl, View} from 'react-native';
+import Animated from 'react-native-reanimated';
 
 import {SectionStatus} from '@core/api/SectionStatus';
 import {FLOATING_BUTTON_CLEARANCE} from '@shared/components';
@@ -12,7 +13,8 @@ import {formatDayKey, getMinuteOfDay, MINUTES_PER_HOUR} from '@shared/utils/days
 
 import {TIMELINE} from '../calendar.config';
 import {useCalendarDays} from '../hooks/useCalendarDays';
-import {useMoveMeeting} from '../hooks/useMoveMeeting';
+import {useTimelineEdit} from '../hooks/useTimelineEdit';
+import {useTimelineScroll} from '../hooks/useTimelineScroll';
 import {layOutMeetings} from '../services/timelineLayout';
 import type {CalendarViewProps} from './calendarView';
 import {NowLine} from './NowLine';
@@ -24,21 +26,22 @@ import {WeekStrip} from './WeekStrip';
 
 const MORNING_MINUTE = 9 * MINUTES_PER_HOUR;
 const SCROLL_LEAD_MIN = 50;
+const CONTENT_PADDING = {paddingTop: TIMELINE.topPadding, paddingBottom: FLOATING_BUTTON_CLEARANCE};
 
 export function DayView({attendeeId, selectedDay, onSelectDay}: CalendarViewProps): ReactElement {
   const {t} = useTranslation('calendar');
   const {colors, tw} = useTheme();
-  const scrollRef = useRef<ScrollView>(null);
+  const scroll = useTimelineScroll();
   const {meetingsByDay, getMonthStatus, refetch} = useCalendarDays(attendeeId, selectedDay);
   const refreshProps = usePullToRefresh(refetch);
-  const {moveMeeting, scopePrompt} = useMoveMeeting();
+  const {saveTiming, scopePrompt} = useTimelineEdit();
   const monthStatus = getMonthStatus(selectedDay);
   const dayKey = formatDayKey(selectedDay);
 
   function scrollToStart(): void {
     const minute = isToday(selectedDay) ? getMinuteOfDay(Date.now()) : MORNING_MINUTE;
     const y = Math.max(0, minute - SCROLL_LEAD_MIN) * TIMELINE.pointsPerMinute;
-    scrollRef.current?.scrollTo({y, animated: false});
+    scroll.scrollRef.current?.scrollTo({y, animated: false});
   }
 
   return (
@@ -47,11 +50,13 @@ export function DayView({attendeeId, selectedDay, onSelectDay}: CalendarViewProp
         <WeekStrip selectedDay={selectedDay} itemsByDay={meetingsByDay} onSelectDay={onSelectDay} />
         {!monthStatus.isLoaded && <SectionStatus query={monthStatus} />}
       </View>
-      <ScrollView
-        ref={scrollRef}
+      <Animated.ScrollView
+        ref={scroll.scrollRef}
+        onScroll={scroll.onScroll}
+        onLayout={scroll.onLayout}
         onContentSizeChange={scrollToStart}
         refreshControl={<RefreshControl tintColor={colors.secondary} {...refreshProps} />}
-        contentContainerStyle={[tw`px-4 pt-4`, {paddingBottom: FLOATING_BUTTON_CLEARANCE}]}>
+        contentContainerStyle={[tw`px-4`, CONTENT_PADDING]}>
         <SwipePager onPage={step => onSelectDay(addDays(selectedDay, step))}>
           <TimelineGrid key={dayKey} day={selectedDay} />
           <View
@@ -61,14 +66,15 @@ export function DayView({attendeeId, selectedDay, onSelectDay}: CalendarViewProp
               <TimelineBlock
                 key={placement.meeting.id}
                 placement={placement}
-                onMove={moveMeeting}
+                scroll={scroll}
+                onChangeTiming={saveTiming}
               />
             ))}
             <NowLine day={selectedDay} />
           </View>
         </SwipePager>
-      </ScrollView>
-      <SeriesScopeSheet {...scopePrompt} title={t('move.confirm')} />
+      </Animated.ScrollView>
+      <SeriesScopeSheet {...scopePrompt} title={t('reschedule.confirm')} />
     </>
   );
 }

@@ -6,7 +6,7 @@ import {useTranslation} from 'react-i18next';
 import type {MeetingItem, SeriesScope} from '@core/api/generated';
 import {useAppDispatch} from '@core/store/hooks';
 import {useToast} from '@core/toasts/useToast';
-import {Button, Screen, ScrollContent, TextField} from '@shared/components';
+import {Button, Screen, ScrollContent, TextField, useConfirm} from '@shared/components';
 import {useDiscardGuard} from '@shared/hooks/useDiscardGuard';
 
 import {useMeetingForm} from '../hooks/useMeetingForm';
@@ -30,6 +30,7 @@ export function MeetingForm({meeting, isNew}: MeetingFormProps): ReactElement {
   const {t} = useTranslation('calendar');
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
+  const requestConfirmation = useConfirm();
   const {showToast} = useToast();
   const formatMeetingTime = useMeetingTimeFormat();
   const form = useMeetingForm(meeting, isNew);
@@ -54,17 +55,32 @@ export function MeetingForm({meeting, isNew}: MeetingFormProps): ReactElement {
     navigation.goBack();
   }
 
+  async function confirmSeriesChange(): Promise<void> {
+    const isConfirmed = await requestConfirmation({
+      title: t('repeat.changeTitle'),
+      message: t('repeat.changeMessage'),
+      confirmLabel: t('repeat.changeAction'),
+    });
+    if (isConfirmed) {
+      saveMeeting('following');
+    }
+  }
+
   function submitForm(): void {
     if (!checkTitle()) {
       return;
     }
-    const error = Object.values(validateOptions(values)).find(Boolean);
+    const error = validateOptions(values, edits);
     if (error) {
       showToast(error, 'error');
-    } else if (isNew || !isEmpty(edits)) {
-      requestScope(initialMeeting, saveMeeting);
-    } else {
+    } else if (!isNew && isEmpty(edits)) {
       navigation.goBack();
+    } else if (edits.recurrence === undefined) {
+      requestScope(initialMeeting, saveMeeting);
+    } else if (initialMeeting.seriesId) {
+      confirmSeriesChange();
+    } else {
+      saveMeeting('following');
     }
   }
 

@@ -39,7 +39,7 @@ export function MeetingOptions({form}: MeetingOptionsProps): ReactElement {
         text={values.location}
         onChange={location => editFields({location})}
       />
-      {form.isNew && <RepeatRows form={form} />}
+      <RepeatRows form={form} />
       <ChoiceRow
         icon="bell"
         title={t('reminder.title')}

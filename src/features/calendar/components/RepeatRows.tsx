@@ -11,7 +11,7 @@ import {formatDayKey} from '@shared/utils/days';
 
 import type {MeetingFormState} from '../hooks/useMeetingForm';
 import {describeFrequency} from '../services/meetingText';
-import {getLatestUntilDate, validateOptions} from '../services/meetingValidation';
+import {getLatestUntilDate, validateRecurrence} from '../services/meetingValidation';
 import {ChoiceRow} from './ChoiceRow';
 
 const FREQUENCY_OPTIONS: (Frequency | null)[] = [null, 'weekly', 'biweekly', 'monthly'];
@@ -21,11 +21,10 @@ interface RepeatRowsProps {
   form: MeetingFormState;
 }
 
-/** The repeat rule of a new meeting. */
-export function RepeatRows({form: {values, editFields}}: RepeatRowsProps): ReactElement {
+export function RepeatRows({form: {values, edits, editFields}}: RepeatRowsProps): ReactElement {
   const {t} = useTranslation('calendar');
   const {recurrence, startAt} = values;
-  const error = validateOptions(values).untilDate;
+  const error = validateRecurrence(edits.recurrence, startAt);
 
   function selectFrequency(frequency: Frequency | null): void {
     const untilDate =

@@ -10,14 +10,15 @@ import {AppText, Icon} from '@shared/components';
 import {TapTarget} from '@shared/components/TapTarget';
 import {ELEVATIONS, TONES} from '@shared/constants/theme.config';
 import {useTheme} from '@shared/hooks/useTheme';
-import {getMinuteOfDay, setMinuteOfDay} from '@shared/utils/days';
 import {joinDetails, pickByName} from '@shared/utils/text';
 
 import {TIMELINE} from '../calendar.config';
 import {useBlockDrag} from '../hooks/useBlockDrag';
 import {useTimeRangeFormat} from '../hooks/useMeetingTimeFormat';
 import {useSyncState} from '../hooks/useSyncState';
+import type {TimelineScroll} from '../hooks/useTimelineScroll';
 import {describeLocation, getShortTitle} from '../services/meetingText';
+import {buildTimingEdit, getResizeGripHeight, type TimingEdit} from '../services/timelineDrag';
 import type {TimelinePlacement} from '../services/timelineLayout';
 
 const APPLICATION_TONES = ['danger', 'accent', 'warning', 'success'] as const;
@@ -27,28 +28,31 @@ const MAX_FONT_SCALE = 1.2;
 
 interface TimelineBlockProps {
   placement: TimelinePlacement;
-  onMove: (meeting: MeetingItem, startAt: string) => void;
+  scroll: TimelineScroll;
+  onChangeTiming: (meeting: MeetingItem, edit: TimingEdit) => void;
 }
 
-function shiftStart({startAt}: MeetingItem, shiftMin: number): string {
-  return setMinuteOfDay(startAt, getMinuteOfDay(startAt) + shiftMin).toISOString();
-}
-
-export function TimelineBlock({placement, onMove}: TimelineBlockProps): ReactElement {
+export function TimelineBlock({
+  placement,
+  scroll,
+  onChangeTiming,
+}: TimelineBlockProps): ReactElement {
   const {meeting, startMinute, endMinute, columnIndex, columnCount} = placement;
   const {colors, tw} = useTheme();
   const navigation = useNavigation();
   const formatTimeRange = useTimeRangeFormat();
   const syncState = useSyncState(meeting);
-  const {dragGesture, positionStyle, shiftMin} = useBlockDrag(startMinute, droppedShiftMin =>
-    onMove(meeting, shiftStart(meeting, droppedShiftMin)),
+  const {dragGesture, positionStyle, shift} = useBlockDrag(placement, scroll, droppedShift =>
+    onChangeTiming(meeting, buildTimingEdit(meeting, droppedShift)),
   );
   const {application} = meeting;
   const tone = TONES[application ? pickByName(application.name, APPLICATION_TONES) : 'primary'];
-  const isDragged = shiftMin !== null;
-  const hasTwoLines = endMinute - startMinute >= TWO_LINE_MIN;
+  const isDragged = shift !== null;
+  const resizeMin = shift?.mode === 'resize' ? shift.shiftMin : 0;
+  const heightMin = Math.max(endMinute - startMinute + resizeMin, TIMELINE.dragStepMin);
+  const hasTwoLines = heightMin >= TWO_LINE_MIN;
   const title = joinDetails(getShortTitle(meeting), application?.name);
-  const timeRange = formatTimeRange({...meeting, startAt: shiftStart(meeting, shiftMin ?? 0)});
+  const timeRange = formatTimeRange({...meeting, ...(shift && buildTimingEdit(meeting, shift))});
   const textProps = {
     variant: 'caption',
     color: tone.foreground,
@@ -56,7 +60,7 @@ export function TimelineBlock({placement, onMove}: TimelineBlockProps): ReactEle
     maxFontSizeMultiplier: MAX_FONT_SCALE,
   } as const;
   const frame: ViewStyle = {
-    height: (endMinute - startMinute) * TIMELINE.pointsPerMinute,
+    height: heightMin * TIMELINE.pointsPerMinute,
     left: `${(100 * columnIndex) / columnCount}%`,
     width: `${100 / columnCount}%`,
   };
@@ -82,7 +86,7 @@ export function TimelineBlock({placement, onMove}: TimelineBlockProps): ReactEle
             <AppText
               {...textProps}
               weight="semibold"
-              numberOfLines={endMinute - startMinute >= THREE_LINE_MIN ? 2 : 1}
+              numberOfLines={heightMin >= THREE_LINE_MIN ? 2 : 1}
               style={tw`shrink`}>
               {isDragged && !hasTwoLines ? timeRange : title}
             </AppText>
@@ -91,6 +95,14 @@ export function TimelineBlock({placement, onMove}: TimelineBlockProps): ReactEle
             <AppText {...textProps}>
               {joinDetails(timeRange, columnCount === 1 && describeLocation(meeting.location))}
             </AppText>
+          )}
+          {getResizeGripHeight(placement) > 0 && (
+            <View
+              style={[
+                tw`absolute bottom-0.5 h-[3px] w-6 self-center rounded-full opacity-30`,
+                {backgroundColor: colors[tone.foreground]},
+              ]}
+            />
           )}
         </TapTarget>
       </Animated.View>

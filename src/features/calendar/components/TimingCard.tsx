@@ -7,17 +7,19 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
 import {getEndTime} from '@core/meetings/meetingCache';
-import {AppText, Button, Card, Chip, Icon, Touchable} from '@shared/components';
+import {AppText, Button, Callout, Card, Chip, Icon, Touchable} from '@shared/components';
 import {DateTimeField} from '@shared/components/DateTimeField';
 import {useClockFormat} from '@shared/hooks/useClockFormat';
 import {useTheme} from '@shared/hooks/useTheme';
 import {combineDayAndTime, MINUTES_PER_DAY} from '@shared/utils/days';
 
 import {DURATION_OPTIONS_MIN} from '../calendar.config';
+import {useAvailability} from '../hooks/useAvailability';
 import type {MeetingFormState} from '../hooks/useMeetingForm';
 import {formatLongDay, formatMinutes} from '../services/meetingText';
 import {AvailabilityNotice} from './AvailabilityNotice';
 import {DurationChips} from './DurationChips';
+import {LaterConflictsNotice} from './LaterConflictsNotice';
 
 interface TimingCardProps {
   form: MeetingFormState;
@@ -30,10 +32,12 @@ function computeDurationMin(startAt: string, endTime: Date): number {
   return clamp(differenceInMinutes(end, startAt), 1, MINUTES_PER_DAY);
 }
 
-export function TimingCard({form: {values, editFields}}: TimingCardProps): ReactElement {
+export function TimingCard({form}: TimingCardProps): ReactElement {
   const {t} = useTranslation('calendar');
   const {tw} = useTheme();
   const formatClock = useClockFormat();
+  const {availability, isPast, isError} = useAvailability(form);
+  const {values, editFields} = form;
   const {startAt, durationMin} = values;
   const hasOtherDuration = !DURATION_OPTIONS_MIN.includes(durationMin);
 
@@ -89,7 +93,19 @@ export function TimingCard({form: {values, editFields}}: TimingCardProps): React
           )}
         </DateTimeField>
       </DurationChips>
-      <AvailabilityNotice meeting={values} onSelectStart={value => editFields({startAt: value})} />
+      {(isPast || isError) && (
+        <Callout tone="neutral" message={t(`availability.${isPast ? 'past' : 'unknown'}`)} />
+      )}
+      {availability && (
+        <>
+          <AvailabilityNotice
+            meeting={values}
+            availability={availability}
+            onSelectStart={value => editFields({startAt: value})}
+          />
+          <LaterConflictsNotice conflicts={availability.laterConflicts} />
+        </>
+      )}
     </Card>
   );
 }

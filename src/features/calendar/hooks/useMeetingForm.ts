@@ -9,23 +9,21 @@ import type {MeetingEdits} from '@core/meetings/meetingChanges';
 import {buildApplicationEdits} from '../services/meetingDefaults';
 import {useSuggestedTitle} from './useSuggestedTitle';
 
-type FormEdits = MeetingEdits & Partial<Pick<MeetingItem, 'recurrence'>>;
-
 export interface MeetingFormState {
   isNew: boolean;
   /** The meeting when the form opened, whose version a save is checked against. */
   initialMeeting: MeetingItem;
   /** Only the fields that the user has changed. */
-  edits: FormEdits;
+  edits: MeetingEdits;
   values: MeetingItem;
   card: ApplicationCard | undefined;
-  editFields: (edits: FormEdits) => void;
+  editFields: (edits: MeetingEdits) => void;
   linkApplication: (card: ApplicationCard | null) => void;
 }
 
 export function useMeetingForm(meeting: MeetingItem, isNew: boolean): MeetingFormState {
   const [initialMeeting] = useState(meeting);
-  const [touchedFields, setTouchedFields] = useState<FormEdits>({});
+  const [touchedFields, setTouchedFields] = useState<MeetingEdits>({});
   const [pickedCard, setPickedCard] = useState<ApplicationCard | null>(null);
   const {applicationId} = {...initialMeeting, ...touchedFields};
   const application = useGetApplicationQuery(applicationId ? {applicationId} : skipToken);
@@ -33,7 +31,7 @@ export function useMeetingForm(meeting: MeetingItem, isNew: boolean): MeetingFor
   const suggestedTitle = useSuggestedTitle(isNew ? card : undefined);
   const initialValues: Record<string, unknown> = initialMeeting;
 
-  function editFields(edits: FormEdits): void {
+  function editFields(edits: MeetingEdits): void {
     setTouchedFields(fields => ({...fields, ...edits}));
   }
 

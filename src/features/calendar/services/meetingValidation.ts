@@ -1,13 +1,12 @@
 import {addYears} from 'date-fns/addYears';
 
-import type {MeetingItem} from '@core/api/generated';
+import type {MeetingItem, Recurrence} from '@core/api/generated';
+import type {MeetingEdits} from '@core/meetings/meetingChanges';
 import {LIMITS} from '@shared/constants/limits.config';
 import {i18n} from '@shared/i18n';
 import {formatDayKey} from '@shared/utils/days';
 
 const MAX_LOCATION_LENGTH = 2000;
-
-type MeetingErrors = Partial<Record<'location' | 'notes' | 'untilDate', string>>;
 
 function validateLength(text: string, limit: number): string | undefined {
   return text.trim().length > limit ? i18n.t('validation.maxLength', {limit}) : undefined;
@@ -29,23 +28,26 @@ export function getLatestUntilDate(startAt: string): Date {
   return addYears(startAt, 1);
 }
 
-function validateUntilDate(untilDate: string, startAt: string): string | undefined {
-  if (untilDate < formatDayKey(startAt)) {
+export function validateRecurrence(
+  recurrence: Recurrence | null | undefined,
+  startAt: string,
+): string | undefined {
+  if (!recurrence) {
+    return undefined;
+  }
+  if (recurrence.untilDate < formatDayKey(startAt)) {
     return i18n.t('form.untilTooEarly', {ns: 'calendar'});
   }
-  if (untilDate > formatDayKey(getLatestUntilDate(startAt))) {
+  if (recurrence.untilDate > formatDayKey(getLatestUntilDate(startAt))) {
     return i18n.t('form.untilTooLate', {ns: 'calendar'});
   }
 }
 
-/** The errors of the fields that the form shows as rows. */
-export function validateOptions(meeting: MeetingItem): MeetingErrors {
-  const newRecurrence = meeting.seriesId === null ? meeting.recurrence : null;
-  return {
-    location: validateLocation(meeting.location),
-    notes: validateNotes(meeting.notes),
-    untilDate: newRecurrence
-      ? validateUntilDate(newRecurrence.untilDate, meeting.startAt)
-      : undefined,
-  };
+/** The first error among the fields that the form shows as rows. */
+export function validateOptions(values: MeetingItem, edits: MeetingEdits): string | undefined {
+  return (
+    validateLocation(values.location) ??
+    validateNotes(values.notes) ??
+    validateRecurrence(edits.recurrence, values.startAt)
+  );
 }

@@ -47,6 +47,9 @@ export const calendar = {
     monthly: 'Every month',
     until: 'Until',
     untilDate: 'Until {{date}}',
+    changeTitle: 'Change this and following meetings?',
+    changeMessage: 'Meetings that do not fit the new repeat are cancelled. Earlier ones stay.',
+    changeAction: 'Change meetings',
   },
   reminder: {title: 'Reminder', none: 'None', before: '{{duration}} before'},
   scope: {single: 'Only this meeting', following: 'This and following meetings'},
@@ -78,7 +81,7 @@ export const calendar = {
     scheduleAndInvite: 'Schedule and send invites',
     save: 'Save changes',
     scheduled: 'Scheduled: {{time}}',
-    untilTooEarly: 'Choose an end date after the first meeting.',
+    untilTooEarly: 'The repeat cannot end before this meeting.',
     untilTooLate: 'A meeting can repeat for at most one year.',
   },
   unsavedText: {title: 'This text was not saved', keep: 'Add to notes'},
@@ -91,13 +94,17 @@ export const calendar = {
     teamFreeAt: 'Everyone on your team is free at:',
     youAreFreeAt: 'You are free at:',
     noFreeTime: 'There is no shared free time in the next three weeks.',
+    laterConflicts_one: '{{count}} later meeting overlaps another.',
+    laterConflicts_other: '{{count}} later meetings overlap others.',
+    laterConflict: '{{day}} ({{names}})',
+    moreConflicts: '{{days}} and {{count}} more',
     unknown: 'Conflicts cannot be checked right now.',
   },
-  move: {
-    title: 'Move to {{time}}?',
+  reschedule: {
+    title: 'Change to {{time}}?',
     foundersMessage: 'The founders get an updated invitation.',
-    confirm: 'Move meeting',
-    done: 'Moved to {{time}}',
+    confirm: 'Change time',
+    done: 'Changed to {{time}}',
   },
   cancel: {
     single: {action: 'Cancel meeting', title: 'Cancel this meeting?', done: 'Meeting cancelled'},
@@ -200,7 +207,7 @@ export const calendar = {
   hints: {
     calendar: {
       title: 'Three views of your time',
-      body: 'Swipe sideways for other dates. In Day, tap a free slot to schedule, or hold a meeting to move it.',
+      body: 'Swipe sideways for other dates. In Day, tap a free slot to schedule, hold a meeting to move it, or hold its lower edge to resize it.',
     },
     meetingForm: {
       title: 'Link the deal',

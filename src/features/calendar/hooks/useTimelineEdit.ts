@@ -4,41 +4,42 @@ import type {MeetingItem} from '@core/api/generated';
 import {useAppDispatch} from '@core/store/hooks';
 import {useToast} from '@core/toasts/useToast';
 import {useConfirm} from '@shared/components';
-import {useClockFormat} from '@shared/hooks/useClockFormat';
 
 import {updateMeeting} from '../services/meetingThunks';
+import type {TimingEdit} from '../services/timelineDrag';
+import {useTimeRangeFormat} from './useMeetingTimeFormat';
 import {useSeriesScope, type SeriesScopePrompt} from './useSeriesScope';
 
-interface MeetingMove {
-  moveMeeting: (meeting: MeetingItem, startAt: string) => Promise<void>;
+interface TimelineEdit {
+  saveTiming: (meeting: MeetingItem, edit: TimingEdit) => Promise<void>;
   scopePrompt: SeriesScopePrompt;
 }
 
 /** Saves a drag on the timeline, asking first when it would email founders. */
-export function useMoveMeeting(): MeetingMove {
+export function useTimelineEdit(): TimelineEdit {
   const {t} = useTranslation('calendar');
   const dispatch = useAppDispatch();
   const requestConfirmation = useConfirm();
   const {showToast} = useToast();
-  const formatClock = useClockFormat();
+  const formatTimeRange = useTimeRangeFormat();
   const {requestScope, scopePrompt} = useSeriesScope();
 
-  async function moveMeeting(meeting: MeetingItem, startAt: string): Promise<void> {
-    const time = formatClock(startAt);
-    const canMove =
+  async function saveTiming(meeting: MeetingItem, edit: TimingEdit): Promise<void> {
+    const time = formatTimeRange({...meeting, ...edit});
+    const isConfirmed =
       !meeting.invitesFounders ||
       (await requestConfirmation({
-        title: t('move.title', {time}),
-        message: t('move.foundersMessage'),
-        confirmLabel: t('move.confirm'),
+        title: t('reschedule.title', {time}),
+        message: t('reschedule.foundersMessage'),
+        confirmLabel: t('reschedule.confirm'),
       }));
-    if (canMove) {
+    if (isConfirmed) {
       requestScope(meeting, scope => {
-        dispatch(updateMeeting(meeting, {startAt}, scope));
-        showToast(t('move.done', {time}));
+        dispatch(updateMeeting(meeting, edit, scope));
+        showToast(t('reschedule.done', {time}));
       });
     }
   }
 
-  return {moveMeeting, scopePrompt};
+  return {saveTiming, scopePrompt};
 }
