@@ -1044,6 +1044,9 @@ const injectedRtkApi = api
             durationMin: queryArg.durationMin,
             attendeeIds: queryArg.attendeeIds,
             ignoredMeetingId: queryArg.ignoredMeetingId,
+            frequency: queryArg.frequency,
+            untilDate: queryArg.untilDate,
+            timeZone: queryArg.timeZone,
           },
         }),
         providesTags: ['meetings'],
@@ -1748,6 +1751,9 @@ export type SearchAvailabilityApiArg = {
   durationMin: number;
   attendeeIds: string[];
   ignoredMeetingId?: string | null;
+  frequency?: Frequency | null;
+  untilDate?: string | null;
+  timeZone?: string | null;
 };
 export type SearchFreeTimesApiResponse = /** status 200 Successful Response */ FreeTimes;
 export type SearchFreeTimesApiArg = {
@@ -3097,6 +3103,7 @@ export type MeetingUpdate = {
   location?: string | null;
   notes?: string | null;
   reminderMin?: number | null;
+  recurrence?: Recurrence | null;
 };
 export type MeetingChangeRequest = {
   changeId: string;
@@ -3456,10 +3463,15 @@ export type BusyAttendee = {
   userId: string;
   busyUntil: string;
 };
+export type OccurrenceConflict = {
+  startAt: string;
+  busyUserIds: string[];
+};
 export type Availability = {
   busyAttendees: BusyAttendee[];
   offHoursUserIds: string[];
   suggestions: string[];
+  laterConflicts: OccurrenceConflict[];
 };
 export type FreeTimes = {
   starts: string[];
