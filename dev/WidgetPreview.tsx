@@ -3,7 +3,11 @@ import {format} from 'date-fns/format';
 import {useSyncExternalStore, type PropsWithChildren, type ReactElement} from 'react';
 
 import {useCurrentTime} from '@shared/hooks/useCurrentTime';
-import type {FreshSection, TodaySection, WidgetSnapshot} from '@shared/types/platform/widgets';
+import type {
+  NewApplicationsSection,
+  TodaySection,
+  WidgetSnapshot,
+} from '@shared/types/platform/widgets';
 
 import {SNAPSHOT_STORAGE_KEY} from './standIns/widgetServices';
 import './widgets.css';
@@ -33,7 +37,7 @@ function AppLink({path, className, children}: AppLinkProps): ReactElement {
   );
 }
 
-function FreshContent({newCount, topApplications}: FreshSection): ReactElement {
+function NewApplicationsContent({newCount, topApplications}: NewApplicationsSection): ReactElement {
   if (newCount === 0) {
     return <p>No new applications</p>;
   }
@@ -98,7 +102,11 @@ export function WidgetPreview(): ReactElement {
       <h2>Home-screen widgets</h2>
       <section>
         <h3>Fresh applications</h3>
-        {snapshot?.fresh ? <FreshContent {...snapshot.fresh} /> : unavailableContent}
+        {snapshot?.newApplications ? (
+          <NewApplicationsContent {...snapshot.newApplications} />
+        ) : (
+          unavailableContent
+        )}
       </section>
       <AppLink path="record" className="shortcut record">
         <i />

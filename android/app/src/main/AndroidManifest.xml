@@ -53,13 +53,13 @@
             android:foregroundServiceType="microphone" />
 
         <receiver
-            android:name=".widgets.FreshApplicationsWidgetProvider"
+            android:name=".widgets.NewApplicationsWidgetProvider"
             android:exported="false"
-            android:label="@string/widget_fresh_title">
+            android:label="@string/widget_applications_title">
             <intent-filter>
                 <action android:name="android.appwidget.action.APPWIDGET_UPDATE" />
             </intent-filter>
-            <meta-data android:name="android.appwidget.provider" android:resource="@xml/widget_fresh_info" />
+            <meta-data android:name="android.appwidget.provider" android:resource="@xml/widget_applications_info" />
         </receiver>
 
         <receiver

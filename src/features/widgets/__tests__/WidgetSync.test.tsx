@@ -27,14 +27,17 @@ async function renderMemberApp({meetings = []} = {}) {
   const app = await renderApp({path: 'discover?mode=cards'});
   const {widgets} = app.platform;
   await waitFor(() =>
-    expect(widgets.readSnapshot()).toMatchObject({fresh: {newCount: 2}, today: {documentCount: 0}}),
+    expect(widgets.readSnapshot()).toMatchObject({
+      newApplications: {newCount: 2},
+      today: {documentCount: 0},
+    }),
   );
   await screen.findByRole('button', {name: 'Pass'});
   return {...app, server, widgets};
 }
 
 function listTopNames(widgets) {
-  return widgets.readSnapshot().fresh.topApplications.map(({name}) => name);
+  return widgets.readSnapshot().newApplications.topApplications.map(({name}) => name);
 }
 
 it('shares the list and summary requests of the deck', async () => {
@@ -73,13 +76,15 @@ it('removes an application that is passed offline', async () => {
   await user.press(screen.getByRole('button', {name: 'Pass'}));
 
   const expectedSection = {newCount: 1, topApplications: [{name: 'Ledgerly'}]};
-  await waitFor(() => expect(widgets.readSnapshot().fresh).toMatchObject(expectedSection));
+  await waitFor(() =>
+    expect(widgets.readSnapshot().newApplications).toMatchObject(expectedSection),
+  );
 });
 
 it('writes no deal data for a founder', async () => {
   const {platform} = await renderApp({profile: buildFounder()});
 
-  const expectedSnapshot = {version: 1, isFounder: true, fresh: null, today: null};
+  const expectedSnapshot = {version: 1, isFounder: true, newApplications: null, today: null};
   await waitFor(() => expect(platform.widgets.readSnapshot()).toEqual(expectedSnapshot));
 });
 

@@ -25,7 +25,7 @@ it('builds version 1 with exactly the fields that the widgets show', () => {
   expect(buildSnapshot({newCards, newCount: 24, meetings})).toStrictEqual({
     version: 1,
     isFounder: false,
-    fresh: {
+    newApplications: {
       newCount: 24,
       topApplications: [
         {
@@ -58,15 +58,15 @@ it('builds version 1 with exactly the fields that the widgets show', () => {
 });
 
 it('keeps the first three applications', () => {
-  const {fresh} = buildSnapshot({newCards: buildRankedCards('A', 'B', 'C', 'D')});
+  const {newApplications} = buildSnapshot({newCards: buildRankedCards('A', 'B', 'C', 'D')});
 
-  expect(fresh.topApplications.map(({name}) => name)).toEqual(['A', 'B', 'C']);
+  expect(newApplications.topApplications.map(({name}) => name)).toEqual(['A', 'B', 'C']);
 });
 
 it('writes a missing sector as an empty string', () => {
-  const {fresh} = buildSnapshot({newCards: [buildCard({sector: null})]});
+  const {newApplications} = buildSnapshot({newCards: [buildCard({sector: null})]});
 
-  expect(fresh.topApplications[0].sector).toBe('');
+  expect(newApplications.topApplications[0].sector).toBe('');
 });
 
 it.each([
@@ -97,8 +97,8 @@ it('omits a meeting that the user does not attend', () => {
 });
 
 it.each([
-  ['fresh', 'newCards'],
-  ['fresh', 'newCount'],
+  ['newApplications', 'newCards'],
+  ['newApplications', 'newCount'],
   ['today', 'meetings'],
   ['today', 'todayCounts'],
 ])('has no %s section until %s has loaded', (section, source) => {

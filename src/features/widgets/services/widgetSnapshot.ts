@@ -3,7 +3,7 @@ import {getEndTime} from '@core/meetings/meetingCache';
 import {getShortTitle} from '@features/calendar';
 import {MONOGRAM_COLORS} from '@shared/constants/theme.config';
 import type {
-  FreshSection,
+  NewApplicationsSection,
   TodaySection,
   WidgetApplication,
   WidgetMeeting,
@@ -18,7 +18,7 @@ const TOP_APPLICATION_COUNT = 3;
 export const FOUNDER_SNAPSHOT: WidgetSnapshot = {
   version: SNAPSHOT_VERSION,
   isFounder: true,
-  fresh: null,
+  newApplications: null,
   today: null,
 };
 
@@ -56,7 +56,10 @@ function buildMeeting(meeting: MeetingItem): WidgetMeeting {
   };
 }
 
-function buildFreshSection({newCards, newCount}: SnapshotSources): FreshSection | null {
+function buildNewApplicationsSection({
+  newCards,
+  newCount,
+}: SnapshotSources): NewApplicationsSection | null {
   if (newCards === undefined || newCount === undefined) {
     return null;
   }
@@ -88,7 +91,7 @@ export function buildMemberSnapshot(sources: SnapshotSources): WidgetSnapshot {
   return {
     version: SNAPSHOT_VERSION,
     isFounder: false,
-    fresh: buildFreshSection(sources),
+    newApplications: buildNewApplicationsSection(sources),
     today: buildTodaySection(sources),
   };
 }

@@ -16,7 +16,7 @@ export interface WidgetMeeting {
   endMs: number;
 }
 
-export interface FreshSection {
+export interface NewApplicationsSection {
   newCount: number;
   topApplications: WidgetApplication[];
 }
@@ -36,7 +36,7 @@ export interface TodaySection {
 export interface WidgetSnapshot {
   version: 1;
   isFounder: boolean;
-  fresh: FreshSection | null;
+  newApplications: NewApplicationsSection | null;
   today: TodaySection | null;
 }
 

@@ -3,10 +3,10 @@
     <string name="widget_founder">For fund members only</string>
     <string name="widget_outdated">Open Dealwave to update</string>
 
-    <string name="widget_fresh_title">Fresh applications</string>
-    <string name="widget_fresh_description">How many are waiting, and the top three by score.</string>
-    <string name="widget_fresh_count">%1$,d new</string>
-    <string name="widget_fresh_empty">No new applications</string>
+    <string name="widget_applications_title">Fresh applications</string>
+    <string name="widget_applications_description">How many are waiting, and the top three by score.</string>
+    <string name="widget_applications_count">%1$,d new</string>
+    <string name="widget_applications_empty">No new applications</string>
 
     <string name="widget_today_title">Fund today</string>
     <string name="widget_today_description">Your meetings today, and what is new.</string>
