@@ -6,6 +6,7 @@
     <string name="widget_applications_title">Fresh applications</string>
     <string name="widget_applications_description">How many are waiting, and the top three by score.</string>
     <string name="widget_applications_count">%1$,d new</string>
+    <string name="widget_applications_score">Score %1$d</string>
     <string name="widget_applications_empty">No new applications</string>
 
     <string name="widget_today_title">Fund today</string>
