@@ -41,6 +41,7 @@ export function createRecorder(): RecorderService {
       await ensurePersistentDirectory();
       await sound.startRecorder(getSegmentPath(segmentId), AUDIO_SETTINGS, true);
       positionSec = 0;
+      restartStallTimer();
       sound.addRecordBackListener(({currentPosition, currentMetering = -Infinity}) => {
         positionSec = currentPosition / 1000;
         restartStallTimer();

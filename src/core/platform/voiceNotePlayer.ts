@@ -3,6 +3,8 @@ import {createSound} from 'react-native-nitro-sound';
 import type {PlaybackListener, VoiceNotePlayerService} from '@shared/types/platform/audio';
 import {METER_INTERVAL_SEC} from '@shared/utils/audioLevels';
 
+import {convertUriToPath} from './filePaths';
+
 interface Playback {
   sound: ReturnType<typeof createSound>;
   listener: PlaybackListener;
@@ -28,10 +30,15 @@ export function createVoiceNotePlayer(): VoiceNotePlayerService {
       const isCurrent = (): boolean => currentPlayback?.sound === sound;
       sound.setSubscriptionDuration(METER_INTERVAL_SEC);
       sound.addPlayBackListener(({currentPosition}) => listener.onProgress(currentPosition / 1000));
-      sound.addPlaybackEndListener(() => replacePlayback(null));
+      sound.addPlaybackEndListener(() => {
+        // The event can already be queued when another playback replaces this one.
+        if (isCurrent()) {
+          replacePlayback(null);
+        }
+      });
       await replacePlayback({sound, listener});
       try {
-        await sound.startPlayer(url);
+        await sound.startPlayer(url.startsWith('file:') ? convertUriToPath(url) : url);
       } catch (error) {
         // Android also rejects a start that was stopped while it loaded, which is no failure.
         if (isCurrent()) {

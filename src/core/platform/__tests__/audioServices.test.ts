@@ -41,6 +41,15 @@ function stubNextSound() {
   return sound;
 }
 
+async function startMonitoredRecorder() {
+  stubNextSound();
+  const recorder = createRecorder();
+  const onStall = jest.fn();
+  recorder.addStallListener(onStall);
+  await recorder.startSegment('first');
+  return {recorder, onStall};
+}
+
 function createListener() {
   return {onProgress: jest.fn(), onEnd: jest.fn()};
 }
@@ -58,6 +67,9 @@ describe('microphone', () => {
 });
 
 describe('recorder', () => {
+  beforeEach(() => jest.useFakeTimers());
+  afterEach(() => jest.useRealTimers());
+
   it('records ADTS into the persistent directory', async () => {
     const sound = stubNextSound();
 
@@ -75,6 +87,29 @@ describe('recorder', () => {
     sound.stopRecorder.mockRejectedValue(new Error('stop failed'));
 
     expect(await recorder.stopSegment()).toBe(1.5);
+  });
+
+  it('rejects when the microphone cannot start', async () => {
+    stubNextSound().startRecorder.mockRejectedValue(new Error('permission denied'));
+
+    await expect(createRecorder().startSegment('first')).rejects.toThrow('permission denied');
+  });
+
+  it('reports a stall when the first reading does not arrive', async () => {
+    const {onStall} = await startMonitoredRecorder();
+
+    jest.runAllTimers();
+
+    expect(onStall).toHaveBeenCalledTimes(1);
+  });
+
+  it('reports no stall after a stop', async () => {
+    const {recorder, onStall} = await startMonitoredRecorder();
+
+    await recorder.stopSegment();
+    jest.runAllTimers();
+
+    expect(onStall).not.toHaveBeenCalled();
   });
 
   it('finds no file for an empty segment', async () => {
@@ -96,6 +131,29 @@ describe('voiceNotePlayer', () => {
 
     expect(firstSound.stopPlayer).toHaveBeenCalled();
     expect(firstListener.onEnd).toHaveBeenCalledTimes(1);
+  });
+
+  it('ignores a late end event of the previous playback', async () => {
+    const [firstSound] = [stubNextSound(), stubNextSound()];
+    const secondListener = createListener();
+    const player = createVoiceNotePlayer();
+    await player.startPlayback('file:///first.aac', createListener());
+    await player.startPlayback('file:///second.aac', secondListener);
+
+    firstSound.addPlaybackEndListener.mock.lastCall[0]();
+
+    expect(secondListener.onEnd).not.toHaveBeenCalled();
+  });
+
+  it.each([
+    ['file:///old-container/unsent-files/1.aac', '/documents/unsent-files/1.aac'],
+    ['https://api.test/media/1?signature=a%2Fb', 'https://api.test/media/1?signature=a%2Fb'],
+  ])('plays %s from %s', async (url, expectedSource) => {
+    const sound = stubNextSound();
+
+    await createVoiceNotePlayer().startPlayback(url, createListener());
+
+    expect(sound.startPlayer).toHaveBeenCalledWith(expectedSource);
   });
 
   it('ends and rejects a playback that cannot start', async () => {
