@@ -12,6 +12,8 @@ import {
 
 const NAMESPACE = 'com.dealwave.app';
 const RESOURCE_DIRECTORY = 'android/app/src/main/res';
+// RemoteViews inflates only the classes that its documentation lists; check it before adding one.
+const REMOTE_VIEW_CLASSES = ['FrameLayout', 'ImageView', 'LinearLayout', 'TextView'];
 
 /** `pattern` captures a resource's type and name; the result holds `type/name`. */
 function listResourceNames(text, pattern) {
@@ -40,6 +42,12 @@ test('the Kotlin sources refer to existing resources', () => {
   const references = listResourceNames(concatenateFiles('android/*.kt'), /[^.\w]R\.(\w+)\.(\w+)/g);
 
   assert.deepEqual(listMissing(references, definedResources), []);
+});
+
+test('the widget layouts use only classes that RemoteViews supports', () => {
+  const layouts = concatenateFiles(`${RESOURCE_DIRECTORY}/layout/widget_*.xml`);
+
+  assert.deepEqual(listMissing(listCaptures(layouts, /<([\w.]+)/g), REMOTE_VIEW_CLASSES), []);
 });
 
 test('the manifest refers to existing classes', () => {
