@@ -68,6 +68,12 @@ describe('pickDocument', () => {
     expect(await pickers.pickDocument()).toBeNull();
   });
 
+  it('rejects when the picker fails', async () => {
+    pick.mockRejectedValue(buildNativeError('UNABLE_TO_OPEN_FILE_TYPE'));
+
+    await expect(pickers.pickDocument()).rejects.toThrow('UNABLE_TO_OPEN_FILE_TYPE');
+  });
+
   it('rejects when the copy fails', async () => {
     keepLocalCopy.mockResolvedValue([{status: 'error', copyError: 'no space left'}]);
 
@@ -106,6 +112,25 @@ describe('files', () => {
     await files.appendChunk({append: jest.fn()}, LOCAL_FILE, range);
 
     expect(BlobUtil.fs.slice).toHaveBeenCalledWith('/cache/my deck', expect.any(String), 0, 1024);
+  });
+
+  it('deletes the appended chunk when it is released', async () => {
+    BlobUtil.fs.exists.mockResolvedValue(true);
+    const form = {append: jest.fn()};
+    const releaseChunk = await files.appendChunk(form, LOCAL_FILE, range);
+
+    await releaseChunk();
+
+    const [deletedPath] = BlobUtil.fs.unlink.mock.lastCall;
+    expect(form.append.mock.lastCall[1].uri).toBe(`file://${deletedPath}`);
+  });
+
+  it('rejects a chunk of a file that no longer exists', async () => {
+    BlobUtil.fs.slice.mockRejectedValue(buildNativeError('ENOENT'));
+
+    const append = files.appendChunk({append: jest.fn()}, LOCAL_FILE, range);
+
+    await expect(append).rejects.toThrow('ENOENT');
   });
 
   it('finds a persisted file after iOS has moved the container', async () => {
