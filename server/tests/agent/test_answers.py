@@ -78,9 +78,20 @@ async def test_unknown_condition_is_named_instead_of_ignored(manager_client, ask
 async def test_misspelt_name_gets_a_suggestion(manager_client, create_application, ask_agent):
     await create_application(name="Voltgrid")
 
-    run = await ask_agent(manager_client, "Tell me about Voltgird")
+    run = await ask_agent(manager_client, "Tell me about Voltgreed")
 
     assert run["suggestions"][0] == "Tell me about Voltgrid"
+
+
+async def test_corrected_typo_is_stated_before_the_answer(
+    manager_client, create_application, ask_agent
+):
+    await create_application(name="Voltgrid")
+
+    run = await ask_agent(manager_client, "What is the runway of Voltgird?")
+
+    assert run["answerMarkdown"].startswith("I read “voltgird” as “voltgrid”.")
+    assert list_row_names(run) == ["Voltgrid"]
 
 
 @pytest.mark.parametrize(

@@ -40,13 +40,12 @@ def list_blocks(result: ThreadResult) -> list[Block]:
 
 def compose_markdown(answer: Answer) -> str:
     sections, last_plan = list(filter(list_blocks, answer.results)), answer.last_plan
-    blocks: list[Block] = []
+    # The reply comes first, because it can qualify the tables.
+    blocks: list[Block] = [Paragraph(last_plan.reply)] if last_plan.reply else []
     for section in sections:
         if len(sections) > 1:
             blocks.append(Heading(section.title))
         blocks += [*list_blocks(section), BulletList("Takeaways", section.takeaways)]
-    if last_plan.reply:
-        blocks.append(Paragraph(last_plan.reply))
     if last_plan.threads and last_plan.needs_results:
         blocks.append(Paragraph(STEP_LIMIT_NOTE))
     return render_markdown(blocks or [Paragraph(PROPOSALS_ONLY_NOTE)])

@@ -45,7 +45,7 @@ def build_year(number: Quantity) -> Replacement:
 
 
 def build_open_period(boundary: str, period: Period) -> Replacement:
-    if period.start is None or period.end is None:
+    if period.start is None or period.end is None or boundary == "onwards":
         return None
     return {
         "since": build_period(period.start, None),
@@ -53,6 +53,13 @@ def build_open_period(boundary: str, period: Period) -> Replacement:
         "before": build_period(None, period.start - ONE_DAY),
         "until": build_period(None, period.end),
     }[boundary]
+
+
+def extend_period(period: Period | None, boundary: str) -> Replacement:
+    """The period "from March to date" has no end, and "to date" alone restricts nothing."""
+    if boundary != "onwards":
+        return None
+    return build_period(period.start, None) if period else [(Kind.AND, boundary)]
 
 
 def join_periods(first: Period, second: Period) -> Replacement:
@@ -122,6 +129,14 @@ class Calendar:
     def build_month(self, month: int, year: Quantity | None) -> Replacement:
         return build_unit_period(self.resolve_date(month, 1, year), "months")
 
+    def build_relative_month(self, relative: str, month: int) -> Replacement:
+        current_start = self.today.replace(day=1)
+        months_ahead = (month - self.today.month) % 12
+        if relative == "this":
+            return build_unit_period(current_start.replace(month=month), "months")
+        offset = months_ahead - 12 if relative in BACKWARD_WORDS else months_ahead or 12
+        return build_unit_period(current_start + relativedelta(months=offset), "months")
+
     def build_quarter(self, quarter: int, year: Quantity | None) -> Replacement:
         return build_unit_period(self.resolve_date(3 * quarter - 2, 1, year), "quarters")
 
@@ -157,6 +172,7 @@ class Calendar:
             ),
             Rule("between? NUMBER and|to|dash NUMBER MONTH NUMBER?", self.build_day_range),
             Rule("NUMBER MONTH NUMBER?", self.build_date),
+            Rule("RELATIVE MONTH", self.build_relative_month),
             Rule("MONTH NUMBER?", self.build_month),
             Rule("QUARTER NUMBER?", self.build_quarter),
             Rule("DURATION ago", lambda age: self.build_age_period([(Comparison.EXACTLY, age)])),
@@ -171,4 +187,5 @@ PERIOD_RULES = [
     Rule("between PERIOD and PERIOD", join_periods),
     Rule("PERIOD to|dash PERIOD", join_periods),
     Rule("BOUNDARY PERIOD", build_open_period),
+    Rule("PERIOD? BOUNDARY", extend_period),
 ]

@@ -11,6 +11,8 @@ from dealwave.agent.vocabulary.lexicon import Lexicon, Symbol, load_literal_lexi
 from dealwave.agent.vocabulary.words import Phrase, Word, split_words
 
 MAX_PHRASE_WORD_COUNT = 16
+# In capitals, these are not the pronouns.
+ACRONYMS = {"US", "IT"}
 
 
 def look_up_phrase(phrase: Phrase, lexicon: Lexicon) -> list[Symbol]:
@@ -38,7 +40,10 @@ def match_longest_phrase(
 ) -> tuple[list[Symbol], int]:
     """Return the meaning of the first of `words`, and how many words it covers."""
     for word_count in range(len(words), 0, -1):
-        if symbols := look_up_phrase(tuple(word.text for word in words[:word_count]), lexicon):
+        phrase_words = words[:word_count]
+        symbols = look_up_phrase(tuple(word.text for word in phrase_words), lexicon)
+        has_acronym = any(text[word.start : word.end] in ACRONYMS for word in phrase_words)
+        if symbols and (not has_acronym or symbols[0][0] in (Kind.VALUE, Kind.NAME)):
             return symbols, word_count
     return [classify_unlisted_word(text[words[0].start : words[0].end])], 1
 

@@ -2,7 +2,8 @@
 
 from dealwave.agent.grammar.numbers import Quantity
 from dealwave.agent.grammar.quantity_rules import Bounds
-from dealwave.agent.grammar.rewriting import Replacement, Rule
+from dealwave.agent.grammar.rewriting import Replacement, Rule, refuse_match
+from dealwave.agent.grammar.tokens import IncompleteRequestError
 from dealwave.agent.plans.fields import (
     CATEGORY_FIELDS,
     MONEY_FIELDS,
@@ -15,6 +16,9 @@ from dealwave.agent.plans.selection import Comparison, NumberCondition, Order, T
 from dealwave.agent.vocabulary.kinds import Kind
 
 MAX_SCORE = 100
+MIN_PLAUSIBLE_SCORE = 11
+MIN_PLAUSIBLE_AMOUNT = 1000
+MILLION = 1_000_000
 # The thresholds of the score colours and of the board's inactivity warning.
 QUALITY_BOUNDS = {
     "strong": [(Comparison.AT_LEAST, Quantity(75))],
@@ -50,12 +54,40 @@ def convert_to_bounds(amount: Bounds | Quantity) -> Bounds:
     return [(Comparison.AT_LEAST if amount.unit in DAYS_PER_UNIT else Comparison.EXACTLY, amount)]
 
 
+def require_plausible_value(field: NumberField, quantity: Quantity) -> None:
+    """Refuse "raising under 2" and "team of 3", whose literal reading is never the intended one."""
+    is_stated_revenue = field is NumberField.REVENUE and quantity.currency is not None
+    if (
+        field in MONEY_FIELDS
+        and 0 < quantity.value < MIN_PLAUSIBLE_AMOUNT
+        and not is_stated_revenue
+    ):
+        raise IncompleteRequestError("Give the amount with its size, such as 500k or 2M.")
+    if field in SCORE_FIELDS and 0 < quantity.value < MIN_PLAUSIBLE_SCORE:
+        raise IncompleteRequestError(
+            "Scores run from 0 to 100. For an amount write 2M, and for people “team size”."
+        )
+
+
+def get_unit_factor(field: NumberField, quantity: Quantity) -> float | None:
+    """Return None when `field` cannot be measured in the unit or currency of `quantity`."""
+    if quantity.currency and field not in MONEY_FIELDS:
+        return None
+    if quantity.unit:
+        return UNIT_FACTORS.get(field, {}).get(quantity.unit)
+    if field is NumberField.RUNWAY and quantity.multiplier == MILLION:
+        # A runway of "6m" is in months.
+        return 1 / MILLION
+    return 1 if quantity.multiplier == 1 or field in (*MONEY_FIELDS, *COUNT_FIELDS) else None
+
+
 def compare_field(field: NumberField, amount: Bounds | Quantity) -> Replacement:
     conditions = []
     for comparison, quantity in convert_to_bounds(amount):
-        factor = UNIT_FACTORS.get(field, {}).get(quantity.unit) if quantity.unit else 1
-        if factor is None or (quantity.currency and field not in MONEY_FIELDS):
+        factor = get_unit_factor(field, quantity)
+        if factor is None:
             return None
+        require_plausible_value(field, quantity)
         value, currency = quantity.value * factor, quantity.currency
         conditions.append(
             NumberCondition(field=field, comparison=comparison, value=value, currency=currency)
@@ -80,6 +112,16 @@ def compare_category(score: NumberField, bounds: Bounds, category: NumberField) 
     return compare_field(category, bounds) if is_category_score else None
 
 
+def share_bounds(first: NumberField, word: str, second: NumberField, bounds: Bounds) -> Replacement:
+    """In "team and traction above 80", the bound applies to both scores."""
+    # "A deck" is more likely the document than its score.
+    are_scores = {first, second} <= set(CATEGORY_FIELDS) and first is not NumberField.DECK_SCORE
+    if not are_scores or word not in ("and", "or"):
+        return None
+    left, right = compare_field(first, bounds), compare_field(second, bounds)
+    return left and right and [*left, (Kind.OR if word == "or" else Kind.AND, word), *right]
+
+
 def compare_two_fields(
     first: NumberField, first_bounds: Bounds, second: NumberField, second_bounds: Bounds
 ) -> Replacement:
@@ -91,7 +133,13 @@ def join_bounds(first: Bounds, second: Bounds) -> Replacement:
     """Join bounds that point in opposite directions, as in "above 60 and below 80"."""
     is_lower = [item[0] in (Comparison.ABOVE, Comparison.AT_LEAST) for item in (*first, *second)]
     is_range = sorted(is_lower) == [False, True] and infer_field(first) is infer_field(second)
-    return [(Kind.BOUNDS, [*first, *second])] if is_range else None
+    if not is_range:
+        return None
+    [(_, lower)], [(_, upper)] = (first, second) if is_lower[0] else (second, first)
+    if lower.unit == upper.unit and lower.value > upper.value:
+        # No value is in such a range, so the second bound is about another field.
+        refuse_match()
+    return [(Kind.BOUNDS, [*first, *second])]
 
 
 def compare_idle_time(field: DateField, amount: Bounds | Quantity) -> Replacement:
@@ -132,17 +180,19 @@ def compare_inferred_field(bounds: Bounds) -> Replacement:
 
 
 def rate_field(quality: str, field: NumberField = NumberField.SCORE) -> Replacement:
+    """Only scores have thresholds, so "high growth" can order a list but not filter it."""
     if field in SCORE_FIELDS:
         return compare_field(field, QUALITY_BOUNDS[quality]) if quality in QUALITY_BOUNDS else None
-    return [(Kind.ORDER, Order(field=field, is_descending=quality in ("strong", "large")))]
+    return [(Kind.IMPLIED_ORDER, Order(field=field, is_descending=quality in ("strong", "large")))]
 
 
 NUMBER_RULES = [
-    Rule("BOUNDS and BOUNDS", join_bounds),
+    Rule("BOUNDS and|but BOUNDS", join_bounds),
     Rule("FIELD FIELD", merge_fields),
     Rule("BOUNDS|NUMBER FIELD", compare_count),
     Rule("FIELD BOUNDS FIELD BOUNDS", compare_two_fields),
     Rule("FIELD BOUNDS FIELD", compare_category),
+    Rule("FIELD AND|OR FIELD BOUNDS", share_bounds),
     Rule("FIELD BOUNDS", compare_field),
     Rule("BOUNDS|DURATION FIELD", lambda amount, field: compare_field(field, amount)),
     Rule("TEXT_FIELD BOUNDS", compare_round_size),

@@ -74,7 +74,7 @@ ORDER_RULES = [
     Rule("NUMBER ORDER", lambda number, order: add_limit(number, Kind.ORDER, order)),
     Rule("opener|which NUMBER", lambda number: add_limit(number, Kind.WHICH, None)),
     Rule("DIRECTION|MOST FIELD", order_by_field),
-    Rule("FIELD DIRECTION|MOST", lambda field, order: order_by_field(order, field)),
+    Rule("by? FIELD DIRECTION|MOST", lambda field, order: order_by_field(order, field)),
     Rule("MOST stale", lambda order: order_by_field(order, NumberField.INACTIVE_DAYS)),
     Rule("stale MOST", lambda order: order_by_field(order, NumberField.INACTIVE_DAYS)),
     Rule("ORDER DATE_FIELD", order_by_date),

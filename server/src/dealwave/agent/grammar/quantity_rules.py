@@ -55,6 +55,7 @@ UNIT_RULES = [
         "NUMBER plus",
         lambda number: [(Kind.COMPARISON, Comparison.AT_LEAST), (Kind.NUMBER, number)],
     ),
+    Rule("PLUS", lambda word: [(Kind.AND, word)]),
     Rule("NUMBER UNIT", lambda number, unit: [(Kind.DURATION, replace(number, unit=unit))]),
     Rule("NUMBER DURATION", build_monthly_figure),
     Rule(

@@ -3,6 +3,7 @@
 from collections.abc import Callable, Iterable, Sequence
 from dataclasses import dataclass
 from functools import cache
+from typing import NoReturn
 
 from dealwave.agent.grammar.tokens import NotUnderstoodError, Token
 from dealwave.agent.vocabulary.kinds import Kind
@@ -21,6 +22,11 @@ class Rule:
 
     pattern: str
     build_replacement: Callable[..., Replacement]
+
+
+def refuse_match() -> NoReturn:
+    """For a sequence that later rules would give a meaning that the user may not intend."""
+    raise ValueError("the matched tokens have no single meaning")
 
 
 @dataclass(frozen=True)
@@ -66,7 +72,7 @@ def apply_rule(rule: Rule, tokens: list[Token], index: int) -> None:
     try:
         replacement = rule.build_replacement(*arguments)
     except (ValueError, OverflowError) as error:
-        # A number or a date is outside the range that a plan accepts.
+        # A number or a date is outside the range that a plan accepts, or the rule refuses.
         raise NotUnderstoodError(*tokens[index:end_index]) from error
     if replacement is not None:
         start, end = tokens[index].start, tokens[end_index - 1].end

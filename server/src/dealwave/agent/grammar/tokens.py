@@ -1,3 +1,4 @@
+from collections.abc import Sequence
 from dataclasses import dataclass
 from typing import Any
 
@@ -28,3 +29,9 @@ class IncompleteRequestError(Exception):
     def __init__(self, reply: str) -> None:
         super().__init__(reply)
         self.reply = reply
+
+
+def refuse_tokens(tokens: Sequence[Token]) -> None:
+    """Raise `NotUnderstoodError` unless `tokens` is empty."""
+    if tokens:
+        raise NotUnderstoodError(*tokens)

@@ -3,7 +3,8 @@
 from collections.abc import Callable
 from datetime import timedelta
 
-from dealwave.agent.grammar.rewriting import Replacement, Rule
+from dealwave.agent.grammar.date_rules import BACKWARD_WORDS
+from dealwave.agent.grammar.rewriting import Replacement, Rule, refuse_match
 from dealwave.agent.plans.fields import DateField, FlagField, NumberField, TextField
 from dealwave.agent.plans.selection import (
     CURRENT_USER,
@@ -55,6 +56,10 @@ def attribute_pass(member: TextCondition, stage: TextCondition) -> Replacement:
     return [(Kind.VALUE, stage), build_value_symbol(TextField.MOVED_BY, *member.values)]
 
 
+def attribute_decision(member: TextCondition, stage: str) -> Replacement:
+    return attribute_pass(member, TextCondition(field=TextField.STAGE, values=[stage]))
+
+
 def attribute_move(member: TextCondition, field: DateField) -> Replacement:
     if field is not DateField.MOVED:
         return None
@@ -76,6 +81,12 @@ def build_flag(field: FlagField | NumberField, is_true: bool = True) -> Replacem
 
 def build_lead_flag(field: TextField, is_true: bool = True) -> Replacement:
     return build_flag(FlagField.HAS_LEAD, is_true) if field is TextField.LEAD else None
+
+
+def negate_meetings(relative: str | None, period: Period | None) -> Replacement:
+    """The only condition on a deal's meetings is whether one is upcoming."""
+    is_upcoming = relative not in BACKWARD_WORDS and period is None
+    return build_flag(FlagField.HAS_UPCOMING_MEETING, is_true=False) if is_upcoming else None
 
 
 def build_inactivity_since(
@@ -114,6 +125,20 @@ def build_mention(text: str) -> Replacement:
     return [build_value_symbol(TextField.DESCRIPTION, text)]
 
 
+def build_name_mention(word: str, name: TextCondition) -> Replacement:
+    """In "mentioning battery", the word is text even if a startup is called Battery Labs."""
+    return [(Kind.NAME, name)] if word == "about" else build_mention(name.values[0])
+
+
+def mark_contrast(word: str) -> Replacement:
+    return [(Kind.BUT, word)] if word == "but" else None
+
+
+def end_negation(conditions: list[Condition]) -> Replacement:
+    is_negated = isinstance(conditions[0], TextCondition) and conditions[0].is_negated
+    return [(Kind.CONDITIONS, conditions)] if is_negated else None
+
+
 def mark_document_requests(field: NumberField) -> Replacement:
     return [(Kind.DOCUMENT_REQUESTS, None)] if field is NumberField.DOCUMENTS else None
 
@@ -136,16 +161,20 @@ def mark_unreviewed(stage: TextCondition) -> Replacement:
 VALUE_RULES = [
     Rule("and AND", lambda word: [(Kind.AND, word)]),
     Rule("and OR", lambda word: [(Kind.OR, word)]),
+    Rule("AND", mark_contrast),
     Rule(
-        "named UNKNOWN|QUOTE",
+        "applications? named UNKNOWN|QUOTE",
         lambda name: [build_value_symbol(TextField.NAME, name, kind=Kind.NAME)],
     ),
-    Rule("named|topic NAME", lambda name: [(Kind.NAME, name)]),
+    Rule("applications? named NAME", lambda name: [(Kind.NAME, name)]),
+    Rule("TOPIC NAME", build_name_mention),
     Rule("topic UNKNOWN|QUOTE", build_mention),
     Rule("QUOTE", build_mention),
     Rule("VALUE? applications? own", read_ownership),
-    Rule("NAME and|or NAME", join_values(Kind.NAME)),
-    Rule("MEMBER and|or MEMBER", join_values(Kind.MEMBER)),
+    Rule("NAME and NAME", join_values(Kind.NAME)),
+    Rule("MEMBER and MEMBER", join_values(Kind.MEMBER)),
+    Rule("MEMBER DECISION", attribute_decision),
+    Rule("not value by member", refuse_match),
     Rule("MEMBER has? VALUE", attribute_pass),
     Rule("VALUE by MEMBER", lambda stage, member: attribute_pass(member, stage)),
     Rule("MEMBER has? DATE_FIELD", attribute_move),
@@ -165,13 +194,15 @@ FLAG_RULES = [
     Rule("not has? FLAG|FIELD and|or FLAG|FIELD", negate_both),
     Rule("not has? FLAG|FIELD", lambda field: build_flag(field, is_true=False)),
     Rule("not has? TEXT_FIELD text_field?", lambda field: build_lead_flag(field, is_true=False)),
-    Rule("not has? relative? meetings", lambda: build_flag(FlagField.HAS_UPCOMING_MEETING, False)),
+    Rule("not has? RELATIVE? meetings PERIOD?", negate_meetings),
     Rule(
         "not has? document_status? document_requests",
         lambda: build_flag(FlagField.HAS_OPEN_REQUEST, is_true=False),
     ),
     Rule("not has? VALUE|NAME|MEMBER", negate_value),
     Rule("not has? CONDITIONS", negate_conditions),
+    Rule("CONDITIONS but", end_negation),
+    Rule("but name", refuse_match),
     Rule(
         "has FLAG|FIELD and FIELD", lambda first, second: [(Kind.FLAG, first), (Kind.FLAG, second)]
     ),
@@ -179,6 +210,18 @@ FLAG_RULES = [
     Rule("has TEXT_FIELD text_field?", build_lead_flag),
     Rule("FLAG", build_flag),
     Rule("CONDITIONS or has? CONDITIONS", join_alternatives),
+]
+# In a change or among attendees, "or" leaves open who is meant.
+ALTERNATIVE_NAME_RULES = [
+    Rule("NAME and? or NAME", join_values(Kind.NAME)),
+    Rule("MEMBER and? or MEMBER", join_values(Kind.MEMBER)),
+]
+# After "all", "but" can mean "except" as well as "and".
+EXCEPTION_RULES = [Rule("but value|member", refuse_match)]
+# Among meetings a member is an attendee, except in "Maya's deals".
+EVENT_MEMBER_RULES = [
+    Rule("not has? member", refuse_match),
+    Rule("MEMBER applications", lambda member: [(Kind.VALUE, member)]),
 ]
 # Beside a status such as "outstanding", "documents" means document requests.
 DOCUMENT_RULES = [Rule("FIELD", mark_document_requests)]

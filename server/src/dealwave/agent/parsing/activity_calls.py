@@ -1,7 +1,7 @@
 """Calls that read meetings, recordings, document requests, chats and analytics."""
 
 from dealwave.agent.grammar.date_rules import BACKWARD_WORDS
-from dealwave.agent.grammar.tokens import IncompleteRequestError
+from dealwave.agent.grammar.tokens import IncompleteRequestError, NotUnderstoodError
 from dealwave.agent.parsing.clause import Clause
 from dealwave.agent.parsing.selections import take_selection
 from dealwave.agent.plans.calls import (
@@ -14,13 +14,21 @@ from dealwave.agent.plans.calls import (
     SearchCall,
     ToolCall,
 )
-from dealwave.agent.plans.fields import NumberField, TextField
-from dealwave.agent.plans.selection import CURRENT_USER, Order, Period, Selection, TextCondition
+from dealwave.agent.plans.fields import FlagField, NumberField, TextField
+from dealwave.agent.plans.selection import (
+    CURRENT_USER,
+    Order,
+    Period,
+    Selection,
+    TextCondition,
+    list_condition_fields,
+)
 from dealwave.agent.vocabulary.kinds import Kind
 from dealwave.applications.models import Stage
 
 SINGULAR_NOUNS = {"meeting", "call", "appointment", "recording"}
 BRIEFING_ROW_COUNT = 5
+DOCUMENT_FLAGS = (FlagField.HAS_DECK, FlagField.HAS_CAP_TABLE, FlagField.HAS_FINANCIAL_MODEL)
 
 
 def take_member_names(clause: Clause) -> list[str]:
@@ -59,6 +67,10 @@ def build_recordings(clause: Clause) -> ToolCall:
 
 def build_document_requests(clause: Clause) -> ToolCall:
     clause.take_values(Kind.DOCUMENT_REQUESTS)
+    # "Cap table requests" are not the requests of startups that have a cap table.
+    for token in clause.find_tokens(Kind.CONDITIONS):
+        if not set(list_condition_fields(token.value[0])).isdisjoint(DOCUMENT_FLAGS):
+            raise NotUnderstoodError(token)
     previous = clause.get_previous_call(DocumentRequestsCall)
     clause.discard_value(Kind.DOCUMENT_STATUS, "open")
     if any(token.value in ("overdue", "uploaded") for token in clause.tokens):
@@ -70,11 +82,13 @@ def build_document_requests(clause: Clause) -> ToolCall:
 
 
 def build_chats(clause: Clause) -> ToolCall:
-    clause.discard_value(Kind.CHATS, "any")
     # "Open" and "waiting for" describe chats as well as documents.
+    is_plain_list = clause.has_kind(Kind.CHATS) and not clause.has_kind(Kind.DOCUMENT_STATUS)
+    default_status = "any" if is_plain_list else clause.get_previous_call(ChatsCall).status
+    clause.discard_value(Kind.CHATS, "any")
     clause.discard_value(Kind.DOCUMENT_STATUS, "open")
     clause.discard_value(Kind.DOCUMENT_STATUS, "requested")
-    status = clause.take_value(Kind.CHATS) or clause.get_previous_call(ChatsCall).status
+    status = clause.take_value(Kind.CHATS) or default_status
     if status == "unread":
         # Unread messages are always the user's own, whoever leads the deal.
         clause.discard_value(

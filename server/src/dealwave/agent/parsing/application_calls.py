@@ -1,7 +1,8 @@
 """Calls that read applications: search, aggregate, describe and explain."""
 
 from dealwave.agent.grammar.order_rules import GROUP_FIELDS
-from dealwave.agent.grammar.tokens import IncompleteRequestError, NotUnderstoodError
+from dealwave.agent.grammar.rewriting import Rule, rewrite_tokens
+from dealwave.agent.grammar.tokens import IncompleteRequestError, refuse_tokens
 from dealwave.agent.parsing.clause import Clause
 from dealwave.agent.parsing.selections import MISSING_REFERENCE_REPLY, take_selection
 from dealwave.agent.plans.calls import (
@@ -16,6 +17,7 @@ from dealwave.agent.plans.calls import (
 from dealwave.agent.plans.fields import (
     CATEGORY_FIELDS,
     SCORE_FIELDS,
+    ColumnField,
     DateField,
     NumberField,
     TextField,
@@ -27,12 +29,18 @@ from dealwave.scoring.criterion import Category
 COLUMN_KINDS = (Kind.FIELD, Kind.TEXT_FIELD, Kind.DATE_FIELD, Kind.GROUP)
 AGGREGATE_KINDS = (Kind.COUNT, Kind.STATISTIC, Kind.MEASURE)
 AVERAGE_SCORE = Measure(statistic=Statistic.AVERAGE, field=NumberField.SCORE)
+MISSING_COMPARISON_REPLY = "Tell me which startups to compare, each by its name."
+IMPLIED_ORDER_RULES = [Rule("IMPLIED_ORDER", lambda order: [(Kind.ORDER, order)])]
 
 
 def is_specific(selection: Selection) -> bool:
     """Whether `selection` picks out particular startups instead of filtering them all."""
     fields = (TextField.NAME, TextField.ID)
     return any(list_text_values(selection.conditions, field) for field in fields)
+
+
+def has_number_condition(selection: Selection) -> bool:
+    return any(isinstance(item, NumberCondition) for item in selection.conditions)
 
 
 def find_compared_field(selection: Selection) -> TextField | None:
@@ -63,9 +71,17 @@ def build_aggregate(clause: Clause) -> ToolCall:
     is_repeat = not clause.has_kind(*AGGREGATE_KINDS)
     previous = clause.get_previous_call(AggregateCall) if is_repeat else AggregateCall()
     measures = take_measures(clause) or previous.measures
+    ranking_tokens = clause.find_tokens(Kind.TOP, Kind.DIRECTION, Kind.ORDER)
+    if not measures:
+        # "The best deal per sector" ranks within each group, which no tool does.
+        for group in clause.find_tokens(Kind.GROUP):
+            refuse_tokens([token for token in ranking_tokens if token.end <= group.start])
     group_by = clause.take_value(Kind.GROUP) or previous.group_by
     if group_by is None:
         selection = take_selection(clause, AggregateCall)
+        if selection.limit is None:
+            # Without a limit, "the average of the best" would be that of all.
+            refuse_tokens(ranking_tokens)
         compared_field = find_compared_field(selection)
         if compared_field and clause.take_tokens(Kind.COMPARE):
             group_by = compared_field
@@ -89,8 +105,7 @@ def build_aggregate(clause: Clause) -> ToolCall:
 def build_explanation(clause: Clause) -> ToolCall:
     clause.take_values(Kind.EXPLAIN, Kind.NUMBER, Kind.QUALITY)
     field_tokens = clause.take_tokens(Kind.FIELD)
-    if other_fields := [token for token in field_tokens if token.value not in SCORE_FIELDS]:
-        raise NotUnderstoodError(*other_fields)
+    refuse_tokens([token for token in field_tokens if token.value not in SCORE_FIELDS])
     selection = take_selection(clause, ExplainScoreCall)
     if not is_specific(selection) and selection.order is None and clause.previous is None:
         raise IncompleteRequestError(MISSING_REFERENCE_REPLY)
@@ -119,14 +134,32 @@ def build_comparison(selection: Selection) -> ToolCall:
     return DescribeCall(selection=selection)
 
 
+def list_implied_columns(clause: Clause, selection: Selection) -> list[ColumnField]:
+    """Return the column that a question word asks for when no field is named."""
+    refuse_tokens(clause.find_words("how much"))
+    has_stage = bool(list_text_values(selection.conditions, TextField.STAGE))
+    if clause.find_words("how long"):
+        return [NumberField.DAYS_IN_STAGE]
+    if clause.find_words("when", "when's"):
+        return [DateField.MOVED if has_stage else DateField.APPLIED]
+    asks_who_decided = clause.has_kind(Kind.WHO) and has_stage and is_specific(selection)
+    return [TextField.MOVED_BY] if asks_who_decided else []
+
+
 def build_search(clause: Clause) -> ToolCall:
-    is_comparison = bool(clause.take_tokens(Kind.COMPARE))
+    clause.tokens = rewrite_tokens(clause.tokens, IMPLIED_ORDER_RULES)
+    needs_several_startups = clause.has_kind(Kind.COMPARE)
+    is_comparison = bool(clause.take_tokens(Kind.COMPARE, Kind.FINDINGS))
     has_only_names = clause.has_kind(Kind.NAME, Kind.POSITION) and not clause.has_kind(
         Kind.VALUE, Kind.MEMBER, Kind.CONDITIONS, Kind.ORDER, Kind.SORT_FIELD, Kind.SORT
     )
     wants_profile = has_only_names or clause.has_kind(Kind.OVERVIEW)
     selection = take_selection(clause, SearchCall)
+    if needs_several_startups and len(list_text_values(selection.conditions, TextField.NAME)) == 1:
+        raise IncompleteRequestError(MISSING_COMPARISON_REPLY)
     columns = clause.take_values(*COLUMN_KINDS)
+    if not columns and not (selection.order or has_number_condition(selection)):
+        columns = list_implied_columns(clause, selection)
     if not columns and (clause.is_switch or not (wants_profile or is_comparison)):
         columns = clause.get_previous_call(SearchCall).columns
     if is_comparison and not columns:

@@ -5,7 +5,7 @@ from datetime import date
 from typing import Any, TypeVar
 
 from dealwave.agent.grammar.reduction import has_backward_word
-from dealwave.agent.grammar.tokens import NotUnderstoodError, Token
+from dealwave.agent.grammar.tokens import Token, refuse_tokens
 from dealwave.agent.parsing.splitting import QUESTION_WORDS, has_kind
 from dealwave.agent.plans.calls import BaseCall
 from dealwave.agent.plans.conversation import CallRecord
@@ -17,6 +17,7 @@ STRUCTURAL_KINDS = {
     Kind.APPLICATIONS,
     Kind.HAS,
     Kind.AND,
+    Kind.BUT,
     Kind.TO,
     Kind.SORT,
     Kind.OVERVIEW,
@@ -52,8 +53,14 @@ class Clause:
     def has_kind(self, *kinds: Kind) -> bool:
         return has_kind(self.tokens, kinds)
 
+    def find_words(self, *words: str) -> list[Token]:
+        return [token for token in self.tokens if token.value in words]
+
+    def find_tokens(self, *kinds: Kind) -> list[Token]:
+        return [token for token in self.tokens if token.kind in kinds]
+
     def take_tokens(self, *kinds: Kind) -> list[Token]:
-        taken_tokens = [token for token in self.tokens if token.kind in kinds]
+        taken_tokens = self.find_tokens(*kinds)
         self.tokens = [token for token in self.tokens if token.kind not in kinds]
         return taken_tokens
 
@@ -63,13 +70,11 @@ class Clause:
     def take_value(self, *kinds: Kind) -> Any:  # noqa: ANN401 (its type depends on `kinds`)
         """Return the one value of `kinds`, or None. Two different values are an error."""
         tokens = self.take_tokens(*kinds)
-        if conflicts := [token for token in tokens if token.value != tokens[0].value]:
-            raise NotUnderstoodError(*conflicts)
+        refuse_tokens([token for token in tokens if token.value != tokens[0].value])
         return tokens[0].value if tokens else None
 
     def discard_value(self, kind: Kind, value: object) -> None:
         self.tokens = [token for token in self.tokens if (token.kind, token.value) != (kind, value)]
 
     def require_consumed(self) -> None:
-        if leftovers := [token for token in self.tokens if token.kind not in STRUCTURAL_KINDS]:
-            raise NotUnderstoodError(*leftovers)
+        refuse_tokens([token for token in self.tokens if token.kind not in STRUCTURAL_KINDS])

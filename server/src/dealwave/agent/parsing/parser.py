@@ -8,19 +8,27 @@ from pydantic import ValidationError
 
 from dealwave.agent.grammar.lexer import tokenize_text
 from dealwave.agent.grammar.reduction import reduce_tokens
-from dealwave.agent.grammar.tokens import IncompleteRequestError, NotUnderstoodError, Token
+from dealwave.agent.grammar.tokens import (
+    IncompleteRequestError,
+    NotUnderstoodError,
+    Token,
+    refuse_tokens,
+)
 from dealwave.agent.parsing import activity_calls, application_calls
 from dealwave.agent.parsing.clause import Clause
-from dealwave.agent.parsing.document_names import extract_document_names, mark_request_verbs
+from dealwave.agent.parsing.document_names import (
+    extract_document_names,
+    mark_fetch_verb,
+    mark_request_verbs,
+)
 from dealwave.agent.parsing.follow_ups import find_followed_record, is_switch
 from dealwave.agent.parsing.splitting import (
     QUESTION_WORDS,
-    WRITE_VERBS,
-    find_first_word,
+    find_command_verb,
     has_kind,
     split_clauses,
 )
-from dealwave.agent.parsing.write_calls import build_changes
+from dealwave.agent.parsing.write_calls import add_implied_verb, build_changes
 from dealwave.agent.plans.calls import MAX_THREAD_COUNT, SearchCall, ToolCall
 from dealwave.agent.plans.conversation import CallRecord
 from dealwave.agent.vocabulary.kinds import Kind
@@ -64,7 +72,9 @@ def choose_tool(clause: Clause) -> str:
         return "explain_score"
     if application_calls.is_aggregation(clause):
         return "aggregate_applications"
-    asks_anew = clause.has_kind(*QUESTION_WORDS, Kind.COMPARE, Kind.OVERVIEW, Kind.SORT)
+    asks_anew = clause.has_kind(
+        *QUESTION_WORDS, Kind.COMPARE, Kind.FINDINGS, Kind.OVERVIEW, Kind.SORT
+    )
     if clause.previous and (clause.is_switch or clause.has_kind(Kind.NARROW) or not asks_anew):
         return clause.previous.call.tool
     return "search_applications"
@@ -91,6 +101,7 @@ class PromptParser:
     def parse_prompt(self, prompt: str) -> list[ToolCall]:
         """Raise `NotUnderstoodError` or `IncompleteRequestError` instead of guessing."""
         tokens = mark_request_verbs(prompt, tokenize_text(prompt, self.lexicon))
+        tokens = add_implied_verb(mark_fetch_verb(tokens))
         if all(token.kind in EMPTY_KINDS for token in tokens):
             raise IncompleteRequestError(HELP_REPLY)
         if has_kind(tokens, [Kind.UNSUPPORTED]):
@@ -102,11 +113,8 @@ class PromptParser:
                 new_calls = self.parse_clause(prompt, clause_tokens, previous)
             except ValidationError as error:
                 raise NotUnderstoodError(*clause_tokens) from error
-            if (
-                previous
-                and calls
-                and all(isinstance(c, SearchCall) for c in (calls[-1], *new_calls))
-            ):
+            are_searches = all(isinstance(call, SearchCall) for call in (*calls[-1:], *new_calls))
+            if previous and calls and are_searches:
                 # "Fintech deals, which have revenue" is one search.
                 calls.pop()
             calls += new_calls
@@ -117,13 +125,16 @@ class PromptParser:
     def parse_clause(
         self, prompt: str, tokens: list[Token], previous: CallRecord | None
     ) -> list[ToolCall]:
-        first_word = find_first_word(tokens)
-        verb = first_word if first_word and first_word.kind in WRITE_VERBS else None
+        verb = find_command_verb(tokens)
         if verb and verb.kind is Kind.REQUEST:
             tokens = extract_document_names(prompt, tokens, verb)
-        clause = Clause(reduce_tokens(tokens, self.today), self.today, previous, is_switch(tokens))
-        if unknown_tokens := clause.take_tokens(Kind.UNKNOWN):
-            raise NotUnderstoodError(*unknown_tokens)
-        calls = build_changes(clause, verb) if verb else build_read_calls(clause)
+        reduced_tokens = reduce_tokens(tokens, self.today, is_change=verb is not None)
+        clause = Clause(reduced_tokens, self.today, previous, is_switch(tokens))
+        refuse_tokens(clause.find_tokens(Kind.UNKNOWN))
+        if verb:
+            has_origin = any(token.value == "from" for token in tokens)
+            calls = build_changes(clause, verb, has_origin=has_origin)
+        else:
+            calls = build_read_calls(clause)
         clause.require_consumed()
         return calls

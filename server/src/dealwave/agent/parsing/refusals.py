@@ -65,6 +65,7 @@ def describe_problem(prompt: str, error: NotUnderstoodError) -> str:
 def correct_spelling(
     parser: PromptParser, prompt: str, tokens: Sequence[Token], similar_name: str | None
 ) -> list[str]:
+    """Offer corrections that are too uncertain for `typos` to apply unasked."""
     known_words = [phrase[0] for phrase in parser.lexicon if len(phrase) == 1]
     unknown_tokens = [token for token in tokens if token.kind is Kind.UNKNOWN]
     corrected = prompt

@@ -1,6 +1,6 @@
 """The applications that a clause refers to, including those of the answer that it follows."""
 
-from dealwave.agent.grammar.tokens import IncompleteRequestError, NotUnderstoodError
+from dealwave.agent.grammar.tokens import IncompleteRequestError, NotUnderstoodError, refuse_tokens
 from dealwave.agent.parsing.clause import Clause
 from dealwave.agent.plans.calls import (
     AggregateCall,
@@ -41,6 +41,9 @@ def take_text_conditions(clause: Clause) -> list[Condition]:
             raise NotUnderstoodError(token)
         if token.value not in conditions:
             conditions.append(token.value)
+    # In "profitable startups", the word is a condition even if a startup's name begins with it.
+    if any(noun.value.endswith("s") for noun in clause.find_tokens(Kind.APPLICATIONS)):
+        refuse_tokens(clause.find_tokens(Kind.NAME))
     if names := [name for item in clause.take_values(Kind.NAME) for name in item.values]:
         conditions.append(TextCondition(field=TextField.NAME, values=names))
     return conditions
@@ -53,7 +56,8 @@ def take_conditions(clause: Clause) -> list[Condition]:
     if period := clause.take_value(Kind.PERIOD):
         # "Passed last week" dates the decision; "new last week" dates the application.
         is_decision = bool(stages) and set(stages) <= set(CLOSED_STAGES)
-        default_field = DateField.MOVED if is_decision else DateField.APPLIED
+        is_in_stage_since = bool(stages) and Stage.NEW not in stages and period.end is None
+        default_field = DateField.MOVED if is_decision or is_in_stage_since else DateField.APPLIED
         field = clause.take_value(Kind.DATE_FIELD) or default_field
         conditions.append(DateCondition(field=field, period=period))
 
@@ -127,8 +131,10 @@ def take_selection(clause: Clause, call_type: type) -> Selection:
     base = take_base_selection(clause, call_type)
     conditions, order = take_conditions(clause), take_order(clause)
     limit = clause.take_value(Kind.LIMIT)
-    top_words = clause.take_values(Kind.TOP)
     # In "lowest first", "first" only gives the direction.
+    if order is None and limit is None:
+        refuse_tokens(clause.find_words("first"))
+    top_words = clause.take_values(Kind.TOP)
     if limit or set(top_words) - {"first"}:
         order = order or base.order or Order(field=NumberField.SCORE)
         limit = limit or DEFAULT_TOP_COUNT

@@ -15,6 +15,7 @@ SUBJECTS = {
     Kind.ANALYTICS,
     Kind.BRIEFING,
 }
+AUXILIARIES = ("do", "does", "did", "is", "are", "was", "were", "do i need to")
 QUESTION_WORDS = {Kind.OPENER, Kind.WHICH, Kind.WHO}
 CLAUSE_OPENERS = {
     *WRITE_VERBS,
@@ -33,6 +34,15 @@ def has_kind(tokens: Sequence[Token], kinds: Collection[Kind]) -> bool:
 
 def find_first_word(tokens: Sequence[Token]) -> Token | None:
     return next((token for token in tokens if token.kind not in (Kind.FILLER, Kind.AND)), None)
+
+
+def find_command_verb(tokens: Sequence[Token]) -> Token | None:
+    """Return the verb that opens a command; "did you move it" is a question."""
+    first_word = find_first_word(tokens)
+    if first_word is None or first_word.kind not in WRITE_VERBS:
+        return None
+    leading_tokens = tokens[: tokens.index(first_word)]
+    return None if any(token.value in AUXILIARIES for token in leading_tokens) else first_word
 
 
 def starts_with_kind(tokens: Sequence[Token], kinds: Collection[Kind]) -> bool:
@@ -63,9 +73,7 @@ def is_new_request(clause: Sequence[Token], segment: Sequence[Token]) -> bool:
 def find_shared_verb(clause: Sequence[Token], segment: Sequence[Token]) -> Token | None:
     """In "move A to pipeline and B to passed", the verb also applies to the second part."""
     is_parallel = has_kind(clause, [Kind.TO]) and has_kind(segment, [Kind.TO])
-    return (
-        find_first_word(clause) if is_parallel and starts_with_kind(clause, WRITE_VERBS) else None
-    )
+    return find_command_verb(clause) if is_parallel else None
 
 
 def split_clauses(tokens: Sequence[Token]) -> list[list[Token]]:

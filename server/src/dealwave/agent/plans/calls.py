@@ -105,7 +105,7 @@ class ChatsCall(BaseCall):
     """List founder chats. In `awaiting_reply` chats a founder wrote last."""
 
     tool: Literal["list_chats"] = "list_chats"
-    status: Literal["awaiting_reply", "awaiting_founder", "unread"] = "awaiting_reply"
+    status: Literal["awaiting_reply", "awaiting_founder", "unread", "any"] = "awaiting_reply"
 
 
 class AnalyticsCall(BaseCall):

@@ -34,6 +34,7 @@ async def list_chats(context: ToolContext, call: ChatsCall, query: ApplicationQu
         "awaiting_reply": (Message.is_from_founder.is_(True), "A founder wrote last"),
         "awaiting_founder": (Message.is_from_founder.is_(False), "The fund wrote last"),
         "unread": (is_unread.is_(True), "Unread"),
+        "any": (Message.id.is_not(None), "All chats"),
     }[call.status]
     statement = (
         select_summaries(context.user)
@@ -49,10 +50,11 @@ async def list_chats(context: ToolContext, call: ChatsCall, query: ApplicationQu
         [build_application_link(row.id, row.name), build_chat_link(row.Message)] for row in rows
     ]
     waiting_since = format_day(rows[0].last_message_at.astimezone(context.zone))
+    observation = f"The chat with {rows[0].name} has been waiting since {waiting_since}."
     return build_table_result(
         Table(["Startup", "Last message"], table_rows),
         filters=filters,
         match_count=match_count,
-        observations=[f"The chat with {rows[0].name} has been waiting since {waiting_since}."],
+        observations=[] if call.status == "any" else [observation],
         application_ids=[row.id for row in rows],
     )

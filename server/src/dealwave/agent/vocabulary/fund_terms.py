@@ -41,7 +41,9 @@ class FundTerms:
             yield from ((value, build_value_symbol(field, value)) for value in values)
         for name in self.member_names:
             for part in (*name.split(), name):
-                yield part, build_value_symbol(TextField.LEAD, part, kind=Kind.MEMBER)
+                # The longer phrases tell a colleague called Jordan or May from a country or month.
+                for phrase in (part, f"{part}'s", f"led by {part}"):
+                    yield phrase, build_value_symbol(TextField.LEAD, part, kind=Kind.MEMBER)
         for name in self.startup_names:
             yield name, build_value_symbol(TextField.NAME, name, kind=Kind.NAME)
 

@@ -38,12 +38,15 @@ class Kind(StrEnum):
     COUNT = auto()
     OVERVIEW = auto()
     COMPARE = auto()
+    FINDINGS = auto()
+    CAUSE = auto()
     EXPLAIN = auto()
     MOVE = auto()
     ASSIGN = auto()
     UNASSIGN = auto()
     REQUEST = auto()
     UNSUPPORTED = auto()
+    UNKNOWN = auto()
 
     # fields.toml
     FIELD = auto()
@@ -78,15 +81,16 @@ class Kind(StrEnum):
     DASH = auto()
     NUMBER = auto()
     QUOTE = auto()
-    UNKNOWN = auto()
 
     # Produced by the grammar's rules.
+    BUT = auto()
     DURATION = auto()
     BOUNDS = auto()
     PERIOD = auto()
     CONDITIONS = auto()
     LIMIT = auto()
     SORT_FIELD = auto()
+    IMPLIED_ORDER = auto()
     GROUP = auto()
     MEASURE = auto()
     DESTINATION = auto()

@@ -1,9 +1,7 @@
 """The lookup table from phrases to their meaning."""
 
-import tomllib
 from collections.abc import Callable, Iterable, Iterator, Mapping
 from functools import cache
-from importlib.resources import files
 from typing import Any
 
 from babel.dates import get_day_names, get_month_names
@@ -13,8 +11,7 @@ from dealwave.agent.plans.fields import DateField, FlagField, NumberField, TextF
 from dealwave.agent.plans.regions import CODES_BY_REGION
 from dealwave.agent.plans.selection import CURRENT_USER, Comparison, Order, TextCondition
 from dealwave.agent.vocabulary.kinds import Kind
-from dealwave.agent.vocabulary.words import Phrase, build_phrase
-from dealwave.core.models import JsonObject
+from dealwave.agent.vocabulary.words import Phrase, build_phrase, read_table, split_phrases
 from dealwave.core.schemas import COUNTRY_NAMES
 from dealwave.scoring.facts import COMMON_SECTORS
 
@@ -47,14 +44,6 @@ KEY_PARSERS: dict[Kind, Callable[[str], object]] = {
     Kind.QUARTER: int,
     Kind.POSITION: int,
 }
-
-
-def read_table(name: str) -> JsonObject:
-    return tomllib.loads(files(__package__).joinpath(f"{name}.toml").read_text("utf-8"))
-
-
-def split_phrases(text: str) -> list[str]:
-    return [phrase.strip() for phrase in text.split(",")]
 
 
 def build_value_symbol(field: TextField, *values: str, kind: Kind = Kind.VALUE) -> Symbol:

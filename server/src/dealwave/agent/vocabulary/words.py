@@ -1,37 +1,70 @@
 """Splitting text into the words by which phrases are looked up."""
 
 import re
+import tomllib
 import unicodedata
 from dataclasses import dataclass
+from functools import cache
+from importlib.resources import files
+
+from dealwave.core.models import JsonObject
 
 WORD_PATTERN = re.compile(
     r"""
       ["“][^"“”]+["”]          # quoted text
     | \d{4}-\d\d-\d\d          # an ISO date
+    | \d*0['’]?s\b             # "the 80s", which is not the number 80
     | (?:(?<!\w)\.)?\d+(?:[.,]\d+)*  # digits
     | [^\W\d_][^\W_]*          # a word
-    | [-–−](?=\s?[\d$€£])      # a dash before a number; other dashes only separate words
+    | (?<=\w)['’]d\b           # "why'd", unlike the days in "30d"
+    | -+> | => | [<>!]= | <>   # arrows and operators
+    | [-–−](?=\s?[\d$€£])      # a dash before a number
+    | (?<!\S)[-!][^\W\d_]+     # "-seed" and "!seed", which can mean a negation
     | \.(?=\s|$)               # the end of a sentence
-    | [<>!]= | [,;?!\n<>=≥≤+%/&$€£¥₹]
+    | \n
+    | [^\w\s\-–—−.:()'’‘`"“”…\u0300-\u036f]  # any symbol that does not merely separate words
     """,
     re.VERBOSE,
 )
+
+MATH_SYMBOL_CATEGORY = "Sm"
 
 Phrase = tuple[str, ...]
 
 
 @dataclass(frozen=True)
 class Word:
-    """`text` has no case or accents. `start` and `end` are offsets into the original text."""
+    """`text` is unabbreviated, without case or accents. `start` and `end` index the original."""
 
     text: str
     start: int
     end: int
 
 
+def read_table(name: str) -> JsonObject:
+    return tomllib.loads(files(__package__).joinpath(f"{name}.toml").read_text("utf-8"))
+
+
+def split_phrases(text: str) -> list[str]:
+    return [phrase.strip() for phrase in text.split(",")]
+
+
+@cache
+def load_abbreviations() -> dict[str, str]:
+    return {
+        abbreviation: word
+        for word, text in read_table("abbreviations").items()
+        for abbreviation in split_phrases(text)
+    }
+
+
 def normalize_word(text: str) -> str:
+    if unicodedata.category(text[0]) == MATH_SYMBOL_CATEGORY:
+        # Decomposing "≠" would leave "=".
+        return text
     decomposed = unicodedata.normalize("NFKD", text.casefold())
-    return "".join(character for character in decomposed if not unicodedata.combining(character))
+    word = "".join(character for character in decomposed if not unicodedata.combining(character))
+    return load_abbreviations().get(word, word)
 
 
 def split_words(text: str) -> list[Word]:
