@@ -2,8 +2,8 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {useDeleteAgentConversationMutation} from '@core/api/generated';
-import {useToast} from '@core/toasts/useToast';
-import {IconButton, useConfirm} from '@shared/components';
+import {useConfirmedRemoval} from '@core/toasts/useConfirmedRemoval';
+import {IconButton} from '@shared/components';
 import type {ScreenProps} from '@shared/types/routes';
 
 import {ConversationView} from '../components/ConversationView';
@@ -14,22 +14,19 @@ export function AgentConversationScreen({
 }: ScreenProps<'AgentConversation'>): ReactElement {
   const {t} = useTranslation(['agent', 'common']);
   const {conversationId} = route.params;
-  const requestConfirmation = useConfirm();
-  const {showError} = useToast();
+  const confirmRemoval = useConfirmedRemoval();
   const [deleteConversation, {isLoading}] = useDeleteAgentConversationMutation();
 
-  async function confirmDeletion(): Promise<void> {
-    const isConfirmed = await requestConfirmation({
+  function confirmDeletion(): Promise<void> {
+    return confirmRemoval({
       title: t('history.deleteTitle'),
       message: t('history.deleteMessage'),
       confirmLabel: t('common:actions.delete'),
-      isDestructive: true,
+      async onConfirm() {
+        await deleteConversation({conversationId}).unwrap();
+        navigation.goBack();
+      },
     });
-    if (isConfirmed) {
-      await deleteConversation({conversationId})
-        .unwrap()
-        .then(() => navigation.goBack(), showError);
-    }
   }
 
   return (
