@@ -1,5 +1,6 @@
 import pytest
 
+from dealwave.accounts.models import StartupFounder
 from tests.support.files import build_image
 from tests.support.requests import extract_code, upload_file
 
@@ -93,3 +94,40 @@ async def test_fund_keeps_a_deleted_founders_application(
     await founder_client.delete("/me")
 
     assert (await manager_client.get(f"/applications/{application.id}")).status_code == 200
+
+
+async def test_deleted_founder_is_no_longer_the_contact(
+    founder_client, manager_client, create_application
+):
+    email = founder_client.user.email
+    application = await create_application(founder=founder_client, contact_email=email)
+
+    await founder_client.delete("/me")
+
+    detail = (await manager_client.get(f"/applications/{application.id}")).json()
+    assert detail["contactEmail"] is None
+
+
+async def test_co_founder_replaces_a_deleted_founder_as_the_contact(
+    founder_client, manager_client, create_application, save_row
+):
+    email = founder_client.user.email
+    application = await create_application(founder=founder_client, contact_email=email)
+    await save_row(StartupFounder(startup_id=founder_client.startup.id, email="tom@acme.example"))
+
+    await founder_client.delete("/me")
+
+    detail = (await manager_client.get(f"/applications/{application.id}")).json()
+    assert detail["contactEmail"] == "tom@acme.example"
+
+
+async def test_new_account_with_a_deleted_founders_email_sees_no_old_application(
+    founder_client, create_application, create_founder_client
+):
+    email = founder_client.user.email
+    await create_application(founder=founder_client, contact_email=email)
+    await founder_client.delete("/me")
+
+    new_client = await create_founder_client(email)
+
+    assert (await new_client.get("/founder/applications")).json()["items"] == []

@@ -68,7 +68,19 @@ async def test_contact_email_cannot_be_replaced(upsert_application):
 
     response = await upsert_application(contactEmail="other@nimbus.example")
 
-    assert response.json()["fields"].keys() == {"contactEmail"}
+    assert response.json()["contactEmail"] == "nora@nimbus.example"
+
+
+async def test_repeated_upsert_does_not_restore_a_deleted_account(
+    upsert_application, founder_client, anonymous_client
+):
+    email = founder_client.user.email
+    await upsert_application(contactEmail=email)
+    await founder_client.delete("/me")
+
+    (await upsert_application(contactEmail=email)).raise_for_status()
+
+    assert (await anonymous_client.post("/auth/code", json={"email": email})).status_code == 403
 
 
 async def test_misspelled_field_is_reported(upsert_application):

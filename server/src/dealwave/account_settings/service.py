@@ -6,6 +6,8 @@ from sqlalchemy import delete, select
 
 from dealwave.account_settings.schemas import PasswordUpdate, SignedInDevice, SignedInDevicePage
 from dealwave.accounts.models import Role, StartupFounder, User
+from dealwave.applications.models import Application
+from dealwave.applications.publishing import publish_application
 from dealwave.auth.codes import consume_code, send_code
 from dealwave.auth.models import DeviceSession
 from dealwave.auth.passwords import hash_password
@@ -13,6 +15,7 @@ from dealwave.auth.sessions import deactivate_user, revoke_other_sessions
 from dealwave.core.database import DatabaseSession
 from dealwave.core.pagination import Keyset, PageQuery
 from dealwave.core.rate_limits import RateLimiter
+from dealwave.founder.co_founders import reassign_contact
 from dealwave.media.models import FilePurpose
 from dealwave.media.service import claim_upload, delete_files
 from dealwave.notifications.models import Notification
@@ -85,6 +88,26 @@ async def list_devices(
     return SignedInDevicePage(items=devices, next_cursor=next_cursor)
 
 
+async def unlink_founder_email(session: DatabaseSession, email: str) -> None:
+    """Where `email` is an application's contact, a co-founder takes over, or nobody."""
+    startup_ids = await session.scalars(
+        delete(StartupFounder).filter_by(email=email).returning(StartupFounder.startup_id)
+    )
+    for startup_id in startup_ids.all():
+        successor = await session.scalar(
+            select(StartupFounder)
+            .filter_by(startup_id=startup_id)
+            .order_by(StartupFounder.created_at)
+        )
+        if successor is not None:
+            await reassign_contact(session, removed_email=email, successor=successor)
+            continue
+        statement = select(Application).filter_by(startup_id=startup_id, contact_email=email)
+        for application in await session.scalars(statement.with_for_update(key_share=True)):
+            application.contact_email = None
+            await publish_application(session, application)
+
+
 async def delete_account(
     session: DatabaseSession, *, user: User, successor_id: UUID | None
 ) -> None:
@@ -92,7 +115,7 @@ async def delete_account(
     await update_photo(session, user=user, upload_id=None)
     await session.execute(delete(Notification).where(Notification.user_id == user.id))
     if user.role is Role.FOUNDER:
-        await session.execute(delete(StartupFounder).where(StartupFounder.email == user.email))
+        await unlink_founder_email(session, str(user.email))
         await deactivate_user(session, user)
     else:
         await remove_from_fund(session, user, successor_id=successor_id)

@@ -43,6 +43,7 @@ class PlatformApplication(ApplicationFacts, Assessment):
 class PlatformApplicationResult(Schema):
     id: UUID
     external_id: str
+    contact_email: str | None
     stage: Stage
     score_total: int
     scores: CategoryScores

@@ -12,7 +12,6 @@ from dealwave.applications.editing import merge_facts
 from dealwave.applications.models import Application, ApplicationSource
 from dealwave.applications.schemas import Assessment
 from dealwave.core.database import DatabaseSession
-from dealwave.core.errors import FieldError
 from dealwave.platform_api.schemas import PlatformApplication
 from dealwave.scoring.facts import ApplicationFacts
 
@@ -40,15 +39,13 @@ async def resolve_startup_id(session: DatabaseSession, body: PlatformApplication
 async def update_contact(
     session: DatabaseSession, application: Application, body: PlatformApplication
 ) -> None:
-    if "contact_name" in body.model_fields_set:
-        application.contact_name = body.contact_name
-    if body.contact_email is None:
-        return
-    if application.startup_id is None:
+    """Once founders have access, they decide the contact: one can leave or delete their account."""
+    if application.startup_id is None and body.contact_email is not None:
         application.startup_id = await resolve_startup_id(session, body)
         application.contact_email = body.contact_email
-    elif body.contact_email != application.contact_email:
-        raise FieldError({"contactEmail": "It cannot change once a founder has access."})
+    is_same_contact = body.contact_email in (None, application.contact_email)
+    if is_same_contact and "contact_name" in body.model_fields_set:
+        application.contact_name = body.contact_name
 
 
 async def update_application(
