@@ -8,6 +8,8 @@ import pytest
         ("Ask", "1.500.000,00 €", 1_500_000, "EUR"),
         ("Ask", "20,00,000", 2_000_000, "CHF"),
         ("Ask", "750,000", 750_000, "CHF"),
+        ("Ask", "ca. 500.000,- €", 500_000, "EUR"),
+        ("Ask", "500 TEUR", 500_000, "EUR"),
         ("Ask", "N/A", None, "CHF"),
         ("Ask (€M)", "1,5", 1_500_000, "EUR"),
         ("Ask in kUSD", "750", 750_000, "USD"),
@@ -36,6 +38,8 @@ async def test_ask_is_read_with_its_unit(
         "14 Mar 2025",
         "March 14th, 2025",
         "14. März 2025",
+        "14 de marzo de 2025",
+        "March 14, 2025 3:00 PM (GMT+1)",
         "45730",
     ],
 )
@@ -49,7 +53,10 @@ async def test_date_spelling_gives_the_same_day(importer, cell):
     ("header", "cell", "expected_facts"),
     [
         ("URL", "www.acme.example", {"website": "https://www.acme.example"}),
+        ("Website (required)", "https:/acme.example.", {"website": "https://acme.example"}),
         ("Stage", "Series A", {"round": "series_a"}),
+        ("Stage", "Seed round (SAFE)", {"round": "seed"}),
+        ("2. What is your country?", "🇩🇪 Germany", {"country": "DE"}),
         ("Country", "U.S.A.", {"country": "US"}),
         ("Location", "Pune, India", {"city": "Pune", "country": "IN"}),
         ("Location", "San Jose, CA", {"city": "San Jose, CA", "country": None}),
@@ -74,6 +81,33 @@ async def test_founder_list_becomes_the_team(importer):
     ]
 
 
+async def test_title_after_a_comma_is_not_a_person(importer):
+    application = await importer.import_application("Company;Founders\nAcme;Ann Lee, PhD, CEO")
+
+    [member] = application["facts"]["team"]
+    assert (member["name"], member["role"]) == ("Ann Lee, PhD", "CEO")
+
+
+@pytest.mark.parametrize("cell", ["3. Due diligence", "🔍 Due Diligence"])
+async def test_stage_is_read_without_its_number_or_emoji(importer, cell):
+    application = await importer.import_application(f"Company;Status\nAcme;{cell}")
+
+    assert application["stage"] == "pipeline"
+
+
+async def test_short_dates_can_begin_with_the_year(importer):
+    application = await importer.import_application("Company,Date\nAcme,25-03-02\nBolt,25-04-21")
+
+    assert application["createdAt"].startswith("2025-03-02")
+
+
+async def test_one_column_can_mix_thousands_separators(importer):
+    await importer.import_file("Company;Ask\nAcme;$750,000\nBolt;500.000 €\nCore;1.5M")
+
+    amounts = [application["askAmount"] for application in await importer.list_applications()]
+    assert amounts == [750_000, 500_000, 1_500_000]
+
+
 async def test_one_date_decides_the_order_of_its_column(importer):
     application = await importer.import_application(
         "Company,Date\nAcme,03/04/2025\nBolt,25/04/2025"
@@ -93,6 +127,7 @@ async def test_one_amount_decides_the_decimal_mark_of_its_column(importer):
     [
         ("Company,Date\nAcme,03/04/2025", "import_ambiguous_date"),
         ("Company,Ask\nAcme,1.250", "import_ambiguous_number"),
+        ("Company,Ask (€M)\nAcme,2.000", "import_ambiguous_number"),
         ("Sector,Ask\nAI,500", "import_name_missing"),
     ],
 )
@@ -116,7 +151,10 @@ async def test_chosen_date_order_is_used(importer):
         ("Ask", "1-2M"),
         ("Ask", "-5"),
         ("Ask", "9e99"),
+        ("Ask", "?40,000"),
         ("Website", "coming soon"),
+        ("Website", "2018"),
+        ("Website", "acme.example,bolt.example"),
         ("Date", "14 March"),
         ("Date", "9999-12-31"),
         ("Date", "0001-01-01T00:00+05:00"),

@@ -7,10 +7,16 @@ from decimal import Decimal
 from uuid import UUID
 
 from dealwave.applications.models import Application
+from dealwave.applications.schemas import Assessment
 from dealwave.core.models import JsonObject
 from dealwave.core.schemas import COUNTRY_NAMES
 from dealwave.imports.fields import HEADERS, ImportField
-from dealwave.imports.list_cells import format_metric, format_team_member
+from dealwave.imports.list_cells import (
+    format_findings,
+    format_metric,
+    format_scores,
+    format_team_member,
+)
 from dealwave.imports.vocabulary import PASS_REASON_TERMS, STAGE_TERMS
 from dealwave.scoring.facts import PRODUCT_STAGE_LABELS, ROUND_LABELS, Metric, TeamMember
 
@@ -18,7 +24,10 @@ CellValue = str | int | float | Decimal | datetime | None
 # A label and its occurrence number, because an imported file can repeat a header.
 ExtraColumn = tuple[str, int]
 
-EXPORTED_FIELDS = [field for field in HEADERS if field is not ImportField.LOCATION]
+EXPORTED_FIELDS = [
+    field for field in HEADERS if field not in (ImportField.LOCATION, ImportField.IGNORED)
+]
+ASSESSMENT_FIELDS = frozenset(Assessment.model_fields)
 
 
 def index_extra_fields(extra_fields: list[JsonObject]) -> dict[ExtraColumn, str]:
@@ -34,14 +43,15 @@ def index_extra_fields(extra_fields: list[JsonObject]) -> dict[ExtraColumn, str]
 def build_header(extra_columns: Iterable[ExtraColumn]) -> list[CellValue]:
     return [
         *(HEADERS[field][0] for field in EXPORTED_FIELDS),
+        *HEADERS[ImportField.IGNORED],
         *(label for label, _ in extra_columns),
     ]
 
 
 def build_cell(
-    application: Application, field: ImportField, email_by_user_id: Mapping[UUID, str]
+    source: Application | Assessment, field: ImportField, email_by_user_id: Mapping[UUID, str]
 ) -> CellValue:
-    value = getattr(application, "score_total" if field is ImportField.IGNORED else field)
+    value = getattr(source, field)
     if value is None:
         return None
     cell: CellValue = value
@@ -62,6 +72,10 @@ def build_cell(
             cell = "\n".join(format_team_member(TeamMember.model_validate(item)) for item in value)
         case ImportField.METRICS:
             cell = "\n".join(format_metric(Metric.model_validate(item)) for item in value)
+        case ImportField.PLATFORM_SCORES:
+            cell = format_scores(value)
+        case ImportField.PLATFORM_STRENGTHS | ImportField.PLATFORM_RISKS:
+            cell = format_findings(value)
     return cell
 
 
@@ -71,7 +85,16 @@ def build_row(
     email_by_user_id: Mapping[UUID, str],
 ) -> list[CellValue]:
     extra_values = index_extra_fields(application.extra_fields)
+    assessment = Assessment.model_validate(application.platform_assessment or {})
     return [
-        *(build_cell(application, field, email_by_user_id) for field in EXPORTED_FIELDS),
+        *(
+            build_cell(
+                assessment if field in ASSESSMENT_FIELDS else application, field, email_by_user_id
+            )
+            for field in EXPORTED_FIELDS
+        ),
+        application.score_total,
+        str(application.id),
+        application.external_id,
         *(extra_values.get(column) for column in extra_columns),
     ]

@@ -13,6 +13,7 @@ from openpyxl.styles import Font
 from openpyxl.utils import get_column_letter
 
 from dealwave.exports.columns import CellValue
+from dealwave.imports.numbers import format_decimal
 from dealwave.imports.text import FORMULA_START, clean_text, escape_formula
 
 RowWriter = Callable[[list[CellValue]], object]
@@ -27,8 +28,8 @@ def convert_to_naive_utc(instant: datetime) -> datetime:
 def format_csv_cell(value: CellValue) -> CellValue:
     if isinstance(value, str):
         return escape_formula(clean_text(value))
-    if isinstance(value, Decimal):
-        return f"{value.normalize():f}"
+    if isinstance(value, Decimal | float):
+        return format_decimal(Decimal(str(value)))
     return convert_to_naive_utc(value) if isinstance(value, datetime) else value
 
 

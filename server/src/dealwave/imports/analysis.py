@@ -1,7 +1,7 @@
 """Guessing how to import a table, and checking the options that a user chose."""
 
 from collections import Counter
-from collections.abc import Container, Mapping
+from collections.abc import Mapping
 from uuid import UUID
 
 from dealwave.accounts.models import Fund
@@ -17,6 +17,7 @@ from dealwave.imports.fields import (
     HeaderMatch,
     ImportField,
     match_header,
+    parse_header,
 )
 from dealwave.imports.leads import load_member_index
 from dealwave.imports.numbers import infer_column_decimal_mark
@@ -29,30 +30,37 @@ from dealwave.imports.schemas import (
     TableAnalysis,
 )
 from dealwave.imports.table import Table
-from dealwave.imports.text import build_key, is_missing_value
-from dealwave.imports.vocabulary import PRODUCT_STAGE_BY_KEY, ROUND_BY_KEY, STAGE_BY_KEY
+from dealwave.imports.text import build_key, build_term_key, is_missing_value
+from dealwave.imports.vocabulary import (
+    PRODUCT_STAGE_BY_KEY,
+    ROUND_BY_KEY,
+    STAGE_BY_KEY,
+    build_round_key,
+)
 
 EXAMPLE_COUNT = 3
 MAX_LISTED_VALUE_COUNT = 50
 MAX_SHORT_VALUE_LENGTH = 80
 # Spreadsheets call each of these "Stage".
-KEYS_BY_STAGE_FIELD: dict[ImportField, Container[str]] = {
-    ImportField.STAGE: STAGE_BY_KEY,
-    ImportField.ROUND: ROUND_BY_KEY,
-    ImportField.PRODUCT_STAGE: PRODUCT_STAGE_BY_KEY,
-}
+STAGE_FIELDS = (ImportField.STAGE, ImportField.ROUND, ImportField.PRODUCT_STAGE)
+
+
+def is_known_value(field: ImportField, text: str) -> bool:
+    if field is ImportField.ROUND:
+        return build_round_key(text) in ROUND_BY_KEY
+    value_by_key = STAGE_BY_KEY if field is ImportField.STAGE else PRODUCT_STAGE_BY_KEY
+    return build_term_key(text) in value_by_key
 
 
 def match_column(label: str, value_counts: Counter[str]) -> HeaderMatch | None:
     match = match_header(label)
-    if match is None or match.field not in KEYS_BY_STAGE_FIELD:
+    if match is None or match.field not in STAGE_FIELDS:
         return match
 
     def count_known_values(field: ImportField) -> int:
-        keys = KEYS_BY_STAGE_FIELD[field]
-        return sum(count for value, count in value_counts.items() if build_key(value) in keys)
+        return sum(count for value, count in value_counts.items() if is_known_value(field, value))
 
-    field = max([match.field, *KEYS_BY_STAGE_FIELD], key=count_known_values)
+    field = max([match.field, *STAGE_FIELDS], key=count_known_values)
     return match if field is match.field else HeaderMatch(field, rank=len(HEADERS[field]))
 
 
@@ -61,7 +69,7 @@ def assign_fields(matches: list[HeaderMatch | None]) -> list[ImportField]:
     fields = [ImportField.EXTRA] * len(matches)
     candidates = [(match.rank, index, match.field) for index, match in enumerate(matches) if match]
     for _, index, field in sorted(candidates):
-        if field not in fields:
+        if field not in fields or field in REPEATABLE_FIELDS:
             fields[index] = field
     return fields
 
@@ -73,7 +81,9 @@ def analyze_column(
         value for value, _ in value_counts.most_common() if len(value) <= MAX_SHORT_VALUE_LENGTH
     ]
     date_order, ambiguous_date = infer_column_date_order(short_values)
-    decimal_mark, ambiguous_number = infer_column_decimal_mark(short_values)
+    decimal_mark, ambiguous_number = infer_column_decimal_mark(
+        short_values, parse_header(label).multiplier
+    )
     is_categorical = (
         field in (ImportField.STAGE, ImportField.LEAD)
         or len(value_counts) <= MAX_LISTED_VALUE_COUNT
@@ -82,7 +92,7 @@ def analyze_column(
         ColumnValue(
             text=value,
             row_count=value_counts[value],
-            stage=STAGE_BY_KEY.get(build_key(value)),
+            stage=STAGE_BY_KEY.get(build_term_key(value)),
             lead_manager_id=member_index.get(build_key(value)),
         )
         for value in short_values[:MAX_LISTED_VALUE_COUNT]

@@ -1,5 +1,6 @@
 """Reading one cell as the value of a field."""
 
+import re
 from collections.abc import Callable, Mapping
 from dataclasses import dataclass
 from decimal import ROUND_HALF_UP, Decimal
@@ -9,27 +10,36 @@ from uuid import UUID
 
 from pydantic import TypeAdapter, ValidationError
 
-from dealwave.core.amount_parsing import ParsedAmount, parse_amount
-from dealwave.core.schemas import MAX_AMOUNT, Email, Name, normalize_web_url
+from dealwave.applications.schemas import Assessment
+from dealwave.core.amount_parsing import DecimalMark, ParsedAmount, parse_amount
+from dealwave.core.schemas import MAX_AMOUNT, Email, Name
 from dealwave.imports import vocabulary
 from dealwave.imports.dates import parse_date
 from dealwave.imports.fields import ImportField, ParsedHeader
-from dealwave.imports.list_cells import parse_metrics, parse_team
-from dealwave.imports.numbers import parse_count, parse_month_count, parse_percent
+from dealwave.imports.list_cells import parse_findings, parse_metrics, parse_scores, parse_team
+from dealwave.imports.numbers import clean_amount, parse_count, parse_month_count, parse_percent
 from dealwave.imports.schemas import ColumnOptions, ImportOptions
 from dealwave.imports.text import build_key
 from dealwave.imports.vocabulary import parse_currency, parse_round, parse_term
+from dealwave.imports.websites import parse_website
 from dealwave.scoring.facts import ApplicationFacts
 
 CENT = Decimal("0.01")
+# Excel writes "?" for a character that the file's encoding lacks, such as "₹".
+LOST_CURRENCY_SIGN = re.compile(r"\? ?[0-9]")
 PARSERS: dict[ImportField, Callable[[str], object]] = {
-    ImportField.WEBSITE: normalize_web_url,
-    ImportField.DEMO_URL: normalize_web_url,
+    ImportField.WEBSITE: parse_website,
+    ImportField.DEMO_URL: parse_website,
     ImportField.ROUND: parse_round,
     ImportField.CUSTOMER_COUNT: parse_count,
     ImportField.RUNWAY_MONTHS: parse_month_count,
     ImportField.TEAM: parse_team,
     ImportField.METRICS: parse_metrics,
+    ImportField.CONTACT_EMAIL: lambda text: text.removeprefix("mailto:").rstrip(".,;"),
+    ImportField.PLATFORM_SCORES: parse_scores,
+    ImportField.PLATFORM_TOTAL: parse_count,
+    ImportField.PLATFORM_STRENGTHS: parse_findings,
+    ImportField.PLATFORM_RISKS: parse_findings,
     ImportField.COUNTRY: partial(
         parse_term, value_by_key=vocabulary.COUNTRY_BY_KEY, noun="country"
     ),
@@ -46,7 +56,7 @@ VALIDATORS: dict[str, TypeAdapter[Any]] = {
     ImportField.CONTACT_EMAIL: TypeAdapter(Email),
     **{
         name: TypeAdapter(field.rebuild_annotation())
-        for name, field in ApplicationFacts.model_fields.items()
+        for name, field in (ApplicationFacts.model_fields | Assessment.model_fields).items()
     },
 }
 
@@ -59,9 +69,14 @@ class Column:
     options: ColumnOptions
 
 
-def validate_value(field: ImportField, value: object) -> object:
+def parse_value(field: ImportField, text: str, decimal_mark: DecimalMark | None) -> object:
     """Apply the limits that every other way of adding an application has."""
+    value: object = text
     try:
+        if field is ImportField.MONTHLY_GROWTH:
+            value = parse_percent(text, decimal_mark)
+        elif field in PARSERS:
+            value = PARSERS[field](text)
         return VALIDATORS[field].validate_python(value) if field in VALIDATORS else value
     except ValidationError as error:
         if field is ImportField.CONTACT_EMAIL:
@@ -73,11 +88,13 @@ def validate_value(field: ImportField, value: object) -> object:
 
 def parse_amount_cell(text: str, column: Column, default_currency: str) -> ParsedAmount:
     """The cell's own unit takes precedence over the header's, and that over the default."""
+    if LOST_CURRENCY_SIGN.match(text):
+        raise ValueError("Its currency sign was saved as “?”. Import the file as Excel instead.")
     if column.header.currency_word:
         default_currency = parse_currency(column.header.currency_word, default_currency)
     try:
         amount = parse_amount(
-            text,
+            clean_amount(text, column.header.multiplier),
             decimal_mark=column.options.decimal_mark,
             default_currency=default_currency,
             default_multiplier=column.header.multiplier,
@@ -119,7 +136,5 @@ def parse_cell(
             return parse_date(text, column.options.date_order)
         case ImportField.CURRENCY:
             return parse_currency(text, options.default_currency)
-        case ImportField.MONTHLY_GROWTH:
-            return validate_value(field, parse_percent(text, column.options.decimal_mark))
         case _:
-            return validate_value(field, PARSERS[field](text) if field in PARSERS else text)
+            return parse_value(field, text, column.options.decimal_mark)

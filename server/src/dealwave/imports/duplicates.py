@@ -2,6 +2,7 @@
 
 import re
 from collections import defaultdict
+from dataclasses import dataclass
 from urllib.parse import urlsplit
 from uuid import UUID
 
@@ -50,9 +51,25 @@ class DuplicateIndex:
         return id_by_site.get(build_site_key(website)) or id_by_site.get(None)
 
 
-async def load_duplicate_index(session: DatabaseSession, *, fund_id: UUID) -> DuplicateIndex:
-    index = DuplicateIndex()
-    statement = select(Application.id, Application.name, Application.website)
+@dataclass(frozen=True)
+class KnownApplications:
+    earlier: DuplicateIndex
+    imported: DuplicateIndex
+
+    def find_duplicate(self, name: str, website: str | None, *, is_exported: bool) -> UUID | None:
+        """An export can hold several applications of one company, so its rows are all kept."""
+        earlier_id = self.earlier.find_duplicate(name, website)
+        if earlier_id or is_exported:
+            return earlier_id
+        return self.imported.find_duplicate(name, website)
+
+
+async def load_known_applications(
+    session: DatabaseSession, *, fund_id: UUID, import_id: UUID | None
+) -> KnownApplications:
+    known = KnownApplications(earlier=DuplicateIndex(), imported=DuplicateIndex())
+    statement = select(Application.id, Application.name, Application.website, Application.import_id)
     for row in await session.execute(statement.filter_by(fund_id=fund_id, deleted_at=None)):
+        index = known.imported if import_id and row.import_id == import_id else known.earlier
         index.add_application(row.id, row.name, row.website)
-    return index
+    return known

@@ -5,11 +5,15 @@ from dataclasses import dataclass
 from enum import StrEnum
 
 from dealwave.core.amount_parsing import CURRENCY_BY_WORD, MULTIPLIER_BY_WORD, WORD
-from dealwave.imports.text import build_key
+from dealwave.imports.numbers import split_currency_prefix
+from dealwave.imports.text import build_term_key
 
 
 class ImportField(StrEnum):
-    """A value equals the name of the `ApplicationFacts` or `NewApplication` field that it sets."""
+    """A value equals the name of the field that it sets.
+
+    That is a field of `ApplicationFacts`, `Assessment` or `NewApplication`.
+    """
 
     NAME = "name"
     WEBSITE = "website"
@@ -41,6 +45,11 @@ class ImportField(StrEnum):
     TEAM = "team"
     METRICS = "metrics"
     PASS_REASON = "pass_reason"
+    PLATFORM_SCORES = "scores"
+    PLATFORM_TOTAL = "score_total"
+    PLATFORM_SUMMARY = "summary"
+    PLATFORM_STRENGTHS = "strengths"
+    PLATFORM_RISKS = "risks"
     EXTRA = "extra"
     IGNORED = "ignored"
 
@@ -49,62 +58,72 @@ AMOUNT_FIELDS = (ImportField.ASK_AMOUNT, ImportField.ROUND_SIZE, ImportField.MON
 DECIMAL_FIELDS = (*AMOUNT_FIELDS, ImportField.MONTHLY_GROWTH)
 REPEATABLE_FIELDS = (ImportField.EXTRA, ImportField.IGNORED)
 
+EXPORTED_ID_HEADER = "Dealwave ID"
+
 # In order of preference; an export writes the first. Only a whole header matches, so that
 # "Total funding" is not the ask and "Lead investor" is not the lead.
 HEADERS = {
     ImportField.NAME: (
         "Company", "company name", "startup", "start up", "startup name", "name of company",
-        "name of startup", "organization name", "organisation name", "organization",
-        "organisation", "company brand", "business name", "account name", "companies", "deal name",
-        "deal", "project name", "project", "firma", "firmenname", "unternehmen", "entreprise",
-        "société", "empresa", "компания", "название", "name", "nom", "nombre",
+        "name of startup", "startup company name", "company startup", "startup company",
+        "portfolio company", "legal name", "opportunity name", "organization name",
+        "organisation name", "organization", "organisation", "company brand", "business name",
+        "account name", "companies", "deal name", "deal", "project name", "project", "firma",
+        "firmenname", "unternehmen", "entreprise", "société", "empresa", "компания", "название",
+        "name", "nom", "nombre",
     ),
     ImportField.WEBSITE: (
         "Website", "company website", "website url", "web site", "company url", "homepage",
-        "homepage url", "domain", "domains", "company domain", "url", "web", "site", "webseite",
-        "site web", "sitio web", "сайт", "link",
+        "homepage url", "domain", "domains", "company domain", "domain name", "company domain name",
+        "company website url", "website link", "website address", "web address", "url", "web",
+        "site", "webseite", "site web", "sitio web", "сайт", "link",
     ),
     ImportField.STAGE: (
         "Pipeline stage", "deal stage", "deal status", "pipeline status", "status", "stage",
         "current stage", "phase", "decision", "statut", "estado", "статус",
     ),
     ImportField.LEAD: (
-        "Lead", "lead manager", "deal lead", "deal owner", "owner", "assigned to", "assignee",
-        "investment manager", "manager", "responsible", "partner",
+        "Lead", "lead manager", "deal lead", "deal owner", "company owner", "owner", "owners",
+        "assigned to", "assignee", "investment manager", "manager", "responsible", "partner",
     ),
     ImportField.CREATED_AT: (
         "Date added", "date received", "date applied", "application date", "date submitted",
-        "submission date", "submitted at", "submitted on", "submitted", "applied on", "applied",
-        "received", "added on", "added", "created at", "created on", "created date", "date created",
-        "create date", "created", "first contact", "timestamp", "date", "datum", "fecha", "дата",
+        "submission date", "submit date", "date of application", "created time", "submitted at",
+        "submitted on", "submitted", "applied on", "applied", "received", "added on", "added",
+        "created at", "created on", "created date", "date created", "create date", "created",
+        "first contact", "timestamp", "date", "datum", "fecha", "дата",
     ),
     ImportField.SECTOR: (
-        "Sector", "industry", "industries", "sectors", "vertical", "industry vertical", "category",
-        "technology", "branche", "secteur", "отрасль",
+        "Sector", "industry", "industries", "sectors", "vertical", "industry vertical",
+        "industry sector", "sector industry", "category", "technology", "branche", "secteur",
+        "отрасль",
     ),
     ImportField.ROUND: (
         "Round", "funding round", "round series", "series", "funding stage", "round type",
-        "investment stage", "company stage", "runde", "раунд",
+        "investment stage", "company stage", "stage round", "round stage", "runde", "раунд",
     ),
     ImportField.ASK_AMOUNT: (
         "Ask", "ask amount", "funding ask", "asking", "amount requested", "requested amount",
-        "funding requested", "amount sought", "funding sought", "seeking", "raising",
-        "amount raising", "raise amount", "raise", "ticket", "ticket size", "check size",
-        "cheque size", "amount", "betrag", "kapitalbedarf", "montant", "importe", "сумма",
+        "funding requested", "funding needed", "investment ask", "target raise", "amount sought",
+        "funding sought", "seeking", "raising", "amount raising", "raise amount", "raise", "ticket",
+        "ticket size", "check size", "cheque size", "amount", "betrag", "kapitalbedarf", "montant",
+        "importe", "сумма",
     ),
     ImportField.ROUND_SIZE: ("Round size", "total round size", "total round", "round amount"),
     ImportField.CURRENCY: ("Currency", "ask currency", "ccy", "währung", "devise", "валюта"),
-    ImportField.COUNTRY: ("Country", "country code", "hq country", "land", "pays", "país"),
+    ImportField.COUNTRY: (
+        "Country", "country code", "hq country", "country region", "land", "pays", "país",
+    ),
     ImportField.CITY: ("City", "hq city", "stadt", "ville", "ciudad", "город"),
     ImportField.LOCATION: (
         "Location", "headquarters", "headquarter", "headquarters location", "hq", "hq location",
     ),
     ImportField.CONTACT_NAME: (
         "Contact name", "contact person", "primary contact", "contact", "founder name", "founder",
-        "ceo",
+        "your name", "ceo",
     ),
     ImportField.CONTACT_EMAIL: (
-        "Contact email", "founder email", "email", "e mail", "email address",
+        "Contact email", "founder email", "founders email", "email", "e mail", "email address",
     ),
     ImportField.DESCRIPTION: (
         "Description", "company description", "short description", "about company", "about",
@@ -117,7 +136,9 @@ HEADERS = {
     ImportField.ADVANTAGE: ("Advantage", "competitive advantage", "moat", "usp"),
     ImportField.USE_OF_FUNDS: ("Use of funds", "use of proceeds"),
     ImportField.MONTHLY_REVENUE: ("Monthly revenue", "mrr", "monthly recurring revenue"),
-    ImportField.MONTHLY_GROWTH: ("Monthly growth (%)", "monthly growth percent", "mom growth"),
+    ImportField.MONTHLY_GROWTH: (
+        "Monthly growth (%)", "monthly growth percent", "mom growth", "growth mom",
+    ),
     ImportField.CUSTOMER_COUNT: ("Customers", "customer count", "number of customers"),
     ImportField.RUNWAY_MONTHS: ("Runway (months)", "runway"),
     ImportField.PRODUCT_STAGE: ("Product stage", "product status"),
@@ -125,12 +146,20 @@ HEADERS = {
     ImportField.TEAM: ("Team members", "founders", "founder s", "founding team", "co founders"),
     ImportField.METRICS: ("Other metrics",),
     ImportField.PASS_REASON: ("Pass reason", "reason for passing", "rejection reason"),
-    # An import computes the score again.
-    ImportField.IGNORED: ("Dealwave score",),
+    ImportField.PLATFORM_SCORES: ("Platform scores",),
+    ImportField.PLATFORM_TOTAL: ("Platform total score",),
+    ImportField.PLATFORM_SUMMARY: ("Platform summary",),
+    ImportField.PLATFORM_STRENGTHS: ("Platform strengths",),
+    ImportField.PLATFORM_RISKS: ("Platform risks",),
+    # An imported application gets its own id and score.
+    ImportField.IGNORED: ("Dealwave score", EXPORTED_ID_HEADER, "Dealwave external ID"),
 }  # fmt: skip
 
-# Separates "MEUR" and "kUSD" into a multiplier and a currency.
-PREFIXED_CURRENCY = re.compile(r"\b([km])(eur|usd|gbp|chf|sek|nok|dkk)\b")
+# The wording of form questions, and notes such as "(required)" and "(dd/mm/yyyy)".
+HEADER_FILLER = re.compile(
+    r"^\d+[.)]|['’]s\b|\b[dmy]{2,4}([./-][dmy]{2,4})+\b"
+    r"|\b(what is|the|your(?! name)|in|required|optional|utc)\b"
+)
 THOUSANDS_MARK = re.compile(r"\b000s?\b")
 
 
@@ -150,7 +179,7 @@ class ParsedHeader:
 
 
 MATCH_BY_KEY = {
-    build_key(header).replace(" ", ""): HeaderMatch(field, rank)
+    build_term_key(header).replace(" ", ""): HeaderMatch(field, rank)
     for field, headers in HEADERS.items()
     for rank, header in enumerate(headers)
 }
@@ -158,15 +187,15 @@ MATCH_BY_KEY = {
 
 def parse_header(label: str) -> ParsedHeader:
     text = label.casefold().replace("_", " ")
-    text = THOUSANDS_MARK.sub(" k ", PREFIXED_CURRENCY.sub(r"\1 \2", text))
+    text = THOUSANDS_MARK.sub(" k ", split_currency_prefix(HEADER_FILLER.sub(" ", text)))
     name_words, currency_word, multiplier = [], "", 1
     for word in WORD.findall(text):
         if word in CURRENCY_BY_WORD:
             currency_word += f" {word}"
         elif word in MULTIPLIER_BY_WORD:
             multiplier = MULTIPLIER_BY_WORD[word]
-        elif word != "in":
-            name_words.append(build_key(word))
+        else:
+            name_words.append(build_term_key(word))
     return ParsedHeader("".join(name_words), currency_word.strip(), multiplier)
 
 

@@ -8,7 +8,8 @@ from uuid import UUID
 from dealwave.applications.creation import NewApplication, build_application
 from dealwave.core.database import DatabaseSession
 from dealwave.core.schemas import MAX_NAME_LENGTH
-from dealwave.imports.duplicates import DuplicateIndex, load_duplicate_index
+from dealwave.imports.duplicates import KnownApplications, load_known_applications
+from dealwave.imports.fields import EXPORTED_ID_HEADER
 from dealwave.imports.leads import load_member_index
 from dealwave.imports.models import RowOutcome
 from dealwave.imports.rows import RowReader
@@ -36,7 +37,18 @@ class PlannedRow:
     request: NewApplication | None = None
 
 
-def find_skip_reason(row: Row, name: str) -> str | None:
+def find_exported_row_numbers(table: Table) -> set[int]:
+    """Return the first row of each application in a file that Dealwave exported."""
+    if EXPORTED_ID_HEADER not in table.labels:
+        return set()
+    column_index = table.labels.index(EXPORTED_ID_HEADER)
+    number_by_id = {row.get_cell(column_index): row.number for row in reversed(table.rows)}
+    return {number for exported_id, number in number_by_id.items() if exported_id}
+
+
+def find_skip_reason(row: Row, name: str, *, is_exported: bool) -> str | None:
+    if is_exported and 0 < len(name) <= MAX_NAME_LENGTH:
+        return None
     name_key = build_key(name)
     if name_key in MISSING_NAME_KEYS:
         return "This row has no company name."
@@ -48,7 +60,12 @@ def find_skip_reason(row: Row, name: str) -> str | None:
 
 
 def plan_row(
-    row: Row, reader: RowReader, duplicates: DuplicateIndex, import_id: UUID | None
+    row: Row,
+    reader: RowReader,
+    known: KnownApplications,
+    import_id: UUID | None,
+    *,
+    is_exported: bool,
 ) -> PlannedRow:
     name = " ".join(row.get_cell(reader.name_column.index).split())
 
@@ -63,14 +80,14 @@ def plan_row(
             problems=problems,
         )
 
-    if reason := find_skip_reason(row, name):
+    if reason := find_skip_reason(row, name, is_exported=is_exported):
         problem = CellProblem(column=reader.name_column.label, value=name, message=reason)
         return PlannedRow(build_report(RowOutcome.SKIPPED, None, [problem]))
     draft = reader.read_row(row, name)
     request = draft.build_request(import_id)
-    if duplicate_id := duplicates.find_duplicate(name, request.facts.website):
+    if duplicate_id := known.find_duplicate(name, request.facts.website, is_exported=is_exported):
         return PlannedRow(build_report(RowOutcome.DUPLICATE, duplicate_id, []))
-    duplicates.add_application(request.id, name, request.facts.website)
+    known.imported.add_application(request.id, name, request.facts.website)
     return PlannedRow(build_report(RowOutcome.CREATED, request.id, draft.problems), request)
 
 
@@ -85,8 +102,12 @@ async def plan_rows(
 ) -> Iterator[PlannedRow]:
     """Return a lazy iterator, which needs no open `session`."""
     reader = RowReader(table.labels, options, await load_member_index(session, fund_id=fund_id))
-    duplicates = await load_duplicate_index(session, fund_id=fund_id)
-    return (plan_row(row, reader, duplicates, import_id) for row in table.rows[start_index:])
+    known = await load_known_applications(session, fund_id=fund_id, import_id=import_id)
+    exported_row_numbers = find_exported_row_numbers(table)
+    return (
+        plan_row(row, reader, known, import_id, is_exported=row.number in exported_row_numbers)
+        for row in table.rows[start_index:]
+    )
 
 
 def build_preview(fund_id: UUID, planned_rows: Iterable[PlannedRow]) -> ImportPreview:

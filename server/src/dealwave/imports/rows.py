@@ -7,7 +7,7 @@ from uuid import UUID
 
 from dealwave.applications.creation import NewApplication
 from dealwave.applications.models import ApplicationSource, Stage
-from dealwave.applications.schemas import ExtraField
+from dealwave.applications.schemas import Assessment, ExtraField
 from dealwave.imports.cells import Column, parse_amount_cell, parse_cell
 from dealwave.imports.fields import AMOUNT_FIELDS, ImportField, parse_header
 from dealwave.imports.schemas import CellProblem, ImportOptions
@@ -34,11 +34,13 @@ class RowDraft:
             city, country = split_location(location)
             values = {"city": city, "country": country} | values
         facts = {name: values.pop(name) for name in ApplicationFacts.model_fields if name in values}
+        assessment = {name: values.pop(name) for name in Assessment.model_fields if name in values}
         return NewApplication(
             facts=ApplicationFacts.model_validate(facts),
             source=ApplicationSource.IMPORT,
             extra_fields=self.extra_fields,
             import_id=import_id,
+            platform_assessment=Assessment.model_validate(assessment) if assessment else None,
             **values,
         )
 

@@ -7,11 +7,12 @@ from functools import lru_cache
 CONTROL_CHARACTERS = re.compile(r"[\x00-\x08\x0b-\x1f\x7f\u200b\ufeff\ufffe\uffff]")
 LATIN_ACCENTS = re.compile(r"[\u0300-\u036f]")
 PUNCTUATION = re.compile(r"[!-/:-@\[-`{-~\u2010-\u205e\u2212]")
+LEADING_NUMBER = re.compile(r"^[0-9]{1,2} ")
 # A leading apostrophe is matched too, so that escaping is reversible.
 FORMULA_START = re.compile(r"'*[=+\-@\t\r]")
 MISSING_VALUE_KEYS = {
-    "", "n a", "na", "nan", "none", "null", "tbd", "tbc", "unknown", "undisclosed",
-    "not disclosed", "not available", "not applicable", "k a",
+    "", "n a", "na", "nan", "none", "null", "tbd", "tbc", "tba", "n d", "unknown",
+    "undisclosed", "not disclosed", "not available", "not applicable", "k a",
 }  # fmt: skip
 
 
@@ -25,6 +26,12 @@ def build_key(text: str) -> str:
     """Return the words of `text` without case, accents and punctuation."""
     unaccented = LATIN_ACCENTS.sub("", unicodedata.normalize("NFKD", text).casefold())
     return " ".join(PUNCTUATION.sub(" ", unaccented).split())
+
+
+@lru_cache(maxsize=4096)
+def build_term_key(text: str) -> str:
+    """As `build_key`, also without the numbering and emoji of "2. Screening" and "✅ Won"."""
+    return " ".join(re.findall(r"\w+", LEADING_NUMBER.sub("", build_key(text))))
 
 
 def is_missing_value(text: str) -> bool:

@@ -11,9 +11,9 @@ from zipfile import BadZipFile, ZipFile
 
 from openpyxl import Workbook, load_workbook
 
-from dealwave.core.amount_parsing import infer_decimal_mark
 from dealwave.core.storage import MEGABYTE
 from dealwave.imports.errors import SpreadsheetError
+from dealwave.imports.numbers import format_decimal
 from dealwave.imports.table import Table, build_table, score_grid
 from dealwave.imports.text import clean_text
 
@@ -29,10 +29,7 @@ def format_number(value: float, number_format: str) -> str:
     number = Decimal(f"{value:.{SPREADSHEET_PRECISION_DIGITS}g}")
     is_percent = "%" in number_format
     is_fraction = is_percent and not re.search(r'["\\]\s*%', number_format)
-    digits = f"{(number * 100 if is_fraction else number).normalize():f}"
-    if "." in digits and infer_decimal_mark(digits.removeprefix("-")) is None:
-        # A fourth decimal keeps 1.234 from being read as a grouped integer.
-        digits += "0"
+    digits = format_decimal(number * 100 if is_fraction else number)
     if currency_match := FORMAT_CURRENCY.search(number_format):
         return f"{''.join(currency_match.groups(''))} {digits}"
     return f"{digits}%" if is_percent else digits

@@ -92,6 +92,11 @@ export const imports = {
     team: 'Team members',
     metrics: 'Other metrics',
     pass_reason: 'Pass reason',
+    scores: 'Platform scores',
+    score_total: 'Platform total score',
+    summary: 'Platform summary',
+    strengths: 'Platform strengths',
+    risks: 'Platform risks',
   },
   questions: {
     title: 'In “{{label}}”, what does {{example}} mean?',
