@@ -2990,11 +2990,16 @@ export type ImportField =
   | 'team'
   | 'metrics'
   | 'pass_reason'
+  | 'scores'
+  | 'score_total'
+  | 'summary'
+  | 'strengths'
+  | 'risks'
   | 'extra'
   | 'ignored';
 export type ColumnOptions = {
   field: ImportField;
-  dateOrder: ('day_first' | 'month_first') | null;
+  dateOrder: ('day_first' | 'month_first' | 'year_first') | null;
   decimalMark: ('.' | ',') | null;
 };
 export type ImportOptions = {
@@ -3222,6 +3227,7 @@ export type ApiKeyCreate = {
 export type PlatformApplicationResult = {
   id: string;
   externalId: string;
+  contactEmail: string | null;
   stage: Stage;
   scoreTotal: number;
   scores: CategoryScores;
