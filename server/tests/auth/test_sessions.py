@@ -45,5 +45,11 @@ async def test_sign_out_keeps_other_devices_signed_in(manager_client, create_cli
     assert (await second_device.get("/me")).status_code == 200
 
 
+async def test_token_response_is_not_cacheable(manager_client):
+    response = await refresh_tokens(manager_client, manager_client.tokens.refresh_token)
+
+    assert response.headers["cache-control"] == "no-store"
+
+
 async def test_signed_in_response_is_not_cacheable(manager_client):
     assert (await manager_client.get("/applications")).headers["cache-control"] == "no-store"

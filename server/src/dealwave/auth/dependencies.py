@@ -25,11 +25,15 @@ async def get_access_claims(
 CurrentClaims = Annotated[AccessClaims, Depends(get_access_claims)]
 
 
+async def disable_caching(response: Response) -> None:
+    """Keep a response out of the phone's HTTP cache, which a sign-out does not clear."""
+    response.headers["Cache-Control"] = "no-store"
+
+
 async def get_current_user(
     session: RequestSession, claims: CurrentClaims, response: Response
 ) -> User:
-    # Keeps the user's data out of the phone's HTTP cache, which a sign-out does not clear.
-    response.headers["Cache-Control"] = "no-store"
+    await disable_caching(response)
     return await get_session_user(session, claims=claims)
 
 

@@ -1,9 +1,9 @@
 from http import HTTPStatus
 
-from fastapi import APIRouter
+from fastapi import APIRouter, Depends
 
 from dealwave.auth import service
-from dealwave.auth.dependencies import CurrentClaims, CurrentUser
+from dealwave.auth.dependencies import CurrentClaims, CurrentUser, disable_caching
 from dealwave.auth.schemas import (
     CodeRequest,
     CodeSignInRequest,
@@ -14,7 +14,7 @@ from dealwave.auth.schemas import (
 from dealwave.auth.sessions import revoke_session, rotate_tokens
 from dealwave.core.dependencies import RequestRuntime, RequestSession
 
-router = APIRouter(prefix="/auth")
+router = APIRouter(prefix="/auth", dependencies=[Depends(disable_caching)])
 
 
 @router.post("/code", status_code=HTTPStatus.NO_CONTENT)
