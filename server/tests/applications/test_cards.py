@@ -98,3 +98,11 @@ async def test_card_names_the_first_thesis_mismatch(
     response = await manager_client.get(f"/applications/{application.id}")
 
     assert response.json()["thesisFit"] == expected_fit
+
+
+async def test_sector_filter_ignores_case(manager_client, create_application):
+    await create_application(name="Acme", sector="robotics")
+
+    response = await manager_client.get("/applications", params={"sectors": "Robotics"})
+
+    assert [card["name"] for card in response.json()["items"]] == ["Acme"]

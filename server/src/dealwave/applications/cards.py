@@ -68,7 +68,8 @@ def select_filtered_applications(user: User, filters: ApplicationFilter) -> Sele
     if filters.min_score is not None:
         statement = statement.where(Application.score_total >= filters.min_score)
     if filters.sectors:
-        statement = statement.where(Application.sector.in_(filters.sectors))
+        lowercase_sectors = [func.lower(sector) for sector in filters.sectors]
+        statement = statement.where(func.lower(Application.sector).in_(lowercase_sectors))
     if filters.rounds:
         statement = statement.where(Application.round.in_(filters.rounds))
     if filters.countries:
