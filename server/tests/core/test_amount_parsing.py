@@ -26,6 +26,8 @@ from dealwave.core.amount_parsing import AmbiguousNumberError, ParsedAmount, par
         ("US$ 2 million", "2000000", "USD"),
         ("$300k CAD", "300000", "CAD"),
         ("₹20,00,000", "2000000", "INR"),
+        ("12 млн руб.", "12000000", "RUB"),
+        ("500 000 Kč", "500000", "CZK"),
         ("Rs.5 crore", "50000000", "INR"),
     ],
 )
@@ -37,6 +39,11 @@ def test_amount_is_read_as_typed(text, expected_value, expected_currency):
 def test_unclear_amount_is_refused(text):
     with pytest.raises(ValueError, match="is not one number"):
         parse_amount(text)
+
+
+def test_mil_is_refused_because_languages_disagree_on_it():
+    with pytest.raises(ValueError, match="thousand or million"):
+        parse_amount("R$ 500 mil")
 
 
 def test_three_digits_before_a_multiplier_are_ambiguous():

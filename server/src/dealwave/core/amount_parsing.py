@@ -12,25 +12,30 @@ DecimalMark = Literal[".", ","]
 
 MAX_TEXT_LENGTH = 60
 MULTIPLIER_WORDS = {
-    10**3: ("k", "thousand", "thousands", "tsd"),
-    10**5: ("lakh", "lakhs", "lac"),
-    10**6: ("m", "mm", "mn", "mil", "mio", "mln", "million", "millions", "millionen"),
-    10**7: ("cr", "crore", "crores"),
+    10**3: ("k", "thousand", "thousands", "tsd", "тыс"),
+    10**5: ("lakh", "lakhs", "lac", "lacs"),
+    10**6: ("m", "mm", "mn", "mio", "mln", "million", "millions", "millionen", "millones", "млн"),
+    10**7: ("cr", "crs", "crore", "crores"),
     10**9: ("b", "bn", "mrd", "billion", "billions"),
 }
 CURRENCY_WORDS = {
     "AUD": ("a$", "au$"),
     "BRL": ("r$",),
     "CAD": ("c$", "ca$"),
+    "CNY": ("rmb",),
+    "CZK": ("kč",),
     "EUR": ("€", "euro", "euros"),
     "GBP": ("£", "pound", "pounds"),
     "ILS": ("₪",),
     "INR": ("₹", "rs", "rupees"),
     "JPY": ("¥", "yen"),
     "KRW": ("₩",),
+    "NGN": ("₦",),
     "PLN": ("zł",),
-    "RUB": ("₽",),
+    "RUB": ("₽", "руб"),
     "SGD": ("s$",),
+    "TRY": ("₺",),
+    "UAH": ("₴",),
     "USD": ("$", "us$", "dollar", "dollars"),
 }
 # For these currencies a bare "$" is their own sign, not the US dollar's.
@@ -104,6 +109,8 @@ def parse_amount(
     prefix, _, suffix = normalized.partition(digits)
     sign = -1 if "-" in prefix else 1
     words = WORD.findall(f"{prefix.replace('-', ' ')} {suffix}")
+    if "mil" in words:
+        raise ValueError(f"“mil” in “{text}” can mean thousand or million. Write k or M.")
     multipliers = [MULTIPLIER_BY_WORD[word] for word in words if word in MULTIPLIER_BY_WORD]
     currency_words = [word for word in words if word not in MULTIPLIER_BY_WORD]
     if "$" in currency_words and (
