@@ -5,7 +5,6 @@ from decimal import Decimal
 from typing import Annotated
 
 from pydantic import Field, StringConstraints, ValidationError
-from pydantic.alias_generators import to_camel
 
 from dealwave.core.amount_parsing import parse_amount
 from dealwave.core.error_handlers import get_field_messages
@@ -14,14 +13,8 @@ from dealwave.core.models import JsonObject
 from dealwave.core.schemas import Schema
 from dealwave.scoring.facts import MAX_METRIC_COUNT, MAX_TEAM_SIZE, ApplicationFacts
 
-NUMBER_FIELDS = (
-    "ask_amount",
-    "round_size",
-    "monthly_revenue",
-    "monthly_growth_percent",
-    "customer_count",
-    "runway_months",
-)
+AMOUNT_FIELDS = ("askAmount", "roundSize", "monthlyRevenue")
+QUANTITY_FIELDS = ("monthlyGrowthPercent", "customerCount", "runwayMonths")
 UNIT_SUFFIX = re.compile(r"\s*(%|months?|years?|customers?)$", re.IGNORECASE)
 
 TypedText = Annotated[str, StringConstraints(strip_whitespace=True)]
@@ -69,10 +62,21 @@ class FactsForm(Schema):
     team: list[TeamMemberForm] = Field(default=[], max_length=MAX_TEAM_SIZE)
 
 
-def parse_number(text: str, currency: str) -> Decimal:
-    amount = parse_amount(UNIT_SUFFIX.sub("", text).removeprefix("+"), default_currency=currency)
+def parse_money(text: str, currency: str) -> Decimal:
+    amount = parse_amount(text, default_currency=currency)
     if amount.currency != currency:
         raise ValueError(f"This is in {amount.currency}, but the currency is set to {currency}.")
+    return amount.value
+
+
+def parse_quantity(text: str) -> Decimal:
+    message = "Enter one number, such as 12."
+    try:
+        amount = parse_amount(UNIT_SUFFIX.sub("", text).removeprefix("+"))
+    except ValueError as error:
+        raise ValueError(message) from error
+    if amount.currency is not None:
+        raise ValueError(message)
     return amount.value
 
 
@@ -81,12 +85,18 @@ def parse_facts_form(form: FactsForm) -> ApplicationFacts:
     values: JsonObject = form.model_dump(by_alias=True, exclude_defaults=True)
     values["currency"] = form.currency
     messages: dict[str, str] = {}
-    for field in map(to_camel, NUMBER_FIELDS):
-        if field in values:
-            try:
-                values[field] = parse_number(values.pop(field), form.currency.upper())
-            except ValueError as error:
-                messages[field] = str(error)
+    for field in values.keys() & {*AMOUNT_FIELDS, *QUANTITY_FIELDS}:
+        text = values.pop(field)
+        try:
+            if field in AMOUNT_FIELDS:
+                values[field] = parse_money(text, form.currency.upper())
+            else:
+                values[field] = parse_quantity(text)
+        except ValueError as error:
+            messages[field] = str(error)
+    for member in values.get("team", []):
+        if "experienceYears" in member:
+            member["experienceYears"] = UNIT_SUFFIX.sub("", member["experienceYears"])
     try:
         facts = ApplicationFacts.model_validate(values)
     except ValidationError as error:

@@ -1,5 +1,6 @@
 """Base class and validated field types for request and response bodies."""
 
+import re
 from decimal import Decimal
 from functools import cache
 from typing import Annotated
@@ -25,6 +26,8 @@ MAX_NAME_LENGTH = 200
 MAX_TEXT_LENGTH = 10_000
 MAX_URL_LENGTH = 2_000
 MAX_AMOUNT = 10**13
+
+DOMAIN_NAME = re.compile(r"(?:[\w-]+\.)+[a-z][a-z0-9-]+\.?")
 
 NON_COUNTRY_TERRITORIES = {"EU", "EZ", "QO", "UN", "XA", "XB", "ZZ"}
 COUNTRY_NAMES: dict[str, str] = {
@@ -76,7 +79,7 @@ def normalize_web_url(text: str) -> str:
         url = HttpUrl(text if "://" in text else f"https://{text}")
     except ValidationError as error:
         raise ValueError(message) from error
-    if url.username or "." not in (url.host or "").strip("."):
+    if url.username or not DOMAIN_NAME.fullmatch(url.host or ""):
         raise ValueError(message)
     normalized_url = str(url).removesuffix("/")
     # The scheme and percent-encoding lengthen the text, and stored values are validated again.

@@ -6,7 +6,7 @@ from dealwave.accounts.events import FundUpdatedEvent
 from dealwave.accounts.models import Fund, User
 from dealwave.accounts.permissions import require_director_or_admin
 from dealwave.applications.events import ApplicationsInvalidatedEvent
-from dealwave.applications.facts_form import parse_number
+from dealwave.applications.facts_form import parse_money
 from dealwave.core.database import DatabaseSession
 from dealwave.core.error_handlers import get_field_messages
 from dealwave.core.errors import FieldError
@@ -26,7 +26,7 @@ def parse_thesis(update: FundProfileUpdate) -> Thesis:
     values = update.model_dump(by_alias=True)
     for field in ("minCheque", "maxCheque"):
         try:
-            values[field] = parse_number(values[field], update.currency) if values[field] else None
+            values[field] = parse_money(values[field], update.currency) if values[field] else None
         except ValueError as error:
             raise FieldError({field: str(error)}) from error
     try:

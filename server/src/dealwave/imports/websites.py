@@ -1,13 +1,11 @@
 """A web address as it is pasted into a cell."""
 
 import re
-from urllib.parse import urlsplit
 
 from dealwave.core.schemas import normalize_web_url
 
 MARKDOWN_LINK = re.compile(r"\[[^\]]*\]\((\S+)\)")
 MISTYPED_SCHEME = re.compile(r"^(https?)[:/]+", re.IGNORECASE)
-DOMAIN = re.compile(r"(?:[\w-]+\.)+[a-z][a-z0-9-]+")
 
 
 def parse_website(text: str) -> str:
@@ -15,6 +13,6 @@ def parse_website(text: str) -> str:
     link = MARKDOWN_LINK.fullmatch(text)
     address = link[1] if link else text.strip("<>.,;")
     url = normalize_web_url(MISTYPED_SCHEME.sub(r"\1://", address))
-    if len(address.split()) > 1 or not DOMAIN.fullmatch(urlsplit(url).hostname or ""):
+    if len(address.split()) > 1:
         raise ValueError("This is not one web address, like example.com.")
     return url
