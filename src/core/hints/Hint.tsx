@@ -4,17 +4,15 @@ import {View, type StyleProp, type ViewStyle} from 'react-native';
 
 import {useRequiredContext} from '@shared/hooks/useRequiredContext';
 
-import {selectOperations} from '../offlineQueue/selectors';
-import {selectUser} from '../session/sessionSlice';
 import {useAppSelector} from '../store/hooks';
-import type {RootState} from '../store/types';
 import {ActiveHintContext} from './HintProvider';
+import {selectIsHintSeen} from './seenHints';
 
 // The control moves during a screen transition and when content or a banner appears above it.
 const MEASURE_INTERVAL_MS = 500;
 
 interface HintProps {
-  /** The key under `hints` in the feature's strings; stored in the user's `seenHints`. */
+  /** The key under `hints` in the feature's strings. */
   id: string;
   title: string;
   body: string;
@@ -22,25 +20,19 @@ interface HintProps {
   children: ReactNode;
   /** Lets one of several like controls, such as the first row of a list, carry the hint. */
   isEnabled?: boolean;
+  /** Keeps the controls below uncovered. By default the hint is on the side with more space. */
+  isAlwaysAbove?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
-function selectIsHintSeen(state: RootState, hintId: string): boolean {
-  return (
-    selectUser(state)?.seenHints.includes(hintId) ||
-    selectOperations(state).some(
-      ({kind, payload}) => kind === 'markHintSeen' && payload.hintId === hintId,
-    )
-  );
-}
-
-/** A first-open coach mark, shown until the user dismisses it on any device. */
+/** A first-open coach mark, shown until the user dismisses it. */
 export function Hint({
   id,
   title,
   body,
   children,
   isEnabled = true,
+  isAlwaysAbove = false,
   style,
 }: HintProps): ReactElement {
   const anchorRef = useRef<View>(null);
@@ -56,7 +48,7 @@ export function Hint({
     const timer = setInterval(() => {
       anchorRef.current?.measure((_left, _top, width, height, x, y) => {
         if (isActive) {
-          const hint = {id, title, body, anchor: {x, y, width, height}};
+          const hint = {id, title, body, isAlwaysAbove, anchor: {x, y, width, height}};
           // A screen's second hint waits until its first is dismissed.
           setActiveHint(activeHint => (activeHint && activeHint.id !== id ? activeHint : hint));
         }
@@ -67,7 +59,7 @@ export function Hint({
       clearInterval(timer);
       setActiveHint(activeHint => (activeHint?.id === id ? null : activeHint));
     };
-  }, [body, id, isEnabled, isFocused, isSeen, setActiveHint, title]);
+  }, [body, id, isAlwaysAbove, isEnabled, isFocused, isSeen, setActiveHint, title]);
 
   return (
     <View ref={anchorRef} collapsable={false} style={style}>

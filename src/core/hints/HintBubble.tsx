@@ -10,8 +10,8 @@ import {ELEVATIONS} from '@shared/constants/theme.config';
 import {useAnnouncement} from '@shared/hooks/useAnnouncement';
 import {useTheme} from '@shared/hooks/useTheme';
 
-import {enqueueOperation} from '../offlineQueue/queueThunks';
 import {useAppDispatch} from '../store/hooks';
+import {dismissHint} from './seenHints';
 
 const BUBBLE_WIDTH = 272;
 const PAGE_MARGIN = 16;
@@ -22,6 +22,7 @@ export interface AnchoredHint {
   id: string;
   title: string;
   body: string;
+  isAlwaysAbove: boolean;
   anchor: LayoutRectangle;
 }
 
@@ -29,7 +30,9 @@ interface HintBubbleProps {
   hint: AnchoredHint;
 }
 
-export function HintBubble({hint: {id, title, body, anchor}}: HintBubbleProps): ReactElement {
+export function HintBubble({
+  hint: {id, title, body, isAlwaysAbove, anchor},
+}: HintBubbleProps): ReactElement {
   const {t} = useTranslation();
   const {tw} = useTheme();
   const dispatch = useAppDispatch();
@@ -42,7 +45,7 @@ export function HintBubble({hint: {id, title, body, anchor}}: HintBubbleProps): 
     PAGE_MARGIN,
     frame.width - BUBBLE_WIDTH - PAGE_MARGIN,
   );
-  const isBelowAnchor = anchor.y + anchor.height / 2 < frame.height / 2;
+  const isBelowAnchor = !isAlwaysAbove && anchor.y + anchor.height / 2 < frame.height / 2;
   const position = isBelowAnchor
     ? {top: anchor.y + anchor.height + ANCHOR_GAP}
     : {bottom: frame.height - anchor.y + ANCHOR_GAP};
@@ -72,7 +75,7 @@ export function HintBubble({hint: {id, title, body, anchor}}: HintBubbleProps): 
         {body}
       </AppText>
       <Touchable
-        onPress={() => dispatch(enqueueOperation({kind: 'markHintSeen', payload: {hintId: id}}))}
+        onPress={() => dispatch(dismissHint(id))}
         style={tw`-mt-1 min-h-11 justify-center self-end pl-6`}>
         <AppText variant="caption" weight="semibold" color="overlayAction">
           {t('actions.gotIt')}

@@ -1,8 +1,11 @@
-import {fireEvent, screen} from '@testing-library/react-native';
+import {fireEvent, screen, waitFor} from '@testing-library/react-native';
+import {View} from 'react-native';
 
+import {selectIsHintSeen} from '@core/hints/seenHints';
 import {buildErrorResponse, stubApi} from '@testing/apiServer';
 import {buildFounder, buildUser} from '@testing/builders';
 import {renderApp} from '@testing/renderApp';
+import {startRuntime} from '@testing/runtime';
 
 const TOKENS = {accessToken: 'access-1', refreshToken: 'refresh-1'};
 
@@ -72,4 +75,38 @@ it('gives a founder the startup tabs', async () => {
   await signInWithPassword(buildFounder());
 
   expect(await screen.findByRole('tab', {name: 'Settings'})).toBeOnTheScreen();
+});
+
+describe('first-open hint', () => {
+  beforeEach(() => {
+    View.prototype.measure.mockImplementation(onMeasure => onMeasure(0, 0, 300, 50, 16, 100));
+  });
+
+  it('appears on the code screen', async () => {
+    stubApi('POST /auth/code', null);
+
+    await requestCode();
+
+    expect(await screen.findByText('Type or paste the code')).toBeOnTheScreen();
+  });
+
+  it('disappears when it is dismissed', async () => {
+    const {user} = await renderApp({profile: null});
+
+    await user.press(await screen.findByRole('button', {name: 'Got it'}));
+
+    expect(screen.queryByRole('button', {name: 'Got it'})).toBeNull();
+  });
+
+  it('stays dismissed after a restart', async () => {
+    const {user, storage} = await renderApp({profile: null});
+    await user.press(await screen.findByRole('button', {name: 'Got it'}));
+    await waitFor(async () =>
+      expect(await storage.getItem('persist:preferences')).toContain('signIn'),
+    );
+
+    const {store} = await startRuntime({profile: null, storage});
+
+    expect(selectIsHintSeen(store.getState(), 'signIn')).toBe(true);
+  });
 });

@@ -4,6 +4,7 @@ import {useTranslation} from 'react-i18next';
 
 import {getErrorMessage, toApiError} from '@core/api/errors';
 import {applyFormError} from '@core/api/formErrors';
+import {Hint} from '@core/hints/Hint';
 import {Button, FormTextField, IconButton, SubmitBar} from '@shared/components';
 import {useTheme} from '@shared/hooks/useTheme';
 import {EMAIL_INPUT_PROPS, FORM_RULES} from '@shared/utils/formRules';
@@ -48,17 +49,19 @@ export function SignInForm({onCodeSent}: SignInFormProps): ReactElement {
 
   return (
     <>
-      <FormTextField
-        {...EMAIL_INPUT_PROPS}
-        control={form.control}
-        name="email"
-        rules={{...FORM_RULES.required, ...FORM_RULES.email}}
-        label={t('email')}
-        icon="mail"
-        placeholder={t('emailPlaceholder')}
-        enterKeyHint={usesPassword ? 'next' : 'send'}
-        onSubmitEditing={usesPassword ? () => form.setFocus('password') : submitForm}
-      />
+      <Hint id="signIn" title={t('hints.signIn.title')} body={t('hints.signIn.body')} isAlwaysAbove>
+        <FormTextField
+          {...EMAIL_INPUT_PROPS}
+          control={form.control}
+          name="email"
+          rules={{...FORM_RULES.required, ...FORM_RULES.email}}
+          label={t('email')}
+          icon="mail"
+          placeholder={t('emailPlaceholder')}
+          enterKeyHint={usesPassword ? 'next' : 'send'}
+          onSubmitEditing={usesPassword ? () => form.setFocus('password') : submitForm}
+        />
+      </Hint>
       {usesPassword && (
         <FormTextField
           control={form.control}

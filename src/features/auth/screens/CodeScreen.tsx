@@ -2,6 +2,8 @@ import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {getErrorMessage, isRefusal} from '@core/api/errors';
+import {Hint} from '@core/hints/Hint';
+import {HintProvider} from '@core/hints/HintProvider';
 import {AppText, Button, IconTile, Screen, ScrollContent} from '@shared/components';
 import {useTheme} from '@shared/hooks/useTheme';
 import type {ScreenProps} from '@shared/types/routes';
@@ -39,24 +41,32 @@ export function CodeScreen({route}: ScreenProps<'SignInCode'>): ReactElement {
   }
 
   return (
-    <Screen>
-      <ScrollContent>
-        <IconTile icon="mail-check" size={56} />
-        <AppText role="heading" variant="title">
-          {t('code.title')}
-        </AppText>
-        <AppText color="secondary" style={tw`-mt-1 mb-2`}>
-          {t('code.introduction', {email})}
-        </AppText>
-        <CodeField code={code} error={errorMessage} onChange={changeCode} />
-        <Button
-          label={t('signIn')}
-          isLoading={isSubmitting}
-          disabled={code.length < CODE_LENGTH}
-          onPress={() => submitCode(code)}
-        />
-        <ResendButton email={email} />
-      </ScrollContent>
-    </Screen>
+    <HintProvider>
+      <Screen>
+        <ScrollContent>
+          <IconTile icon="mail-check" size={56} />
+          <AppText role="heading" variant="title">
+            {t('code.title')}
+          </AppText>
+          <AppText color="secondary" style={tw`-mt-1 mb-2`}>
+            {t('code.introduction', {email})}
+          </AppText>
+          <Hint
+            id="signInCode"
+            title={t('hints.signInCode.title')}
+            body={t('hints.signInCode.body')}
+            isAlwaysAbove>
+            <CodeField code={code} error={errorMessage} onChange={changeCode} />
+          </Hint>
+          <Button
+            label={t('signIn')}
+            isLoading={isSubmitting}
+            disabled={code.length < CODE_LENGTH}
+            onPress={() => submitCode(code)}
+          />
+          <ResendButton email={email} />
+        </ScrollContent>
+      </Screen>
+    </HintProvider>
   );
 }

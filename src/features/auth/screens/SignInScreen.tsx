@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {KeyboardAwareScrollView} from 'react-native-keyboard-controller';
 
+import {HintProvider} from '@core/hints/HintProvider';
 import {AppText} from '@shared/components';
 import {KEYBOARD_CLEARANCE} from '@shared/constants/theme.config';
 import {useBottomInset} from '@shared/hooks/useBottomInset';
@@ -18,22 +19,24 @@ export function SignInScreen({navigation}: ScreenProps<'SignIn'>): ReactElement 
   const {tw} = useTheme();
   const paddingBottom = useBottomInset() + 8;
   return (
-    <KeyboardAwareScrollView
-      bottomOffset={KEYBOARD_CLEARANCE}
-      bounces={false}
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={tw`grow`}>
-      <WaveArtwork />
-      <View style={[tw`gap-3 px-6 pt-6`, {paddingBottom}]}>
-        <BrandMark />
-        <AppText role="heading" variant="title" style={tw`mt-1`}>
-          {t('headline')}
-        </AppText>
-        <AppText color="secondary" style={tw`-mt-1 mb-2`}>
-          {t('introduction')}
-        </AppText>
-        <SignInForm onCodeSent={email => navigation.navigate('SignInCode', {email})} />
-      </View>
-    </KeyboardAwareScrollView>
+    <HintProvider>
+      <KeyboardAwareScrollView
+        bottomOffset={KEYBOARD_CLEARANCE}
+        bounces={false}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={tw`grow`}>
+        <WaveArtwork />
+        <View style={[tw`gap-3 px-6 pt-6`, {paddingBottom}]}>
+          <BrandMark />
+          <AppText role="heading" variant="title" style={tw`mt-1`}>
+            {t('headline')}
+          </AppText>
+          <AppText color="secondary" style={tw`-mt-1 mb-2`}>
+            {t('introduction')}
+          </AppText>
+          <SignInForm onCodeSent={email => navigation.navigate('SignInCode', {email})} />
+        </View>
+      </KeyboardAwareScrollView>
+    </HintProvider>
   );
 }

@@ -18,6 +18,16 @@ export const auth = {
     resendCountdown: 'You can ask for a new code in {{time}}',
     resent: 'We sent you a new code.',
   },
+  hints: {
+    signIn: {
+      title: 'No sign-up needed',
+      body: 'Funds: use the email that was invited. Founders: the one you applied with.',
+    },
+    signInCode: {
+      title: 'Type or paste the code',
+      body: 'Nothing in your inbox? Look in spam.',
+    },
+  },
   errors: {
     unknown_email: 'No application found for this email',
     wrong_password: 'That password is not right. Try again, or sign in with a code.',
