@@ -1,6 +1,7 @@
 import pytest
 
 from dealwave.applications.models import Stage
+from tests.support.files import build_image
 from tests.support.founders import add_document
 
 
@@ -93,3 +94,35 @@ async def test_update_replaces_the_deck(
 
     [detail] = await list_details()
     assert [document["file"]["name"] for document in detail["documents"]] == ["new.pdf"]
+
+
+async def test_update_cannot_raise_the_ask_above_the_kept_round(
+    submit_again, create_application, founder_client
+):
+    existing = await create_application(founder=founder_client, round_size=900, currency="EUR")
+
+    response = await submit_again(f"update-{existing.id}", askAmount="1000")
+
+    assert "the ask would be larger than the round" in response.text
+
+
+async def test_update_renames_the_startup(submit_again, create_application, founder_client):
+    existing = await create_application(founder=founder_client)
+
+    await submit_again(f"update-{existing.id}", name="Nimbus")
+
+    [startup] = (await founder_client.get("/founder/startups")).json()["items"]
+    assert startup["name"] == "Nimbus"
+
+
+async def test_attached_logo_is_offered_for_the_other_applications(
+    submit_again, create_application, founder_client, other_fund
+):
+    await create_application(founder=founder_client, fund_id=other_fund.id)
+
+    await submit_again(
+        f"startup-{founder_client.startup.id}", files={"logo": ("logo.png", build_image())}
+    )
+
+    applications = (await founder_client.get("/pitch-options")).json()["applications"]
+    assert [item["logoUrl"] is not None for item in applications] == [True, True]

@@ -65,10 +65,13 @@ class User(Entity):
 
 
 class Startup(Entity):
+    """The founders' defaults. No fund sees them."""
+
     __tablename__ = "startups"
 
     name: Mapped[str]
     website: Mapped[str | None]
+    # The file belongs to the application or pitch that it was supplied for.
     logo_id: Mapped[UUID | None] = mapped_column(ForeignKey("stored_files.id", ondelete="SET NULL"))
 
 

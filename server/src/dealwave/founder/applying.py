@@ -13,6 +13,7 @@ from dealwave.applications.models import Application, ApplicationDocument, Appli
 from dealwave.applications.scope import select_visible_applications
 from dealwave.core.database import DatabaseSession
 from dealwave.core.errors import FieldError
+from dealwave.founder.defaults import update_startup_defaults
 from dealwave.founder.listing import build_public_fund
 from dealwave.founder.schemas import FounderApplicationCreate, FundLinkQuery, PublicFund
 from dealwave.founder.scope import DECIDED_STAGES, get_own_application
@@ -104,5 +105,11 @@ async def apply_to_fund(
     ]
     application = await create_application(
         session, fund_id=fund.id, request=new_application, documents=copies
+    )
+    await update_startup_defaults(
+        session,
+        application,
+        fact_fields=request.facts.model_fields_set,
+        changes_logo=request.changes_logo,
     )
     await enqueue_automatic_summary(session, user=user, application=application)

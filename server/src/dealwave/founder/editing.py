@@ -5,7 +5,7 @@ from uuid import UUID
 
 from sqlalchemy import exists, select
 
-from dealwave.accounts.models import Startup, User
+from dealwave.accounts.models import User
 from dealwave.applications.assessment import list_documents, rescore_application
 from dealwave.applications.editing import attach_document
 from dealwave.applications.facts_edits import FactsEdit, apply_facts_edit
@@ -14,6 +14,7 @@ from dealwave.core.database import DatabaseSession
 from dealwave.core.errors import ConflictError, NotFoundError
 from dealwave.documents.models import DocumentRequest, DocumentStatus
 from dealwave.documents.service import upload_requested_document
+from dealwave.founder.defaults import update_startup_defaults
 from dealwave.founder.schemas import MAX_DOCUMENT_COUNT, FounderDocumentCreate
 from dealwave.founder.scope import get_own_application, is_decided
 from dealwave.media.models import FilePurpose, StoredFile
@@ -35,9 +36,12 @@ async def edit_own_application(
             code="application_decided",
         )
     await apply_facts_edit(session, application, user=user, edit=edit)
-    startup = await session.get_one(Startup, application.startup_id)
-    for field in edit.facts.model_fields_set & {"name", "website"}:
-        setattr(startup, field, getattr(application, field))
+    await update_startup_defaults(
+        session,
+        application,
+        fact_fields=edit.facts.model_fields_set,
+        changes_logo=edit.changes_logo,
+    )
     await rescore_application(session, application)
 
 

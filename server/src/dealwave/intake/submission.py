@@ -11,6 +11,8 @@ from dealwave.applications.models import Application, ApplicationSource
 from dealwave.applications.scope import lock_application
 from dealwave.core.clock import get_current_time
 from dealwave.core.database import DatabaseSession
+from dealwave.core.errors import FieldError
+from dealwave.founder.defaults import update_startup_defaults
 from dealwave.founder.editing import delete_unrequested_decks
 from dealwave.founder.scope import DECIDED_STAGES
 from dealwave.intake.answers import ValidAnswers
@@ -20,7 +22,7 @@ from dealwave.intake.models import FormDraft
 from dealwave.mail.service import EmailContent, build_download_link, enqueue_email
 from dealwave.media.models import StoredFile
 from dealwave.media.service import claim_file
-from dealwave.scoring.facts import DocumentKind
+from dealwave.scoring.facts import ApplicationFacts, DocumentKind
 from dealwave.summaries.service import enqueue_automatic_summary
 
 
@@ -52,9 +54,23 @@ async def find_open_application(
     return application if application and application.stage not in DECIDED_STAGES else None
 
 
+def validate_merged_round(application: Application, facts: ApplicationFacts) -> None:
+    """Compare the ask with the round size where one of them is kept from `application`."""
+    ask_amount = facts.ask_amount or application.ask_amount
+    round_size = facts.round_size or application.round_size
+    changes_round = facts.ask_amount or facts.round_size
+    if changes_round and ask_amount and round_size and ask_amount > round_size:
+        message = (
+            "With your earlier answers, the ask would be larger than the round. "
+            "Change your answers and give both amounts."
+        )
+        raise FieldError({"roundSize": message})
+
+
 async def update_from_draft(
     session: DatabaseSession, application: Application, draft: FormDraft, answers: ValidAnswers
 ) -> None:
+    validate_merged_round(application, answers.facts)
     merge_facts(application, answers.facts)
     if logo_id := get_logo_id(draft):
         await replace_logo(session, application, logo_id=logo_id)
@@ -114,6 +130,12 @@ async def submit_draft(
         application = await create_from_draft(session, choice.startup_id, draft, answers)
     else:
         await update_from_draft(session, application, draft, answers)
+    await update_startup_defaults(
+        session,
+        application,
+        fact_fields=answers.facts.model_fields_set,
+        changes_logo=get_logo_id(draft) is not None,
+    )
     for item in draft.files:
         await claim_file(session, item.file, field=item.field)
     draft.files = []

@@ -135,6 +135,7 @@ async def request_pitch(
         raise PaymentRequiredError(f"startup {startup.id} has used all {used_count} attempts")
 
     logo = await store_logo(session, user=user, request=request)
+    startup.logo_id, startup.website = logo.id, request.website
     pitch = PitchVideo(
         startup_id=startup.id,
         application_id=application.id,
