@@ -39,7 +39,17 @@ def build_reply(**lines):
         ),
         ("Payroll 🚀\n for   farms", "Payroll for farms"),
         ("Cafe\u0301 для всех", "Café для всех"),
+        ("Payroll for farms 🌾.", "Payroll for farms."),
         ("農場の給与計算", None),
+        (f"{DESCRIPTION} Known in Japan as 給与.", DESCRIPTION),
+        (
+            "Payroll software for dairy farms in the US. Sold through vets.",
+            "Payroll software for dairy farms in the US.",
+        ),
+        (
+            "Payroll software for farms around St. Louis.",
+            "Payroll software for farms around St. Louis.",
+        ),
     ],
 )
 def test_statement_is_the_drawable_opening_sentence(text, expected):

@@ -72,6 +72,28 @@ def test_scenes_without_data_are_skipped():
     assert [type(scene) for scene in scenes] == [IntroScene, StatementScene, AskScene, ClosingScene]
 
 
+def test_round_and_product_stage_fill_a_sparse_application():
+    _intro, product, ask, _closing = build_scenes(round="seed", product_stage="live")
+
+    assert (product.text, ask.figure.value) == ("Our product is live.", "Seed")
+
+
+def test_domain_replaces_a_name_that_the_font_lacks():
+    facts = ApplicationFacts(name="さくら農園")
+
+    intro, *_ = build_storyboard(
+        facts, compose_script(facts, WebsiteSummary()), "https://www.sakura.example"
+    )
+
+    assert intro.name == "sakura.example"
+
+
+def test_country_replaces_a_city_that_the_font_lacks():
+    intro, *_ = build_scenes(city="東京", country="JP")
+
+    assert intro.details == "Japan"
+
+
 @pytest.mark.parametrize("facts", [{}, {"ask_amount": 1}, TEXT_ONLY_FACTS, LONGEST_FACTS])
 def test_storyboard_lasts_between_10_and_20_seconds(facts):
     assert 10 <= sum(scene.duration_sec for scene in build_scenes(**facts)) <= 20

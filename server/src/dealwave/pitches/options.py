@@ -1,9 +1,6 @@
 """What the pitch form offers: the founder's applications with their prefilled values."""
 
-from typing import TypeVar
-
-from sqlalchemy import ScalarSelect, func, select
-from sqlalchemy.orm import InstrumentedAttribute
+from sqlalchemy import func
 
 from dealwave.accounts.models import Fund, Startup, User
 from dealwave.accounts.permissions import require_founder
@@ -12,26 +9,13 @@ from dealwave.applications.scope import select_visible_applications
 from dealwave.core.database import DatabaseSession
 from dealwave.media.urls import build_image_url
 from dealwave.pitches.attempts import CREDIT_COUNT, USED_ATTEMPT_COUNT, classify_next_attempt
-from dealwave.pitches.models import PitchVideo
+from dealwave.pitches.omissions import list_missing_topics, list_undrawable_topics
 from dealwave.pitches.schemas import PitchApplication, PitchOptions
-from dealwave.pitches.storyboard import list_missing_topics
 from dealwave.scoring.facts import ApplicationFacts
 
-ValueT = TypeVar("ValueT")
-
-
-def select_from_latest_pitch(column: InstrumentedAttribute[ValueT]) -> ScalarSelect[ValueT]:
-    statement = select(column).where(PitchVideo.startup_id == Startup.id)
-    return statement.order_by(PitchVideo.created_at.desc()).limit(1).scalar_subquery()
-
-
 # For a query that joins `Application` with `Startup`.
-DEFAULT_LOGO_ID = func.coalesce(
-    select_from_latest_pitch(PitchVideo.logo_id), Application.logo_id, Startup.logo_id
-)
-DEFAULT_WEBSITE = func.coalesce(
-    select_from_latest_pitch(PitchVideo.website), Application.website, Startup.website
-)
+DEFAULT_LOGO_ID = func.coalesce(Startup.logo_id, Application.logo_id)
+DEFAULT_WEBSITE = func.coalesce(Startup.website, Application.website)
 
 
 async def get_pitch_options(session: DatabaseSession, *, user: User) -> PitchOptions:
@@ -57,6 +41,7 @@ async def get_pitch_options(session: DatabaseSession, *, user: User) -> PitchOpt
             website=website,
             logo_url=build_image_url(settings, logo_id),
             missing_topics=list_missing_topics(ApplicationFacts.model_validate(application)),
+            undrawable_topics=list_undrawable_topics(ApplicationFacts.model_validate(application)),
             next_attempt=classify_next_attempt(used_count=used_count, credit_count=credit_count),
         )
         for application, fund, logo_id, website, used_count, credit_count in rows

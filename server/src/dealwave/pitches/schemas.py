@@ -9,7 +9,7 @@ from dealwave.applications.schemas import ApplicationCard
 from dealwave.core.pagination import MAX_PAGE_SIZE, Page
 from dealwave.core.schemas import Amount, Schema, WebUrl
 from dealwave.pitches.models import PitchFailure, PitchState, PitchStep
-from dealwave.pitches.storyboard import PitchTopic
+from dealwave.pitches.omissions import PitchTopic
 
 
 def require_https(url: str) -> str:
@@ -79,6 +79,7 @@ class PitchApplication(Schema):
     website: str | None
     logo_url: str | None
     missing_topics: list[PitchTopic]
+    undrawable_topics: list[PitchTopic]
     next_attempt: PitchAttemptKind
 
 

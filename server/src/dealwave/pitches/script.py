@@ -14,8 +14,8 @@ MIN_TAGLINE_WORD_COUNT = 3
 MIN_STATEMENT_LENGTH = 30
 MAX_STATEMENT_LENGTH = 130
 TITLE_SEPARATOR = re.compile(r"\s[-–—·•]\s|:\s|\|")
-# Three word characters before the full stop exclude abbreviations such as "U.S." and "e.g.".
-SENTENCE_END = re.compile(r"\w{3}[.!?](?=\s)")
+# The lookbehinds exclude abbreviations such as "U.S.", "e.g.", "Dr." and "vs.".
+SENTENCE_END = re.compile(r"(?<!\b\w)(?<!\b[A-Z][a-z])(?<!\bvs)[.!?](?= [^a-z])")
 WORD_OR_NUMBER = re.compile(r"[$€£]?\d+(?:[.,]\d+)*[\w%]*|\w+")
 
 
@@ -25,14 +25,16 @@ class PitchScript(BaseModel):
     use_of_funds: str | None
 
 
+def extract_opening_sentence(source_text: str | None) -> str:
+    text = " ".join((source_text or "").split())
+    sentence_end = SENTENCE_END.search(text, MIN_STATEMENT_LENGTH)
+    return text[: sentence_end.end()] if sentence_end else text
+
+
 def extract_statement(source_text: str | None) -> str | None:
     """Return the opening sentence of `source_text`, short enough to read within one scene."""
-    text = clean_text(source_text)
-    if text is None:
-        return None
-    if sentence_end := SENTENCE_END.search(text, MIN_STATEMENT_LENGTH):
-        text = text[: sentence_end.end()]
-    return clean_text(shorten(text, MAX_STATEMENT_LENGTH, placeholder="…"))
+    sentence = extract_opening_sentence(source_text)
+    return clean_text(shorten(sentence, MAX_STATEMENT_LENGTH, placeholder="…"))
 
 
 def extract_tagline(title: str | None, name: str) -> str | None:

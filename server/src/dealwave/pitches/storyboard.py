@@ -1,7 +1,6 @@
 """Chooses the scenes of a pitch. A scene without data is skipped."""
 
 from dataclasses import replace
-from enum import StrEnum
 
 import httpx
 
@@ -20,20 +19,18 @@ from dealwave.pitches.video.scenes import (
     TractionScene,
 )
 from dealwave.pitches.video.typography import clean_text
-from dealwave.scoring.facts import ROUND_LABELS, ApplicationFacts, TeamMember
+from dealwave.scoring.facts import ROUND_LABELS, ApplicationFacts, ProductStage, TeamMember
 
 TARGET_SCENE_COUNT = 5
 MIN_PLANNED_DURATION_SEC = 11
 MAX_FIGURE_COUNT = 2
 MAX_FIGURE_LENGTH = 12
 MAX_PERSON_COUNT = 3
-
-
-class PitchTopic(StrEnum):
-    DESCRIPTION = "description"
-    TRACTION = "traction"
-    TEAM = "team"
-    ASK = "ask"
+PRODUCT_STATEMENTS: dict[ProductStage | None, str] = {
+    ProductStage.PROTOTYPE: "We have built a prototype.",
+    ProductStage.BETA: "Our product is in beta.",
+    ProductStage.LIVE: "Our product is live.",
+}
 
 
 def join_details(*parts: str | None) -> str | None:
@@ -79,7 +76,9 @@ def build_team_scene(facts: ApplicationFacts) -> TeamScene | None:
 def build_ask_scene(facts: ApplicationFacts, use_of_funds: str | None) -> AskScene | None:
     amount = facts.ask_amount or facts.round_size
     if not amount:
-        return None
+        if facts.round is None:
+            return None
+        return AskScene(Figure("Raising", ROUND_LABELS[facts.round]), None, use_of_funds)
     heading = "The ask" if facts.ask_amount else "Raising"
     label = f"{heading} · {ROUND_LABELS[facts.round]}" if facts.round else heading
     note, round_share = None, None
@@ -96,6 +95,7 @@ def build_supplementary_scenes(facts: ApplicationFacts) -> list[StatementScene]:
         "Why us": facts.advantage,
         "The market": facts.market,
         "How we earn": facts.business_model,
+        "Where we are": PRODUCT_STATEMENTS.get(facts.product_stage),
     }
     return [
         StatementScene(label, statement)
@@ -104,25 +104,15 @@ def build_supplementary_scenes(facts: ApplicationFacts) -> list[StatementScene]:
     ]
 
 
-def list_missing_topics(facts: ApplicationFacts) -> list[PitchTopic]:
-    content_by_topic = {
-        PitchTopic.DESCRIPTION: extract_statement(facts.description),
-        PitchTopic.TRACTION: build_traction_scene(facts),
-        PitchTopic.TEAM: build_team_scene(facts),
-        PitchTopic.ASK: build_ask_scene(facts, use_of_funds=None),
-    }
-    return [topic for topic, content in content_by_topic.items() if content is None]
-
-
 def stretch_to_minimum_duration(scenes: list[Scene]) -> list[Scene]:
     factor = max(1, MIN_PLANNED_DURATION_SEC / sum(scene.duration_sec for scene in scenes))
     return [replace(scene, duration_sec=scene.duration_sec * factor) for scene in scenes]
 
 
 def build_storyboard(facts: ApplicationFacts, script: PitchScript, website_url: str) -> list[Scene]:
-    domain = httpx.URL(website_url).host.removeprefix("www.")
-    name = clean_text(facts.name)
-    location = facts.city or COUNTRY_NAMES.get(facts.country or "")
+    domain = clean_text(httpx.URL(website_url).host.removeprefix("www."))
+    name = clean_text(facts.name) or domain
+    location = clean_text(facts.city) or COUNTRY_NAMES.get(facts.country or "")
     opening: list[Scene] = [IntroScene(name, script.tagline, join_details(facts.sector, location))]
     if script.description:
         opening.append(StatementScene("What we do", script.description))
@@ -130,7 +120,7 @@ def build_storyboard(facts: ApplicationFacts, script: PitchScript, website_url: 
         build_traction_scene(facts),
         build_team_scene(facts),
         build_ask_scene(facts, script.use_of_funds),
-        ClosingScene(clean_text(domain)),
+        ClosingScene(domain),
     )
     ending = [scene for scene in candidates if scene is not None]
     missing_count = max(0, TARGET_SCENE_COUNT - len(opening) - len(ending))

@@ -25,6 +25,7 @@ function buildApplication(overrides = {}) {
     website: 'https://acme.example',
     logoUrl: '/media/logo.png',
     missingTopics: [],
+    undrawableTopics: [],
     nextAttempt: 'free',
     ...overrides,
   };
@@ -79,6 +80,25 @@ describe('form', () => {
       website: 'https://acme.example',
       logoUploadId: null,
     });
+  });
+
+  it('names the topics that the application lacks', async () => {
+    await renderPitchScreen({applications: [buildApplication({missingTopics: ['team', 'ask']})]});
+
+    expect(await screen.findByText(/has nothing on: team, the ask/)).toBeOnTheScreen();
+  });
+
+  it('says why the company name cannot be shown', async () => {
+    await renderPitchScreen({applications: [buildApplication({undrawableTopics: ['name']})]});
+
+    expect(await screen.findByText(/only Latin.*web address is shown instead/)).toBeOnTheScreen();
+  });
+
+  it('promises no free video without an application', async () => {
+    await renderPitchScreen({applications: []});
+
+    await screen.findByText('No application to pitch yet');
+    expect(screen.queryByText('First one is free')).toBeNull();
   });
 
   it('disables Generate without consent', async () => {

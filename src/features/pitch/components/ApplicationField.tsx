@@ -1,21 +1,12 @@
-import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import type {PitchApplication} from '@core/api/generated';
-import {
-  Button,
-  Callout,
-  FieldFrame,
-  ListRow,
-  Logo,
-  OptionSheet,
-  RowGroup,
-} from '@shared/components';
+import {FieldFrame, ListRow, Logo, OptionSheet, RowGroup} from '@shared/components';
 import {useDisclosure} from '@shared/hooks/useDisclosure';
-import {useTheme} from '@shared/hooks/useTheme';
 
 import {describeApplication} from '../services/applicationText';
+import {OmissionsNotice} from './OmissionsNotice';
 
 interface ApplicationFieldProps {
   applications: PitchApplication[];
@@ -29,10 +20,7 @@ export function ApplicationField({
   onSelect,
 }: ApplicationFieldProps): ReactElement {
   const {t} = useTranslation('pitch');
-  const {tw} = useTheme();
-  const navigation = useNavigation();
   const {isOpen, onOpen, onClose} = useDisclosure();
-  const topics = selected.missingTopics.map(topic => t(`form.topics.${topic}`)).join(', ');
 
   return (
     <FieldFrame label={t('form.application')}>
@@ -44,20 +32,7 @@ export function ApplicationField({
           onPress={applications.length > 1 ? onOpen : undefined}
         />
       </RowGroup>
-      {topics !== '' && (
-        <Callout
-          tone="warning"
-          title={t('form.missingTitle')}
-          message={t('form.missing', {topics})}>
-          <Button
-            isCompact
-            variant="secondary"
-            label={t('form.openApplication')}
-            onPress={() => navigation.navigate('FounderApplication', {applicationId: selected.id})}
-            style={tw`mt-1.5 self-start`}
-          />
-        </Callout>
-      )}
+      <OmissionsNotice application={selected} />
       <OptionSheet
         isOpen={isOpen}
         onClose={onClose}

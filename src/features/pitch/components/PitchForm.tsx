@@ -90,9 +90,7 @@ function PitchFields({
           selected={application}
           onSelect={selectApplication}
         />
-        <Hint id="pitch" title={t('hints.pitch.title')} body={t('hints.pitch.body')}>
-          <LogoField form={form} application={application} />
-        </Hint>
+        <LogoField form={form} application={application} />
         <FormTextField
           control={form.control}
           name="website"
@@ -115,13 +113,15 @@ function PitchFields({
         {uploadProgress !== null && (
           <ProgressBar progress={uploadProgress} label={t('form.uploading')} />
         )}
-        <Button
-          icon="sparkles"
-          label={t('form.generate')}
-          disabled={isOffline || !hasConsent}
-          isLoading={isSubmitting}
-          onPress={needsPayment ? paidNotice.onOpen : form.handleSubmit(submitValues)}
-        />
+        <Hint id="pitch" title={t('hints.pitch.title')} body={t('hints.pitch.body')}>
+          <Button
+            icon="sparkles"
+            label={t('form.generate')}
+            disabled={isOffline || !hasConsent}
+            isLoading={isSubmitting}
+            onPress={needsPayment ? paidNotice.onOpen : form.handleSubmit(submitValues)}
+          />
+        </Hint>
       </ScreenFooter>
       <PaidAttemptSheet options={options} isOpen={paidNotice.isOpen} onClose={paidNotice.onClose} />
     </>

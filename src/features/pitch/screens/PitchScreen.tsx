@@ -19,13 +19,16 @@ export function PitchScreen(): ReactElement {
 
   useEffect(() => setSelectedId(undefined), [latestPitch?.id]);
 
+  const hasFreeAttempt = optionsQuery.data?.applications.some(
+    ({nextAttempt}) => nextAttempt === 'free',
+  );
   const badge = shownPitch ? (
     <Badge
       tone={shownPitch.playback ? 'success' : 'primary'}
       label={t(`states.${shownPitch.state}`)}
     />
   ) : (
-    <Badge tone="success" label={t('attempts.free')} />
+    hasFreeAttempt && <Badge tone="success" label={t('attempts.free')} />
   );
 
   return (

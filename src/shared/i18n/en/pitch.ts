@@ -37,16 +37,27 @@ export const pitch = {
     website: 'Website',
     websitePlaceholder: 'https://yourcompany.com',
     websiteInvalid: 'Enter an https address, such as https://yourcompany.com.',
-    missingTitle: 'Your video could say more',
-    missing:
-      'This application has nothing on: {{topics}}. Add it first, or those scenes are left out.',
-    topics: {description: 'what you do', traction: 'traction', team: 'team', ask: 'the ask'},
-    openApplication: 'Open the application',
     generate: 'Generate',
     consentTitle: 'Video pitches use AI',
     consent: 'Turn on AI features to generate one. You can turn them off again in Settings.',
     reviewConsent: 'Review and turn on',
     offline: 'Connect to the internet to generate a video.',
+  },
+  omissions: {
+    title: 'Your video could say more',
+    missing:
+      'This application has nothing on: {{topics}}. Add it first, or those scenes are left out.',
+    undrawable:
+      'Videos can show only Latin, Greek and Cyrillic letters, so text in another script is left out of: {{topics}}.',
+    undrawableName: 'Your web address is shown instead of the name.',
+    topics: {
+      name: 'company name',
+      description: 'what you do',
+      traction: 'traction',
+      team: 'team',
+      ask: 'the ask',
+    },
+    openApplication: 'Open the application',
   },
   progress: {
     title: 'Making your video',

@@ -1,5 +1,6 @@
 """Glyph coverage, line breaking and text masks for the bundled Inter font."""
 
+import re
 import unicodedata
 from bisect import bisect_left
 from dataclasses import dataclass
@@ -13,6 +14,8 @@ from PIL.ImageFont import FreeTypeFont
 FontWeight = Literal["Medium", "SemiBold", "Bold"]
 
 UNASSIGNED_CHARACTER = "\U0010ffff"
+# What remains of "for farms 🌾." once the emoji is dropped.
+SPACE_BEFORE_PUNCTUATION = re.compile(r" (?=[,.](?!\S))")
 COVERAGE_FONT_SIZE_PX = 24
 FONT_SIZE_STEP_PX = 2
 # A mask is taller than its line, to hold the accents of capitals and the descenders.
@@ -47,17 +50,21 @@ def has_glyph(character: str) -> bool:
     return draw_text_mask(character, font) != draw_text_mask(UNASSIGNED_CHARACTER, font)
 
 
+def has_unsupported_letters(text: str) -> bool:
+    """True when the font lacks a letter or digit of `text`."""
+    return not all(map(has_glyph, filter(str.isalnum, unicodedata.normalize("NFC", text))))
+
+
 def clean_text(text: str | None) -> str | None:
     """Return `text` on one line, without symbols that the font lacks, such as emoji.
 
     Return None when no word remains, or when the font lacks one of its letters or digits.
     """
     characters = unicodedata.normalize("NFC", text or "")
-    alphanumerics = set(filter(str.isalnum, characters))
-    if not alphanumerics or not all(map(has_glyph, alphanumerics)):
+    if not any(map(str.isalnum, characters)) or has_unsupported_letters(characters):
         return None
     drawable_text = "".join(item for item in characters if item.isspace() or has_glyph(item))
-    return " ".join(drawable_text.split())
+    return SPACE_BEFORE_PUNCTUATION.sub("", " ".join(drawable_text.split()))
 
 
 def wrap_words(text: str, font: FreeTypeFont, width_px: float) -> list[str]:
