@@ -202,6 +202,19 @@ describe('applying to another fund', () => {
     await waitFor(() => expect(requests[0].body.documentIds).toEqual([deck.id]));
   });
 
+  it('starts from the passed application that it was opened from', async () => {
+    const passedApplication = buildFounderApplication({stage: 'passed', isDecided: true});
+    const newerApplication = buildFounderApplication({id: 'application-2', name: 'Nimbus'});
+    stubApi('GET /founder/applications', buildPage([newerApplication, passedApplication]));
+    stubApi('GET /founder/applications/:id', passedApplication);
+    const {user} = await renderApp({path: DETAIL_PATH, profile: buildFounder()});
+
+    await user.press(await screen.findByRole('button', {name: 'Apply to another fund'}));
+
+    await screen.findByText('Start from');
+    expect(screen.getByText('Acme')).toBeOnTheScreen();
+  });
+
   it('explains a link that leads to no fund', async () => {
     const fields = {fundLink: 'No fund has this link.'};
     stubApi('GET /founder/fund-by-link', buildErrorResponse(422, 'validation_failed', {fields}));

@@ -37,8 +37,8 @@ export function OpenSections({application}: ApplicationProps): ReactElement {
     <>
       <ScoreCard application={application} />
       <RequestedDocuments application={application} />
-      <ImprovementPlan application={application} />
       <FounderMeetings applicationId={applicationId} />
+      <ImprovementPlan application={application} />
       <SectionHeader title={t('detail.status')} />
       <StatusCard application={application} />
       <OwnDocuments application={application} />

@@ -32,7 +32,7 @@ export function StatusCard({application}: ApplicationProps): ReactElement {
           <Button
             variant="tinted"
             label={t('apply.title')}
-            onPress={() => navigation.navigate('ApplyToFund')}
+            onPress={() => navigation.navigate('ApplyToFund', {sourceApplicationId: id})}
           />
         )}
       </View>

@@ -20,6 +20,7 @@ import {
   TextField,
 } from '@shared/components';
 import {useTheme} from '@shared/hooks/useTheme';
+import type {ScreenProps} from '@shared/types/routes';
 
 import {DocumentChoices} from '../components/DocumentChoices';
 import {NoApplicationsView} from '../components/NoApplicationsView';
@@ -112,14 +113,17 @@ function FundChoiceForm({applications, initialSourceId}: FundChoiceFormProps): R
   );
 }
 
-export function ApplyToFundScreen(): ReactElement {
+export function ApplyToFundScreen({route}: ScreenProps<'ApplyToFund'>): ReactElement {
   const {t} = useTranslation('founder');
   const query = useOwnApplications();
   return (
     <FormLoader header="back" title={t('apply.title')} query={query}>
       {applications =>
         applications[0] ? (
-          <FundChoiceForm applications={applications} initialSourceId={applications[0].id} />
+          <FundChoiceForm
+            applications={applications}
+            initialSourceId={route.params?.sourceApplicationId ?? applications[0].id}
+          />
         ) : (
           <Screen title={t('apply.title')}>
             <NoApplicationsView refetch={query.refetch} />

@@ -4,6 +4,7 @@ import {useTranslation} from 'react-i18next';
 
 import {useInviteCoFounderMutation} from '@core/api/generated';
 import {useFormSubmission} from '@core/api/useFormSubmission';
+import {Hint} from '@core/hints/Hint';
 import {AppText, FormTextField, Screen, ScrollContent, SubmitBar} from '@shared/components';
 import type {ScreenProps} from '@shared/types/routes';
 import {EMAIL_INPUT_PROPS, FORM_RULES} from '@shared/utils/formRules';
@@ -28,18 +29,23 @@ export function InviteCoFounderScreen({route}: ScreenProps<'InviteCoFounder'>): 
         footer={<SubmitBar label={t('coFounders.send')} onSubmit={submitForm} />}>
         <ScrollContent>
           <AppText color="secondary">{t('coFounders.inviteIntro', {name: startupName})}</AppText>
-          <FormTextField
-            {...EMAIL_INPUT_PROPS}
-            autoFocus
-            control={form.control}
-            name="email"
-            rules={FORM_RULES.required}
-            label={t('coFounders.email')}
-            icon="mail"
-            autoComplete="off"
-            enterKeyHint="next"
-            onSubmitEditing={() => form.setFocus('name')}
-          />
+          <Hint
+            id="inviteCoFounder"
+            title={t('hints.inviteCoFounder.title')}
+            body={t('hints.inviteCoFounder.body')}>
+            <FormTextField
+              {...EMAIL_INPUT_PROPS}
+              autoFocus
+              control={form.control}
+              name="email"
+              rules={{...FORM_RULES.required, ...FORM_RULES.email}}
+              label={t('coFounders.email')}
+              icon="mail"
+              autoComplete="off"
+              enterKeyHint="next"
+              onSubmitEditing={() => form.setFocus('name')}
+            />
+          </Hint>
           <FormTextField
             control={form.control}
             name="name"

@@ -147,6 +147,10 @@ export const founder = {
       title: 'Raise together',
       body: 'Each co-founder signs in with their own email.',
     },
+    inviteCoFounder: {
+      title: 'They need no account yet',
+      body: 'They sign in with a code that we send to this address.',
+    },
   },
   errors: {
     application_decided: 'The fund has decided, so these answers can no longer change.',

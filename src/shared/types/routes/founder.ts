@@ -1,7 +1,7 @@
 export type FounderRoutes = {
   FounderApplication: {applicationId: string};
   FounderApplicationForm: {applicationId: string; field?: string};
-  ApplyToFund: undefined;
+  ApplyToFund: {sourceApplicationId: string} | undefined;
   NewApplicationForm: {
     sourceApplicationId: string;
     fundLink: string;
