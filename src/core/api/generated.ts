@@ -3147,7 +3147,7 @@ export type NotificationReadMarks = {
 export type PassNoteCreate = {
   text: string;
 };
-export type PitchTopic = 'description' | 'traction' | 'team' | 'ask';
+export type PitchTopic = 'name' | 'description' | 'traction' | 'team' | 'ask';
 export type PitchAttemptKind = 'free' | 'credit' | 'payment_required';
 export type PitchApplication = {
   id: string;
@@ -3161,6 +3161,7 @@ export type PitchApplication = {
   website: string | null;
   logoUrl: string | null;
   missingTopics: PitchTopic[];
+  undrawableTopics: PitchTopic[];
   nextAttempt: PitchAttemptKind;
 };
 export type PitchOptions = {
