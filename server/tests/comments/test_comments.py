@@ -136,3 +136,12 @@ async def test_delete_removes_the_mention_notification(
     await manager_client.delete(f"/comments/{comment['id']}")
 
     assert await list_notification_titles(colleague_client) == []
+
+
+async def test_edit_updates_the_mention_notification(manager_client, colleague_client, application):
+    comment = (await post_comment(manager_client, application, "@Colin offer 2M")).json()
+
+    await manager_client.patch(f"/comments/{comment['id']}", json={"text": "@Colin offer 1M"})
+
+    [notification] = (await colleague_client.get("/notifications")).json()["items"]
+    assert notification["body"] == "@Colin offer 1M"

@@ -36,6 +36,12 @@ def test_categories_without_evidence_are_missing():
     assert score_facts().missing_categories == list(Category)
 
 
+def test_exact_fraction_of_a_threshold_loses_no_point():
+    result = score_facts(round="series_a", monthly_growth_percent=9.6)
+
+    assert result.scores[Category.TRACTION] == 24
+
+
 def test_zero_revenue_is_evidence():
     assert Category.TRACTION not in score_facts(monthly_revenue=0).missing_categories
 

@@ -17,6 +17,7 @@ interface CardBadgesProps {
   card: ApplicationCard;
 }
 
+/** In order of importance, because a short deck card shows only the first rows. */
 export function CardBadges({card}: CardBadgesProps): ReactElement {
   const {t} = useTranslation('discover');
   const {tw} = useTheme();
@@ -35,6 +36,9 @@ export function CardBadges({card}: CardBadgesProps): ReactElement {
         <Badge icon="circle-dashed" tone="warning" label={t('badges.limitedData')} />
       )}
       {card.scoreSource === 'platform' && <Badge tone="accent" label={t('badges.platformScore')} />}
+      {previousDecision && (
+        <Badge icon="history" tone="accent" label={t(`badges.appliedBefore.${previousDecision}`)} />
+      )}
       {pitchDurationSec !== null && (
         <TapTarget
           label={t('badges.watchPitch')}
@@ -46,9 +50,6 @@ export function CardBadges({card}: CardBadgesProps): ReactElement {
             label={t('badges.pitch', {duration: formatDuration(Math.round(pitchDurationSec))})}
           />
         </TapTarget>
-      )}
-      {previousDecision && (
-        <Badge icon="history" tone="accent" label={t(`badges.appliedBefore.${previousDecision}`)} />
       )}
       <Badge label={formatTimeAgo(card.createdAt)} />
     </View>

@@ -13,6 +13,7 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {AppText, Icon, Touchable} from '@shared/components';
 import {ELEVATIONS} from '@shared/constants/theme.config';
+import {useFontScale} from '@shared/hooks/useFontScale';
 import {useTheme} from '@shared/hooks/useTheme';
 
 import {useAppDispatch, useAppSelector} from '../store/hooks';
@@ -31,6 +32,7 @@ function UndoCountdown({change}: UndoCountdownProps): ReactElement {
   const {t} = useTranslation();
   const {tw} = useTheme();
   const dispatch = useAppDispatch();
+  const maxNameLength = Math.round(MAX_NAME_LENGTH / useFontScale());
   const isPass = change.stage === 'passed';
   const headerOverlap = isPass && change.canCoverHeader ? REASON_ROW_HEIGHT : 0;
   const top = useSafeAreaInsets().top + HEADER_HEIGHT - headerOverlap;
@@ -66,7 +68,7 @@ function UndoCountdown({change}: UndoCountdownProps): ReactElement {
         />
         <AppText variant="caption" color="onFill" style={tw`flex-1 py-2.5`}>
           <AppText variant="caption" weight="semibold" color="onFill">
-            {truncate(change.card.name, {length: MAX_NAME_LENGTH, omission: '…'})}
+            {truncate(change.card.name, {length: maxNameLength, omission: '…'})}
           </AppText>{' '}
           {outcome}
         </AppText>

@@ -23,9 +23,9 @@ export function ComposerInput({label, ...inputProps}: ComposerInputProps): React
   return (
     <View
       style={tw`max-h-33 flex-1 overflow-hidden rounded-[22px] border border-border bg-background`}>
-      {/* This invisible copy sets the height, which also follows a restored or cleared draft. */}
+      {/* This invisible copy sets the height, which also follows the placeholder and a restored draft. */}
       <AppText aria-hidden numberOfLines={5} style={[textStyle, tw`opacity-0`]}>
-        {`${inputProps.value}\u200B`}
+        {`${inputProps.value || label}\u200B`}
       </AppText>
       <Input
         multiline

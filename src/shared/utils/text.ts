@@ -1,7 +1,10 @@
 import sumBy from 'lodash-es/sumBy';
 
+const PUNCTUATION_PATTERN = /[&+/|()"“”'‘’.,\-–—]/g;
+
+/** Skips punctuation, so that "Birch & Søn" gives "BS". */
 export function getInitials(name: string): string {
-  const words = name.trim().split(/\s+/).slice(0, 2);
+  const words = name.replace(PUNCTUATION_PATTERN, '').trim().split(/\s+/).slice(0, 2);
   return words.map(word => Array.from(word)[0]?.toUpperCase()).join('');
 }
 

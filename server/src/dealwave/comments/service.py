@@ -3,7 +3,7 @@
 from itertools import chain
 from uuid import UUID
 
-from sqlalchemy import delete, select
+from sqlalchemy import ColumnElement, and_, delete, select, update
 
 from dealwave.accounts.models import User
 from dealwave.accounts.service import select_members
@@ -39,6 +39,14 @@ async def list_comments(
 
 def build_mention_key(comment: Comment) -> str:
     return f"mention:{comment.id}"
+
+
+def match_mention_notifications(comment: Comment) -> ColumnElement[bool]:
+    """They quote the comment and are emailed while unread, so they follow its changes."""
+    return and_(
+        Notification.application_id == comment.application_id,
+        Notification.deduplication_key == build_mention_key(comment),
+    )
 
 
 async def record_mentions(
@@ -115,6 +123,8 @@ async def update_comment(
     if comment.text != text:
         comment.text = text
         comment.edited_at = get_current_time()
+        notifications = update(Notification).where(match_mention_notifications(comment))
+        await session.execute(notifications.values(body=truncate_text(text)))
         await record_mentions(session, comment, author=user, application=application)
         await publish_application(session, application)
     return comment
@@ -123,8 +133,6 @@ async def update_comment(
 async def delete_comment(session: DatabaseSession, *, user: User, comment_id: UUID) -> None:
     comment, application = await lock_own_comment(session, user=user, comment_id=comment_id)
     await session.delete(comment)
-    # Its notifications quote the comment, and unread ones would still be emailed.
-    notifications = delete(Notification).filter_by(application_id=application.id)
-    await session.execute(notifications.filter_by(deduplication_key=build_mention_key(comment)))
+    await session.execute(delete(Notification).where(match_mention_notifications(comment)))
     application.comment_count -= 1
     await publish_application(session, application)

@@ -7,6 +7,7 @@ from dealwave.scoring.facts import DocumentKind
 
 NOT_PROVIDED = "Not provided"
 FULL_ANSWER_LENGTH = 80
+FRACTION_DIGIT_COUNT = 9
 
 
 class Category(StrEnum):
@@ -43,7 +44,9 @@ class Criterion:
 
     def award_points(self, fraction: float, evidence: str) -> None:
         """Award `fraction` of `max_points`, clamped to 0..1 and rounded down."""
-        self.points = int(self.max_points * min(max(fraction, 0), 1))
+        exact_points = self.max_points * min(max(fraction, 0), 1)
+        # In floating point, 30 * (9.6 / 12) is just below 24.
+        self.points = int(round(exact_points, FRACTION_DIGIT_COUNT))
         self.evidence = evidence
 
 

@@ -5,15 +5,24 @@ import type {ApplicationCard} from '@core/api/generated';
 import {describeCompany} from '@core/applications/cardText';
 import {useOpenUrl} from '@core/toasts/useOpenUrl';
 import {AppText, Logo, Touchable} from '@shared/components';
+import {MAX_FONT_SCALE} from '@shared/constants/theme.config';
 import {useTheme} from '@shared/hooks/useTheme';
 
 import {formatWebAddress} from '../services/webAddress';
 import {LeadPicker} from './LeadPicker';
 import {StagePicker} from './StagePicker';
 
-const MAX_LARGE_TITLE_LENGTH = 18;
+const MAX_TITLE_NAME_LENGTH = 18;
+const MAX_HEADING_NAME_LENGTH = 40;
 /** Extends the 18-point link to a 44-point target. */
 const LINK_HIT_SLOP = 13;
+
+function getNameVariant({length}: string): 'title' | 'heading' | 'subheading' {
+  if (length <= MAX_TITLE_NAME_LENGTH) {
+    return 'title';
+  }
+  return length <= MAX_HEADING_NAME_LENGTH ? 'heading' : 'subheading';
+}
 
 interface ApplicationHeaderProps {
   card: ApplicationCard;
@@ -23,6 +32,7 @@ interface ApplicationHeaderProps {
 export function ApplicationHeader({card, website}: ApplicationHeaderProps): ReactElement {
   const {tw} = useTheme();
   const openUrl = useOpenUrl();
+  const nameVariant = getNameVariant(card.name);
   const company = describeCompany(card);
   return (
     <>
@@ -31,7 +41,9 @@ export function ApplicationHeader({card, website}: ApplicationHeaderProps): Reac
         <View style={tw`flex-1`}>
           <AppText
             role="heading"
-            variant={card.name.length > MAX_LARGE_TITLE_LENGTH ? 'heading' : 'title'}>
+            variant={nameVariant}
+            weight="bold"
+            maxFontSizeMultiplier={nameVariant === 'title' ? 1 : MAX_FONT_SCALE}>
             {card.name}
           </AppText>
           <View style={tw`flex-row flex-wrap gap-x-2`}>

@@ -4,6 +4,7 @@ import {View} from 'react-native';
 
 import type {CommentItem} from '@core/api/generated';
 import {operationRetried} from '@core/offlineQueue/queueSlice';
+import {selectSyncState} from '@core/offlineQueue/syncState';
 import {useCurrentUser} from '@core/session/useCurrentUser';
 import {useMember} from '@core/session/useFund';
 import {useAppDispatch, useAppSelector} from '@core/store/hooks';
@@ -43,8 +44,9 @@ export function CommentCard({comment, onOpenMenu}: CommentCardProps): ReactEleme
   const isOwn = useCurrentUser().id === comment.authorId;
   const author = useMember(comment.authorId) ?? {name: t('common:unknownColleague')};
   const operation = useAppSelector(state => selectCommentOperations(state, comment.id)[0]);
-  const status = operation
-    ? t(operation.hasFailed ? 'comments.failed' : 'comments.pending')
+  const syncState = useAppSelector(state => selectSyncState(state, operation));
+  const status = syncState
+    ? t(`comments.${syncState}`)
     : joinDetails(formatTimeAgo(comment.createdAt), comment.editedAt && t('comments.edited'));
 
   return (

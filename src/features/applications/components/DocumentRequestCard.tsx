@@ -78,14 +78,16 @@ export function DocumentRequestCard({request}: DocumentRequestCardProps): ReactE
   const note = request.reviewNote ?? request.note;
   return (
     <Card style={tw`gap-2`}>
-      <View style={tw`flex-row items-start gap-3`}>
-        <View style={tw`flex-1`}>
-          <AppText weight="semibold">{request.name}</AppText>
-          <AppText variant="caption" color="secondary">
-            {joinDetails(requester?.name, formatTimeAgo(request.createdAt))}
+      <View>
+        <View style={tw`flex-row items-start gap-3`}>
+          <AppText weight="semibold" style={tw`flex-1`}>
+            {request.name}
           </AppText>
+          <Badge tone={STATUS_TONES[status]} label={t(`requests.statuses.${status}`)} />
         </View>
-        <Badge tone={STATUS_TONES[status]} label={t(`requests.statuses.${status}`)} />
+        <AppText variant="caption" color="secondary">
+          {joinDetails(requester?.name, formatTimeAgo(request.createdAt))}
+        </AppText>
       </View>
       {note !== null && <AppText>{note}</AppText>}
       {request.file && (

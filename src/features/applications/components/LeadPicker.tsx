@@ -10,6 +10,7 @@ import {useAppDispatch} from '@core/store/hooks';
 import {useToast} from '@core/toasts/useToast';
 import {Avatar, Icon, IconTile, OptionSheet} from '@shared/components';
 import {useDisclosure} from '@shared/hooks/useDisclosure';
+import {useTheme} from '@shared/hooks/useTheme';
 import {joinDetails} from '@shared/utils/text';
 
 import {PickerButton} from './PickerButton';
@@ -20,6 +21,7 @@ interface LeadPickerProps {
 
 export function LeadPicker({card}: LeadPickerProps): ReactElement {
   const {t} = useTranslation(['applications', 'common']);
+  const {tw} = useTheme();
   const dispatch = useAppDispatch();
   const {showError} = useToast();
   const sheet = useDisclosure();
@@ -66,6 +68,7 @@ export function LeadPicker({card}: LeadPickerProps): ReactElement {
           )
         }
         isLoading={isLoading}
+        style={tw`shrink`}
         onPress={sheet.onOpen}
       />
       <OptionSheet

@@ -1,5 +1,5 @@
 import type {ReactElement, ReactNode} from 'react';
-import {ActivityIndicator} from 'react-native';
+import {ActivityIndicator, type StyleProp, type ViewStyle} from 'react-native';
 
 import {AppText, Icon, Touchable} from '@shared/components';
 import {useTheme} from '@shared/hooks/useTheme';
@@ -10,6 +10,7 @@ interface PickerButtonProps {
   value: string;
   leading: ReactNode;
   isLoading?: boolean;
+  style?: StyleProp<ViewStyle>;
   onPress: () => void;
 }
 
@@ -18,6 +19,7 @@ export function PickerButton({
   value,
   leading,
   isLoading = false,
+  style,
   onPress,
 }: PickerButtonProps): ReactElement {
   const {colors, tw} = useTheme();
@@ -26,7 +28,10 @@ export function PickerButton({
       aria-label={`${label}: ${value}`}
       aria-busy={isLoading}
       onPress={onPress}
-      style={tw`min-h-11 min-w-[42%] shrink grow flex-row items-center gap-2 rounded-[14px] border border-border bg-surface px-2.5`}>
+      style={[
+        tw`min-h-11 min-w-[42%] grow flex-row items-center gap-2 rounded-[14px] border border-border bg-surface px-2.5`,
+        style,
+      ]}>
       {leading}
       <AppText weight="semibold" numberOfLines={1} style={tw`shrink grow`}>
         {value}

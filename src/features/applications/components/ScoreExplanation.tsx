@@ -4,10 +4,15 @@ import {View} from 'react-native';
 
 import type {Category, CategoryExplanation} from '@core/api/generated';
 import {AppText, Icon, ProgressBar, Touchable} from '@shared/components';
+import {useFontScale} from '@shared/hooks/useFontScale';
 import {useTheme} from '@shared/hooks/useTheme';
 import {getScoreTone} from '@shared/utils/scores';
 
 import {CriterionList} from './CriterionList';
+
+// Fixed columns keep the bars of all rows aligned.
+const LABEL_WIDTH = 92;
+const SCORE_WIDTH = 30;
 
 interface CategoryRowProps {
   explanation: CategoryExplanation;
@@ -18,6 +23,7 @@ interface CategoryRowProps {
 function CategoryRow({explanation, isExpanded, onPress}: CategoryRowProps): ReactElement {
   const {t} = useTranslation();
   const {tw} = useTheme();
+  const fontScale = useFontScale();
   const {category, score, isProvided} = explanation;
   const label = t(`categories.${category}`);
   return (
@@ -26,7 +32,7 @@ function CategoryRow({explanation, isExpanded, onPress}: CategoryRowProps): Reac
       aria-expanded={isExpanded}
       onPress={onPress}
       style={tw`min-h-11.5 flex-row items-center gap-2.5`}>
-      <AppText weight="semibold" style={tw`min-w-24`}>
+      <AppText weight="semibold" style={{minWidth: LABEL_WIDTH * fontScale}}>
         {label}
       </AppText>
       {isProvided ? (
@@ -36,7 +42,10 @@ function CategoryRow({explanation, isExpanded, onPress}: CategoryRowProps): Reac
             color={`${getScoreTone(score)}Fill`}
             style={tw`flex-1`}
           />
-          <AppText isTabular weight="semibold" style={tw`min-w-7.5 text-right`}>
+          <AppText
+            isTabular
+            weight="semibold"
+            style={[tw`text-right`, {minWidth: SCORE_WIDTH * fontScale}]}>
             {score}
           </AppText>
         </>

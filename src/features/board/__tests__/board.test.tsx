@@ -179,6 +179,15 @@ it("shows only the user's own cards under Mine", async () => {
   await waitFor(() => expect(listColumnNames('New')).toEqual(['Ledgerly']));
 });
 
+it('counts every passed application under Mine, as the Passed screen lists them', async () => {
+  const {user} = await renderBoard([VOLTGRID, buildCard({stage: 'passed'})]);
+
+  await user.press(screen.getByText('Mine'));
+
+  expect(await screen.findByText('New 0')).toBeOnTheScreen();
+  expect(screen.getByText('Passed 1')).toBeOnTheScreen();
+});
+
 it('shares its filters with the cards', async () => {
   const {user} = await renderBoard([VOLTGRID, {...LEDGERLY, scoreTotal: 40}]);
   await user.press(screen.getByLabelText('Filter'));

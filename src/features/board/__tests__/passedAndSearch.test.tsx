@@ -33,7 +33,7 @@ async function searchFor(text, reply) {
   const requests = stubApi('GET /search', reply);
   const {user} = await renderApp({path: 'search'});
   await user.paste(await screen.findByLabelText('Search applications'), text);
-  return requests;
+  return {requests, user};
 }
 
 describe('Passed', () => {
@@ -108,7 +108,7 @@ describe('Search', () => {
   });
 
   it('sends special characters unchanged', async () => {
-    const requests = await searchFor(' 100% "R&D" ', {items: []});
+    const {requests} = await searchFor(' 100% "R&D" ', {items: []});
 
     await waitFor(() => expect(requests[0]?.query).toEqual({text: '100% "R&D"'}));
   });
@@ -117,5 +117,15 @@ describe('Search', () => {
     await searchFor('xylophone', {items: [], hasMore: false, isApproximate: true});
 
     expect(await screen.findByText('No results')).toBeOnTheScreen();
+  });
+
+  it('adds a deal that is named after a search without results', async () => {
+    const requests = stubApi('POST /deals', buildCard());
+    const {user} = await searchFor('Xylo Labs', {items: [], hasMore: false, isApproximate: true});
+    await user.press(await screen.findByRole('button', {name: 'Add a deal'}));
+
+    await user.press(await screen.findByRole('button', {name: 'Add deal'}));
+
+    await waitFor(() => expect(requests[0]?.body.facts.name).toBe('Xylo Labs'));
   });
 });

@@ -27,8 +27,10 @@ function BoardCardView({card, nextMeetingTime}: BoardCardProps): ReactElement {
     <Card style={tw`gap-2 p-3`}>
       <CompanyRow card={card} subtitle={joinDetails(card.sector, ask)} />
       {/* The gap leaves room for the Move button, which is drawn over the card. */}
-      <View style={tw`flex-row items-center justify-between gap-11 pr-1.5`}>
-        <Badge {...status} />
+      <View style={tw`flex-row items-end justify-between gap-11 pr-1.5`}>
+        <View style={tw`min-h-7 shrink justify-center`}>
+          <Badge {...status} />
+        </View>
         {lead ? (
           <Avatar person={lead} />
         ) : (

@@ -25,7 +25,7 @@ export function CompanyRow({card, subtitle, badge}: CompanyRowProps): ReactEleme
           {badge ? <View>{badge}</View> : null}
         </View>
         {subtitle !== '' && (
-          <AppText variant="caption" color="secondary" numberOfLines={1}>
+          <AppText variant="caption" color="secondary" numberOfLines={2}>
             {subtitle}
           </AppText>
         )}

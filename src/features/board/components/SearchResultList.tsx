@@ -77,7 +77,10 @@ export function SearchResultList({text}: SearchResultListProps): ReactElement {
               icon="search-x"
               title={t('search.emptyTitle')}
               message={t('search.emptyMessage', {text})}>
-              <Button label={t('addDeal')} onPress={() => navigation.navigate('DealForm')} />
+              <Button
+                label={t('addDeal')}
+                onPress={() => navigation.navigate('DealForm', {name: text})}
+              />
             </EmptyView>
           }
           keyboardDismissMode="on-drag"

@@ -6,13 +6,15 @@ import {useAnimatedReaction} from 'react-native-reanimated';
 import {scheduleOnRN} from 'react-native-worklets';
 
 import type {BoardSummary, Stage} from '@core/api/generated';
-import {countApplications} from '@core/applications/useBoardSummary';
+import {countApplications, useBoardSummary} from '@core/applications/useBoardSummary';
 import {Hint} from '@core/hints/Hint';
 import {Chip} from '@shared/components';
 import {useTheme} from '@shared/hooks/useTheme';
 
 import type {BoardScroll} from '../hooks/useBoardScroll';
 import {BOARD_STAGES, getColumnIndex} from '../services/boardLayout';
+
+const NO_FILTERS = {};
 
 interface StageChipsProps {
   summary: BoardSummary | undefined;
@@ -24,6 +26,8 @@ export function StageChips({summary, scroll}: StageChipsProps): ReactElement {
   const {tw} = useTheme();
   const navigation = useNavigation();
   const {layout, scrollX, scrollToColumn} = scroll;
+  // The Passed screen ignores the board's filters.
+  const unfilteredSummary = useBoardSummary(NO_FILTERS);
   const rowRef = useRef<ScrollView>(null);
   const [selectedIndex, setSelectedIndex] = useState(0);
 
@@ -43,10 +47,10 @@ export function StageChips({summary, scroll}: StageChipsProps): ReactElement {
     }
   }, [selectedIndex]);
 
-  function getLabel(stage: Stage): string {
+  function getLabel(stage: Stage, stageSummary: BoardSummary | undefined): string {
     const stageName = t(`common:stages.${stage}`);
-    return summary
-      ? t('stageCount', {stage: stageName, count: countApplications(summary, stage)})
+    return stageSummary
+      ? t('stageCount', {stage: stageName, count: countApplications(stageSummary, stage)})
       : stageName;
   }
 
@@ -60,7 +64,7 @@ export function StageChips({summary, scroll}: StageChipsProps): ReactElement {
         {BOARD_STAGES.map((stage, index) => (
           <Chip
             key={stage}
-            label={getLabel(stage)}
+            label={getLabel(stage, summary)}
             isSelected={index === selectedIndex}
             onPress={() => scrollToColumn(index)}
             style={tw`px-2.5`}
@@ -68,7 +72,7 @@ export function StageChips({summary, scroll}: StageChipsProps): ReactElement {
         ))}
         <Chip
           icon="archive"
-          label={getLabel('passed')}
+          label={getLabel('passed', unfilteredSummary)}
           onPress={() => navigation.navigate('Passed')}
           style={tw`px-2.5`}
         />

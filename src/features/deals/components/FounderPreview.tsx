@@ -27,6 +27,9 @@ export function FounderPreview({deal}: FounderPreviewProps): ReactElement {
             title={name}
             subtitle={t('invite.score')}
             leading={<Logo name={name} url={deal.logoUrl} size={44} />}
+          />
+          <ListRow
+            title={t('invite.status')}
             trailing={<Badge tone="primary" label={t(`founder:statuses.${deal.stage}`)} />}
           />
         </RowGroup>

@@ -16,12 +16,13 @@ import {FormLoader} from '../components/FormLoader';
 import {useDuplicateConfirmation} from '../hooks/useDuplicateConfirmation';
 import {EMPTY_FACTS} from '../services/factsForm';
 
-type NewDealProps = Pick<ScreenProps<'DealForm'>, 'navigation'>;
+type NewDealProps = ScreenProps<'DealForm'>;
 
-function NewDeal({navigation}: NewDealProps): ReactElement {
+function NewDeal({navigation, route}: NewDealProps): ReactElement {
   const {t} = useTranslation('deals');
   const {showToast} = useToast();
   const [id] = useState(createId);
+  const initialName = route.params?.name ?? '';
   const fundQuery = useGetFundQuery();
   const confirmDuplicate = useDuplicateConfirmation(id);
   const [createDeal] = useCreateDealMutation();
@@ -31,7 +32,7 @@ function NewDeal({navigation}: NewDealProps): ReactElement {
         <DealEditor
           applicationId={id}
           deal={{
-            facts: {...EMPTY_FACTS, currency},
+            facts: {...EMPTY_FACTS, name: initialName, currency},
             logoUrl: null,
             contactName: null,
             contactEmail: null,
@@ -41,7 +42,9 @@ function NewDeal({navigation}: NewDealProps): ReactElement {
           initialField="name"
           confirmSave={confirmDuplicate}
           saveDeal={update =>
-            createDeal({dealCreate: {...update, id, facts: {currency, ...update.facts}}}).unwrap()
+            createDeal({
+              dealCreate: {...update, id, facts: {name: initialName, currency, ...update.facts}},
+            }).unwrap()
           }
           onSaved={({name}) => {
             showToast(t('form.added', {name}));
@@ -53,7 +56,7 @@ function NewDeal({navigation}: NewDealProps): ReactElement {
   );
 }
 
-interface StoredDealProps extends NewDealProps {
+interface StoredDealProps extends Pick<NewDealProps, 'navigation'> {
   applicationId: string;
 }
 
@@ -86,5 +89,5 @@ export function DealFormScreen({navigation, route}: ScreenProps<'DealForm'>): Re
   if (applicationId) {
     return <StoredDeal applicationId={applicationId} navigation={navigation} />;
   }
-  return <NewDeal navigation={navigation} />;
+  return <NewDeal navigation={navigation} route={route} />;
 }

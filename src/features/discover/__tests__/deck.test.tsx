@@ -215,3 +215,12 @@ it('remembers the mode that a link set after a restart', async () => {
 
   expect(await screen.findByRole('tab', {name: 'Feed'})).toBeSelected();
 });
+
+it('offers a fund without applications to add its first deal', async () => {
+  stubDealFlow([]);
+  const {user} = await renderApp({path: 'discover'});
+
+  await user.press(await screen.findByRole('button', {name: 'Add a deal'}));
+
+  expect(await screen.findByLabelText('Company name')).toBeOnTheScreen();
+});

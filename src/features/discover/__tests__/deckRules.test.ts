@@ -1,6 +1,7 @@
 import {filtersChanged, reviewSlice} from '@core/applications/reviewSlice';
 import {sessionEnded} from '@core/session/sessionSlice';
 
+import {computeCardLayout} from '../services/cardLayout';
 import {getSwipeStage} from '../services/swipe';
 import {countDecisions} from '../services/todayDecisions';
 
@@ -30,6 +31,17 @@ it.each([
   ['between later stages', [buildChange('in_review', 'pipeline')], 0, 0],
 ])('counts a change %s', (_description, changes, takenCount, passedCount) => {
   expect(countDecisions(changes, NOON)).toEqual({takenCount, passedCount});
+});
+
+it.each([
+  ['a regular phone', 540, 1, {badgeRow: 3, summaryLine: 3, metrics: 1}],
+  ['a short phone', 360, 1, {badgeRow: 3, summaryLine: 1, metrics: 0}],
+  ['a short phone with large text', 320, 1.3, {badgeRow: 1, summaryLine: 1, metrics: 0}],
+  ['a card with room for the scores only', 240, 1.3, {badgeRow: 0, summaryLine: 0, metrics: 0}],
+])('fits whole parts of a card on %s', (_description, cardHeight, fontScale, expectedCounts) => {
+  const layout = computeCardLayout({cardHeight, requiredHeight: 200, badgeRowCount: 3, fontScale});
+
+  expect(layout.partCounts).toEqual(expectedCounts);
 });
 
 it('resets the filters on sign-out', () => {

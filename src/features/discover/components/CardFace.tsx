@@ -1,17 +1,18 @@
-import {memo, useState, type ReactElement} from 'react';
+import {memo, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View, type LayoutChangeEvent} from 'react-native';
+import {View} from 'react-native';
 
 import type {ApplicationCard} from '@core/api/generated';
 import {CardBadges} from '@core/applications/CardBadges';
 import {AppText, ScoreBars} from '@shared/components';
 import {useFontScale} from '@shared/hooks/useFontScale';
+import {useMeasuredHeight} from '@shared/hooks/useMeasuredHeight';
 import {usePlatform} from '@shared/hooks/usePlatform';
 import {useScaledWindowWidth} from '@shared/hooks/useScaledWindowWidth';
 import {useTheme} from '@shared/hooks/useTheme';
 import {getScoreTone} from '@shared/utils/scores';
 
-import {BADGE_ROW_HEIGHT, getCardDensity} from '../services/cardDensity';
+import {BADGE_ROW_GAP, computeCardLayout, getBadgeRowHeight} from '../services/cardLayout';
 import {CardFindings} from './CardFindings';
 import {CardFooter} from './CardFooter';
 import {CardHeader} from './CardHeader';
@@ -31,50 +32,68 @@ function CardFaceView({card, height, onOpen}: CardFaceProps): ReactElement {
   const {Gradient} = usePlatform();
   const fontScale = useFontScale();
   const scoreColumnCount = useScaledWindowWidth() >= MIN_THREE_COLUMN_WIDTH ? 3 : 2;
-  const [badgeRowCount, setBadgeRowCount] = useState(1);
-  const {isCompact, summaryLineCount, hasMetrics} = getCardDensity(
-    height / fontScale,
-    badgeRowCount,
-  );
-
-  function countBadgeRows({nativeEvent}: LayoutChangeEvent): void {
-    setBadgeRowCount(Math.ceil(nativeEvent.layout.height / fontScale / BADGE_ROW_HEIGHT));
-  }
+  const [headerHeight, measureHeader] = useMeasuredHeight();
+  const [badgesHeight, measureBadges] = useMeasuredHeight();
+  const [scoresHeight, measureScores] = useMeasuredHeight();
+  const [footerHeight, measureFooter] = useMeasuredHeight();
+  const badgeRowHeight = getBadgeRowHeight(fontScale);
+  const {isCompact, padding, gap, partCounts} = computeCardLayout({
+    cardHeight: height,
+    requiredHeight: headerHeight + scoresHeight + footerHeight,
+    badgeRowCount: Math.max(Math.ceil(badgesHeight / badgeRowHeight), 1),
+    fontScale,
+  });
 
   return (
     <View
-      style={tw.style(
-        'flex-1 overflow-hidden rounded-[26px] border border-border bg-surface px-4',
-        isCompact ? 'py-3' : 'py-4',
-      )}>
+      style={[
+        tw`flex-1 overflow-hidden rounded-[26px] border border-border bg-surface px-4`,
+        {paddingVertical: padding},
+      ]}>
       <Gradient
         angle={180}
         colors={[colors[`${getScoreTone(card.scoreTotal)}Tint`], colors.surface]}
         style={tw`absolute inset-x-0 top-0 h-28`}
       />
-      <View style={tw.style('shrink overflow-hidden', isCompact ? 'gap-2' : 'gap-3')}>
-        <CardHeader card={card} isCompact={isCompact} onOpen={onOpen} />
-        <View onLayout={countBadgeRows}>
-          <CardBadges card={card} />
+      <View style={{gap}}>
+        <View onLayout={measureHeader}>
+          <CardHeader card={card} isCompact={isCompact} onOpen={onOpen} />
         </View>
-        <AppText numberOfLines={summaryLineCount} style={tw`shrink`}>
-          {card.summarySource !== 'rubric' && (
-            <AppText weight="semibold" color="accent">
-              {t(`card.summarySources.${card.summarySource}`)}
-              {' · '}
-            </AppText>
-          )}
-          {card.summary}
-        </AppText>
-        {hasMetrics && <CardMetrics card={card} />}
-        <ScoreBars
-          scores={card.scores}
-          missingCategories={card.missingCategories}
-          columnCount={scoreColumnCount}
-        />
+        {partCounts.badgeRow > 0 && (
+          <View
+            style={[
+              tw`overflow-hidden`,
+              {height: partCounts.badgeRow * badgeRowHeight - BADGE_ROW_GAP},
+            ]}>
+            <View onLayout={measureBadges} style={tw`absolute inset-x-0`}>
+              <CardBadges card={card} />
+            </View>
+          </View>
+        )}
+        {partCounts.summaryLine > 0 && (
+          <AppText numberOfLines={partCounts.summaryLine}>
+            {card.summarySource !== 'rubric' && (
+              <AppText weight="semibold" color="accent">
+                {t(`card.summarySources.${card.summarySource}`)}
+                {' · '}
+              </AppText>
+            )}
+            {card.summary}
+          </AppText>
+        )}
+        {partCounts.metrics > 0 && <CardMetrics card={card} />}
+        <View onLayout={measureScores}>
+          <ScoreBars
+            scores={card.scores}
+            missingCategories={card.missingCategories}
+            columnCount={scoreColumnCount}
+          />
+        </View>
       </View>
       <CardFindings strengths={card.strengths} risks={card.risks} />
-      <CardFooter card={card} />
+      <View onLayout={measureFooter}>
+        <CardFooter card={card} />
+      </View>
     </View>
   );
 }

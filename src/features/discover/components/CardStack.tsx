@@ -1,6 +1,7 @@
-import {useState, type ReactElement} from 'react';
+import type {ReactElement} from 'react';
 import {useWindowDimensions, View} from 'react-native';
 
+import {useMeasuredHeight} from '@shared/hooks/useMeasuredHeight';
 import {useTheme} from '@shared/hooks/useTheme';
 
 import type {DecideCard} from '../hooks/useDecideCard';
@@ -18,12 +19,9 @@ interface CardStackProps {
 export function CardStack({layers, onDecide}: CardStackProps): ReactElement {
   const {tw} = useTheme();
   const windowHeight = useWindowDimensions().height;
-  const [height, setHeight] = useState(windowHeight * ESTIMATED_SHARE_OF_WINDOW_HEIGHT);
+  const [height, measureStack] = useMeasuredHeight(windowHeight * ESTIMATED_SHARE_OF_WINDOW_HEIGHT);
   return (
-    <View
-      pointerEvents="box-none"
-      onLayout={event => setHeight(event.nativeEvent.layout.height)}
-      style={tw`z-10 mx-4 mb-2 flex-1`}>
+    <View pointerEvents="box-none" onLayout={measureStack} style={tw`z-10 mx-4 mb-2 flex-1`}>
       {layers.some(({position}) => position === 'next') && (
         <View
           style={tw`absolute inset-x-4 -bottom-2 h-16 rounded-[22px] border border-border bg-surface opacity-70`}

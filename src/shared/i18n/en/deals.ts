@@ -108,6 +108,7 @@ export const deals = {
       'The founder gets an email and can then follow this application, chat and send documents. From then on they edit its facts, and your fund no longer can.',
     previewTitle: 'What the founder will see',
     score: 'With its score and the reasons for it',
+    status: 'Status',
     hiddenTitle: 'Stays private to your fund',
     hidden:
       'Comments, likes, the summary, strengths and risks, thesis fit, pass reasons, imported extra fields and meeting notes. Files that you attached also stay private, and stop counting towards the score.',

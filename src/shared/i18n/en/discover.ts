@@ -5,7 +5,7 @@ export const discover = {
   like: 'Like',
   unlike: 'Remove like',
   newCount: '{{count}} new',
-  decidedCount: '{{count}} decided today',
+  decidedCount: '{{count}}\u00A0decided\u00A0today',
   sortAndFilter: 'Sort and filter: {{selection}}',
   colleagueTook: '{{actorName}} took {{name}}.',
   colleaguePassed: '{{actorName}} passed on {{name}}.',
@@ -56,6 +56,8 @@ export const discover = {
     filteredMessage: 'None of the waiting applications match your filters.',
     openBoard: 'Open the board',
     shareLink: 'Share application link',
+    emptyFundMessage:
+      'Share your link with founders. Each application arrives here as a scored card.',
   },
   hints: {
     discover: {

@@ -1,5 +1,6 @@
 export type DealsRoutes = {
-  DealForm: {applicationId?: string} | undefined;
+  /** Edits the deal `applicationId`; without it, adds one that starts with `name`. */
+  DealForm: {applicationId?: string; name?: string} | undefined;
   InviteFounder: {
     applicationId: string;
     nextRoute?: 'Chat' | 'DocumentRequestForm' | 'ProposeTimes';

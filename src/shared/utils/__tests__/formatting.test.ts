@@ -31,6 +31,8 @@ it.each([
 it.each([
   [' maya  chen lee', 'MC'],
   ['Émile', 'É'],
+  ['Birch & Søn Capital', 'BS'],
+  ['Acme (UK)', 'AU'],
 ])('takes the initials of "%s"', (name, expected) => {
   expect(getInitials(name)).toBe(expected);
 });
