@@ -11,11 +11,21 @@ from dealwave.core.error_handlers import get_field_messages
 from dealwave.core.errors import FieldError
 from dealwave.core.models import JsonObject
 from dealwave.core.schemas import Schema
-from dealwave.scoring.facts import MAX_METRIC_COUNT, MAX_TEAM_SIZE, ApplicationFacts
+from dealwave.scoring.facts import COMMON_SECTORS, MAX_METRIC_COUNT, MAX_TEAM_SIZE, ApplicationFacts
 
 AMOUNT_FIELDS = ("askAmount", "roundSize", "monthlyRevenue")
 QUANTITY_FIELDS = ("monthlyGrowthPercent", "customerCount", "runwayMonths")
-UNIT_SUFFIX = re.compile(r"\s*(%|months?|years?|customers?)$", re.IGNORECASE)
+PER_MONTH = r"(/ ?|per |a )?(month|mo)|monthly"
+# Only a field's own unit is removed, so that a yearly figure is never read as a monthly one.
+UNIT_PATTERN_BY_FIELD = {
+    "monthlyRevenue": re.compile(rf"({PER_MONTH}|mrr)$", re.IGNORECASE),
+    "monthlyGrowthPercent": re.compile(rf"%? ?({PER_MONTH}|mom)?$", re.IGNORECASE),
+    "customerCount": re.compile(r"customers?$", re.IGNORECASE),
+    "runwayMonths": re.compile(r"(months?|mos?|m)$", re.IGNORECASE),
+}
+YEARS_PATTERN = re.compile(r" ?(years?|yrs?)$", re.IGNORECASE)
+MONTHS_PER_YEAR = 12
+SECTOR_SEPARATOR_PATTERN = re.compile(r"[\s-]")
 
 TypedText = Annotated[str, StringConstraints(strip_whitespace=True)]
 
@@ -72,7 +82,7 @@ def parse_money(text: str, currency: str) -> Decimal:
 def parse_quantity(text: str) -> Decimal:
     message = "Enter one number, such as 12."
     try:
-        amount = parse_amount(UNIT_SUFFIX.sub("", text).removeprefix("+"))
+        amount = parse_amount(text.removeprefix("+"))
     except ValueError as error:
         raise ValueError(message) from error
     if amount.currency is not None:
@@ -80,23 +90,39 @@ def parse_quantity(text: str) -> Decimal:
     return amount.value
 
 
+def parse_number_field(field: str, text: str, currency: str) -> Decimal:
+    if field == "runwayMonths" and YEARS_PATTERN.search(text):
+        return parse_quantity(YEARS_PATTERN.sub("", text)) * MONTHS_PER_YEAR
+    if unit_pattern := UNIT_PATTERN_BY_FIELD.get(field):
+        text = unit_pattern.sub("", text)
+    return parse_money(text, currency) if field in AMOUNT_FIELDS else parse_quantity(text)
+
+
+def build_sector_key(sector: str) -> str:
+    return SECTOR_SEPARATOR_PATTERN.sub("", sector).lower()
+
+
+def normalize_sector(sector: str) -> str:
+    """Spell a common sector as the thesis and filters do: "fin tech" is "Fintech"."""
+    key = build_sector_key(sector)
+    return next((common for common in COMMON_SECTORS if build_sector_key(common) == key), sector)
+
+
 def parse_facts_form(form: FactsForm) -> ApplicationFacts:
     """Raise one `FieldError` with every invalid field, keyed like `askAmount` or `team.0.name`."""
     values: JsonObject = form.model_dump(by_alias=True, exclude_defaults=True)
     values["currency"] = form.currency
+    if form.sector:
+        values["sector"] = normalize_sector(form.sector)
     messages: dict[str, str] = {}
     for field in values.keys() & {*AMOUNT_FIELDS, *QUANTITY_FIELDS}:
-        text = values.pop(field)
         try:
-            if field in AMOUNT_FIELDS:
-                values[field] = parse_money(text, form.currency.upper())
-            else:
-                values[field] = parse_quantity(text)
+            values[field] = parse_number_field(field, values.pop(field), form.currency.upper())
         except ValueError as error:
             messages[field] = str(error)
     for member in values.get("team", []):
         if "experienceYears" in member:
-            member["experienceYears"] = UNIT_SUFFIX.sub("", member["experienceYears"])
+            member["experienceYears"] = YEARS_PATTERN.sub("", member["experienceYears"])
     try:
         facts = ApplicationFacts.model_validate(values)
     except ValidationError as error:
