@@ -38,6 +38,13 @@ async def test_small_typos_are_tolerated(manager_client, create_application, tex
     assert await search_names(manager_client, text) == ["Voltgrid"]
 
 
+@pytest.mark.parametrize("text", ["Voltgrid GmbH", "Voltgrid, Inc.", "Voltgrid Pvt. Ltd."])
+async def test_legal_form_does_not_hide_a_match(manager_client, create_application, text):
+    await create_application(name="Voltgrid")
+
+    assert await search_names(manager_client, text) == ["Voltgrid"]
+
+
 @pytest.mark.parametrize(("text", "is_approximate"), [("voltgrid", False), ("voltgird", True)])
 async def test_results_report_an_approximate_match(
     manager_client, create_application, text, is_approximate

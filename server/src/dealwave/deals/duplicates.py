@@ -17,7 +17,10 @@ from dealwave.deals.schemas import DuplicateQuery
 MAX_DUPLICATE_COUNT = 3
 MIN_NAME_SIMILARITY = 0.55
 THRESHOLD_SETTING = "pg_trgm.word_similarity_threshold"
-LEGAL_FORM_PATTERN = r"[ ,]+(inc|llc|ltd|limited|corp|gmbh|ug|ag|ab|oy|aps|b\.?v|sas|s\.?l)\.?$"
+LEGAL_FORM_PATTERN = (
+    r"([ ,]+(inc|llc|ltd|limited|corp|corporation|plc|pvt|pte|pty|private|gmbh|ug|ag|ab|as|oy|ou"
+    r"|aps|b\.?v|sas|sarl|s\.?a|s\.?l|s\.?r\.?l)\.?)+$"
+)
 
 
 def normalize_company_name(name: ColumnExpressionArgument[str]) -> ColumnElement[str]:

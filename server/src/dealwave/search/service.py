@@ -1,5 +1,6 @@
 """Search over name, sector, founders and description, on PostgreSQL's trigram indexes."""
 
+import re
 from uuid import UUID
 
 from sqlalchemy import ColumnElement, Select, SQLColumnExpression, and_, func, or_, select
@@ -11,6 +12,7 @@ from dealwave.applications.models import Application
 from dealwave.applications.schemas import ApplicationCard
 from dealwave.applications.scope import select_visible_applications
 from dealwave.core.database import DatabaseSession
+from dealwave.deals.duplicates import LEGAL_FORM_PATTERN
 from dealwave.search.models import NORMALIZED_NAME
 from dealwave.search.schemas import SearchResults
 
@@ -103,9 +105,13 @@ async def search_applications(session: DatabaseSession, *, user: User, text: str
         and_(*(match_word(Application.search_text, word) for word in words)),
     ]
     cards = await find_cards(session, user=user, text=normalized_text, conditions=conditions)
-    is_approximate = not cards and any(allows_typos(word) for word in words)
+    name_words = re.sub(LEGAL_FORM_PATTERN, "", normalized_text).split() or words
+    is_approximate = not cards and (name_words != words or any(map(allows_typos, words)))
     if is_approximate:
-        conditions = [and_(*map(match_similar_name, words)), match_similar_text(user, words)]
+        conditions = [
+            and_(*map(match_similar_name, name_words)),
+            match_similar_text(user, name_words),
+        ]
         cards = await find_cards(session, user=user, text=normalized_text, conditions=conditions)
     return SearchResults(
         items=cards[:MAX_RESULT_COUNT],
