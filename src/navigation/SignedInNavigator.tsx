@@ -36,8 +36,9 @@ export function SignedInNavigator(): ReactElement {
       <HintProvider>
         <ScreenStack rootName="Tabs" rootComponent={TabNavigator} screens={listScreens(user)} />
       </HintProvider>
-      <UndoBar />
       {FEATURES.map(({Overlay}, index) => Overlay && <Overlay key={index} />)}
+      {/* Last, so that a notification does not cover Undo. */}
+      <UndoBar />
     </ScreenNoticesContext>
   );
 }

@@ -2,7 +2,7 @@ import {getErrorMessage, isConnectionError, isRefusal, toApiError} from '../api/
 import {selectUserId} from '../session/sessionSlice';
 import {startSequentialWorker} from '../store/sequentialWorker';
 import type {AppStore} from '../store/types';
-import {toastShown} from '../toasts/toastSlice';
+import {refusalReported} from '../toasts/toastSlice';
 import {getDefinition} from './operations';
 import {
   operationFailed,
@@ -26,7 +26,7 @@ export function startQueueProcessor(
       // Dropping an operation deletes its files, and a recording cannot be made again.
       const hasLocalFiles = operation.localFiles.length > 0;
       dispatch(hasLocalFiles ? operationFailed(operation.id) : dropOperation(operation));
-      dispatch(toastShown({tone: 'error', message: getErrorMessage(error)}));
+      dispatch(refusalReported(getErrorMessage(error)));
       return 'done';
     }
     if (!isConnectionError(error) && error.status !== 401 && error.status !== 429) {

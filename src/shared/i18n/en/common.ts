@@ -91,6 +91,8 @@ export const common = {
     review: 'Review',
     title: 'Changes not sent',
     discardTitle: 'Discard this change?',
+    moreRefused_one: '{{count}} more change was not saved.',
+    moreRefused_other: '{{count}} more changes were not saved.',
   },
   stageChange: {
     moved: 'moved to {{stage}}',
