@@ -63,8 +63,7 @@ export function stubDealFlow(initialCards, {pageSize = 50} = {}) {
         applicationCount: 1,
         askTotal: askAmount ?? 0,
       })),
-      ownChanges: [...changesById.values()],
-      ownChangesSince: new Date(0).toISOString(),
+      ownChanges: [...changesById.values()].filter(change => cardsById.has(change.applicationId)),
     })),
     listRequests: stubRoute('GET /applications', ({query}) => {
       const cards = listCards(query).filter(card => card.scoreTotal < (query.cursor ?? Infinity));

@@ -9,6 +9,14 @@ test('add a deal', async ({openApp}) => {
 
   await page.getByRole('tab', {name: 'Story'}).click();
   await captureScreen(page.getByLabel('Product demo'), 'deals-add-story');
+
+  await page.getByRole('tab', {name: 'Numbers'}).click();
+  await page.getByLabel('Runway').scrollIntoViewIfNeeded();
+  await captureScreen(page.getByLabel('Runway'), 'deals-add-numbers');
+
+  await page.getByRole('tab', {name: 'Team'}).click();
+  await page.getByRole('button', {name: 'Add a team member'}).click();
+  await captureScreen(page.getByLabel('Years in the field'), 'deals-add-team');
 });
 
 test('invite founder', async ({openApp}) => {

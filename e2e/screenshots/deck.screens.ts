@@ -59,6 +59,28 @@ test('sparse card, pass and empty deck', async ({openApp, fund}) => {
   await captureScreen(page.getByRole('tooltip'), 'board-empty');
 });
 
+test('empty fund', async ({openApp, fund}) => {
+  const page = await openApp(fund.manager, '/discover');
+  await captureScreen(page.getByRole('button', {name: 'Add a deal'}), 'cards-first');
+
+  await page.goto('/passed');
+  await captureScreen(page.getByText('Nothing passed yet'), 'passed-empty');
+});
+
+test('loading and failed cards', async ({openApp, fund}) => {
+  const page = await openApp(fund.manager, '/more');
+  const {promise: responseAllowed, resolve: allowResponse} = Promise.withResolvers();
+  await page.route('**/applications?*', async route => {
+    await responseAllowed;
+    await route.fulfill({status: 500, json: {code: 'internal_error'}});
+  });
+  await page.getByRole('tab', {name: 'Discover'}).click();
+  await captureScreen(page.getByLabel('Loading').last(), 'cards-loading');
+
+  allowResponse();
+  await captureScreen(page.getByRole('button', {name: 'Retry'}), 'cards-error');
+});
+
 test('board', async ({openApp}) => {
   const page = await openApp(getSeededAccount('manager'), '/board');
   await page.getByRole('button', {name: /^In review \d/}).click();

@@ -99,6 +99,15 @@ async def test_filter_options_list_the_most_frequent_first(manager_client, creat
     }
 
 
+async def test_filter_options_merge_sectors_that_differ_in_case(manager_client, create_application):
+    for sector in ("robotics", "Robotics", "Robotics"):
+        await create_application(sector=sector)
+
+    response = await manager_client.get("/board/filter-options")
+
+    assert response.json()["sectors"] == ["Robotics"]
+
+
 async def test_filter_options_exclude_other_funds(other_fund_client, create_application):
     await create_application(sector="Climate", country="DE")
 

@@ -7,6 +7,7 @@ import {ROUNDS} from '@shared/constants/rounds.config';
 import {useTheme} from '@shared/hooks/useTheme';
 
 import {useGetFilterOptionsQuery} from '../api/generated';
+import {useFund} from '../session/useFund';
 import {useAppDispatch, useAppSelector} from '../store/hooks';
 import {FilterGroup, MultiChoiceFilter} from './FilterGroup';
 import {
@@ -36,6 +37,28 @@ function SortChoices(): ReactElement {
         />
       ))}
     </FilterGroup>
+  );
+}
+
+function ThesisSwitch(): ReactElement {
+  const {t} = useTranslation('board');
+  const dispatch = useAppDispatch();
+  const isOn = useAppSelector(selectFilters).fitsThesis ?? false;
+  const thesis = useFund()?.thesis;
+  const isThesisEmpty =
+    thesis !== undefined &&
+    Object.values(thesis)
+      .flat()
+      .every(part => part === null);
+  return (
+    <SwitchRow
+      icon="target"
+      title={t('filters.fitsThesis')}
+      subtitle={isThesisEmpty ? t('filters.noThesis') : undefined}
+      isOn={isOn}
+      disabled={isThesisEmpty && !isOn}
+      onChange={fitsThesis => dispatch(filtersChanged({fitsThesis: fitsThesis || undefined}))}
+    />
   );
 }
 
@@ -82,12 +105,7 @@ function FilterChoices(): ReactElement {
           <Button isCompact variant="plain" label={t('common:actions.retry')} onPress={refetch} />
         </Callout>
       )}
-      <SwitchRow
-        icon="target"
-        title={t('filters.fitsThesis')}
-        isOn={filters.fitsThesis ?? false}
-        onChange={isOn => dispatch(filtersChanged({fitsThesis: isOn || undefined}))}
-      />
+      <ThesisSwitch />
     </>
   );
 }

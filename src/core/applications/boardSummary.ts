@@ -4,6 +4,11 @@ import {matchesQuery, type CardListQuery} from './cardList';
 import {isStageOperation} from './resolveCard';
 import type {CountedCard, RecordedMove} from './reviewSlice';
 
+export interface FetchedSummary extends BoardSummary {
+  /** The device's time when the summary was requested; it may lack any later change. */
+  requestedAt: number;
+}
+
 function buildTotalChange(card: CountedCard, sign: number): StageTotal {
   const {stage, currency, askAmount} = card;
   return {stage, currency, applicationCount: sign, askTotal: sign * (askAmount ?? 0)};
@@ -14,22 +19,32 @@ function buildOwnChange({changeId, before, after, createdAt}: RecordedMove): Own
   return {id: changeId, applicationId: before.id, createdAt, ...stages};
 }
 
-/** Whether `move` will be in a summary's `ownChanges` once the queue has been sent. */
-function isInEffect(move: RecordedMove, since: string, operations: QueuedOperation[]): boolean {
+/** Whether `move` will be in the summary once the queue has been sent and the summary refetched. */
+function isInEffect(
+  {changeId, confirmedAt}: RecordedMove,
+  {ownChanges, requestedAt}: FetchedSummary,
+  operations: QueuedOperation[],
+): boolean {
   const pendingKinds = operations
     .filter(isStageOperation)
-    .filter(({payload}) => payload.changeId === move.changeId)
+    .filter(({payload}) => payload.changeId === changeId)
     .map(({kind}) => kind);
   if (pendingKinds.includes('undoStageChange')) {
     return false;
   }
-  const isRecent = Date.parse(move.createdAt) >= Date.parse(since);
-  return pendingKinds.includes('moveStage') || (move.isApplied && isRecent);
+  if (pendingKinds.includes('moveStage')) {
+    return true;
+  }
+  // A summary that lacks an earlier confirmed move is right: the move is old or its card deleted.
+  return (
+    confirmedAt !== null &&
+    (confirmedAt >= requestedAt || ownChanges.some(({id}) => id === changeId))
+  );
 }
 
 /** Adds the moves that `summary` lacks, and subtracts those that were undone after it was read. */
 export function correctSummary(
-  summary: BoardSummary,
+  summary: FetchedSummary,
   query: CardListQuery,
   moves: RecordedMove[],
   operations: QueuedOperation[],
@@ -48,7 +63,7 @@ export function correctSummary(
   }
 
   for (const move of moves) {
-    const isExpected = isInEffect(move, summary.ownChangesSince, operations);
+    const isExpected = isInEffect(move, summary, operations);
     const isIncluded = includedIds.has(move.changeId);
     if (isExpected && !isIncluded) {
       replaceCard(move.before, move.after);
@@ -58,5 +73,5 @@ export function correctSummary(
       ownChanges = ownChanges.filter(({id}) => id !== move.changeId);
     }
   }
-  return {...summary, totals, ownChanges};
+  return {totals, ownChanges};
 }

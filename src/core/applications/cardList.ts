@@ -23,7 +23,10 @@ const SORT_VALUE_GETTERS = {
 };
 
 function isAccepted(value: string | null, acceptedValues: string[] = []): boolean {
-  return acceptedValues.length === 0 || (value !== null && acceptedValues.includes(value));
+  return (
+    acceptedValues.length === 0 ||
+    acceptedValues.some(acceptedValue => acceptedValue.toLowerCase() === value?.toLowerCase())
+  );
 }
 
 export function matchesQuery(card: CountedCard, query: CardListQuery): boolean {

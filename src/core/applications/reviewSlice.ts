@@ -38,8 +38,8 @@ export interface RecordedMove {
   before: CountedCard;
   after: CountedCard;
   createdAt: string;
-  /** Whether the server has confirmed the move and no undo of it. */
-  isApplied: boolean;
+  /** The device's time when the server confirmed the move; null until then and after its undo. */
+  confirmedAt: number | null;
 }
 
 interface ReviewState {
@@ -80,10 +80,13 @@ export const reviewSlice = createSlice({
     builder.addMatcher(isAnyOf(sessionStarted, sessionEnded), () => initialState);
     builder.addMatcher(api.endpoints.updateStage.matchFulfilled, (state, {payload, meta}) => {
       const {changeId} = meta.arg.originalArgs.stageUpdate;
-      updateMove(state, changeId, {isApplied: true, createdAt: payload.stageChangedAt});
+      updateMove(state, changeId, {
+        confirmedAt: meta.fulfilledTimeStamp,
+        createdAt: payload.stageChangedAt,
+      });
     });
     builder.addMatcher(api.endpoints.undoStageChange.matchFulfilled, (state, {meta}) =>
-      updateMove(state, meta.arg.originalArgs.changeId, {isApplied: false}),
+      updateMove(state, meta.arg.originalArgs.changeId, {confirmedAt: null}),
     );
   },
   selectors: {

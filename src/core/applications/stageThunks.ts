@@ -19,7 +19,7 @@ function recordMove(changeId: string, previousCard: ApplicationCard): AppThunk {
     const before = pick(previousCard, COUNTED_FIELDS);
     const after = pick(movedCard, COUNTED_FIELDS);
     const createdAt = movedCard.stageChangedAt;
-    dispatch(moveRecorded({changeId, before, after, createdAt, isApplied: false}));
+    dispatch(moveRecorded({changeId, before, after, createdAt, confirmedAt: null}));
   };
 }
 

@@ -1,12 +1,26 @@
 import sumBy from 'lodash-es/sumBy';
 import {useMemo} from 'react';
 
-import {useGetBoardSummaryQuery, type BoardSummary, type Stage} from '../api/generated';
+import {api, type BoardSummary, type Stage} from '../api/generated';
 import {selectOperations} from '../offlineQueue/selectors';
 import {useAppSelector} from '../store/hooks';
-import {correctSummary} from './boardSummary';
+import {correctSummary, type FetchedSummary} from './boardSummary';
 import type {CardListQuery} from './cardList';
 import {selectMoves} from './reviewSlice';
+
+const {useFetchBoardSummaryQuery} = api.injectEndpoints({
+  endpoints: build => ({
+    fetchBoardSummary: build.query<FetchedSummary, CardListQuery>({
+      providesTags: ['applicationLists', 'boardSummary'],
+      async queryFn(params, _queryApi, _options, sendRequest) {
+        const requestedAt = Date.now();
+        const {data, error} = await sendRequest({url: '/board/summary', params});
+        // The base query does not type response bodies.
+        return error ? {error} : {data: {...(data as BoardSummary), requestedAt}};
+      },
+    }),
+  }),
+});
 
 export function countApplications({totals}: BoardSummary, stage: Stage): number {
   const stageTotals = totals.filter(total => total.stage === stage);
@@ -19,7 +33,7 @@ export function countApplications({totals}: BoardSummary, stage: Stage): number 
 
 /** Counts and totals per stage, including the changes that the server has not reported yet. */
 export function useBoardSummary(query: CardListQuery): BoardSummary | undefined {
-  const {currentData} = useGetBoardSummaryQuery(query);
+  const {currentData} = useFetchBoardSummaryQuery(query);
   const moves = useAppSelector(selectMoves);
   const operations = useAppSelector(selectOperations);
   return useMemo(

@@ -24,11 +24,10 @@ class OwnStageChange(Schema):
 
 
 class BoardSummary(Schema):
-    """`own_changes` lists the caller's changes since `own_changes_since` that `totals` include."""
+    """`own_changes` lists the caller's changes of the last 25 hours that `totals` include."""
 
     totals: list[StageTotal]
     own_changes: list[OwnStageChange]
-    own_changes_since: datetime
 
 
 class FilterOptions(Schema):

@@ -57,7 +57,6 @@ async def get_board_summary(
     return BoardSummary(
         totals=await list_stage_totals(session, user=user, filters=filters),
         own_changes=await list_own_changes(session, user=user, since=since),
-        own_changes_since=since,
     )
 
 
@@ -74,9 +73,19 @@ async def list_frequent_values(
     return [value for value in await session.scalars(statement) if value is not None]
 
 
+def merge_spellings(values: list[str]) -> list[str]:
+    """Keep the first of the `values` that differ only in case, which the filter ignores."""
+    value_by_lowercase: dict[str, str] = {}
+    for value in values:
+        value_by_lowercase.setdefault(value.lower(), value)
+    return list(value_by_lowercase.values())
+
+
 async def get_filter_options(session: DatabaseSession, *, user: User) -> FilterOptions:
     require_member(user)
-    sectors = await list_frequent_values(session, user=user, column=Application.sector)
+    sectors = merge_spellings(
+        await list_frequent_values(session, user=user, column=Application.sector)
+    )
     country_codes = await list_frequent_values(session, user=user, column=Application.country)
     countries = [CountryOption(code=code, name=COUNTRY_NAMES[code]) for code in country_codes]
     return FilterOptions(sectors=sectors, countries=countries)

@@ -188,6 +188,15 @@ it('counts every passed application under Mine, as the Passed screen lists them'
   expect(screen.getByText('Passed 1')).toBeOnTheScreen();
 });
 
+it('disables the thesis filter of a fund without a thesis', async () => {
+  const {user} = await renderBoard();
+
+  await user.press(screen.getByLabelText('Filter'));
+
+  expect(await screen.findByText(/no thesis yet/)).toBeOnTheScreen();
+  expect(screen.getByLabelText('Fits thesis')).toBeDisabled();
+});
+
 it('shares its filters with the cards', async () => {
   const {user} = await renderBoard([VOLTGRID, {...LEDGERLY, scoreTotal: 40}]);
   await user.press(screen.getByLabelText('Filter'));

@@ -1,5 +1,7 @@
+import {matchesQuery} from '@core/applications/cardList';
 import {filtersChanged, reviewSlice} from '@core/applications/reviewSlice';
 import {sessionEnded} from '@core/session/sessionSlice';
+import {buildCard} from '@testing/builders';
 
 import {computeCardLayout} from '../services/cardLayout';
 import {getSwipeStage} from '../services/swipe';
@@ -42,6 +44,10 @@ it.each([
   const layout = computeCardLayout({cardHeight, requiredHeight: 200, badgeRowCount: 3, fontScale});
 
   expect(layout.partCounts).toEqual(expectedCounts);
+});
+
+it('ignores case in the sector filter', () => {
+  expect(matchesQuery(buildCard({sector: 'robotics'}), {sectors: ['Robotics']})).toBe(true);
 });
 
 it('resets the filters on sign-out', () => {

@@ -89,6 +89,21 @@ describe('two managers on one card', () => {
     ).toBeOnTheScreen();
   });
 
+  it('lists the conflicts of several offline decisions together', async () => {
+    const {server} = await renderDeck();
+    await setNetworkConnected(false);
+    for (const card of [VOLTGRID, LEDGERLY]) {
+      await swipeRight(card);
+      server.moveAsColleague(card, 'passed');
+    }
+
+    await setNetworkConnected(true);
+
+    expect(
+      await screen.findByText(/moved Voltgrid to Passed.*moved Ledgerly to Passed/s),
+    ).toBeOnTheScreen();
+  });
+
   it('keeps the refused card out of the deck until the list is refetched', async () => {
     const {server, store} = await renderDeck();
     server.moveAsColleague(VOLTGRID, 'passed');
@@ -150,6 +165,17 @@ describe('counts', () => {
     await user.press(screen.getByText('Undo'));
 
     expect(screen.getByText('3 new · 0 decided today')).toBeOnTheScreen();
+  });
+
+  it('drop a saved swipe whose application was deleted', async () => {
+    const {server, store} = await renderDeck();
+    await swipeRight(VOLTGRID);
+    await waitForEmptyQueue(store);
+    server.deleteCard(VOLTGRID);
+
+    await emitEvent({type: 'applications.invalidated'});
+
+    expect(await screen.findByText('2 new · 0 decided today')).toBeOnTheScreen();
   });
 
   it("follow a colleague's decision", async () => {

@@ -40,6 +40,7 @@ export const board = {
     round: 'Round',
     country: 'Country',
     fitsThesis: 'Fits thesis',
+    noThesis: 'Your fund has no thesis yet. A director or administrator sets it in Fund profile.',
     showMore: '{{count}} more',
     optionsFailed: 'Sectors and countries did not load.',
     clear: 'Clear filters',
