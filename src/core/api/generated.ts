@@ -2316,7 +2316,6 @@ export type OwnStageChange = {
 export type BoardSummary = {
   totals: StageTotal[];
   ownChanges: OwnStageChange[];
-  ownChangesSince: string;
 };
 export type FilterOptions = {
   sectors: string[];
