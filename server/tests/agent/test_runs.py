@@ -139,3 +139,23 @@ async def test_deleting_a_conversation_deletes_its_runs(manager_client, start_ru
     await manager_client.delete(f"/agent/conversations/{run['conversationId']}")
 
     assert (await manager_client.get("/agent/runs")).json()["items"] == []
+
+
+async def test_deleting_a_conversation_tells_other_devices(manager_client, open_socket, start_run):
+    run = await start_run(manager_client)
+    websocket = await open_socket(manager_client)
+
+    await manager_client.delete(f"/agent/conversations/{run['conversationId']}")
+
+    *_, event = await receive_events_until(websocket, "agent.runs.deleted")
+    assert event["runIds"] == [run["id"]]
+
+
+async def test_replacing_a_run_tells_other_devices(manager_client, open_socket, ask_agent):
+    run = await ask_agent(manager_client)
+    websocket = await open_socket(manager_client)
+
+    await ask_agent(manager_client, after=run, replacesRunId=run["id"])
+
+    *_, event = await receive_events_until(websocket, "agent.runs.deleted")
+    assert event["runIds"] == [run["id"]]

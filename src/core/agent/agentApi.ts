@@ -30,16 +30,24 @@ export function isRunActive({state}: AgentRun): boolean {
 }
 
 /** Puts `run` into its cached conversation, unless a later version is already there. */
-export function storeRun(run: AgentRun, replacedRunId?: string): AppThunk {
+export function storeRun(run: AgentRun): AppThunk {
   return agentApi.util.updateQueryData('listRunPages', run.conversationId, ({pages}) => {
     const isKnown = pages.some(page => page.items.some(({id}) => id === run.id));
     for (const page of pages) {
-      page.items = page.items
-        .filter(({id}) => id !== replacedRunId)
-        .map(item => (item.id === run.id && item.version < run.version ? run : item));
+      page.items = page.items.map(item =>
+        item.id === run.id && item.version < run.version ? run : item,
+      );
     }
     if (!isKnown) {
       pages[0]?.items.unshift(run);
+    }
+  });
+}
+
+export function removeRuns(conversationId: string, runIds: string[]): AppThunk {
+  return agentApi.util.updateQueryData('listRunPages', conversationId, ({pages}) => {
+    for (const page of pages) {
+      page.items = page.items.filter(({id}) => !runIds.includes(id));
     }
   });
 }

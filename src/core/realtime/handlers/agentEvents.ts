@@ -1,4 +1,4 @@
-import {storeRun} from '../../agent/agentApi';
+import {removeRuns, storeRun} from '../../agent/agentApi';
 import {api, type RealtimeEvent} from '../../api/generated';
 import type {AppStore} from '../../store/types';
 
@@ -12,6 +12,10 @@ export function handleAgentEvent(event: RealtimeEvent, {dispatch}: AppStore): vo
       dispatch(storeRun(event.run));
       // A fetch that is in flight could still bring an older version of the run.
       dispatch(api.util.invalidateTags(['agentRuns', 'agentConversations']));
+      break;
+    case 'agent.runs.deleted':
+      dispatch(removeRuns(event.conversationId, event.runIds));
+      dispatch(api.util.invalidateTags(['agentConversations']));
       break;
     case 'summary.updated':
       dispatch(api.util.invalidateTags(['aiSummaries']));

@@ -107,6 +107,28 @@ it('retries a failed run in its place', async () => {
   expect(requests[0].body).toMatchObject({prompt: 'Show new applications', replacesRunId: 'run-1'});
 });
 
+it('hides a run while its replacement is being sent', async () => {
+  stubApi('POST /agent/runs', () => new Promise(() => {}));
+  const {user} = await renderConversation(buildRun({state: 'failed', errorCode: 'model_busy'}));
+
+  await user.press(getButton('Retry'));
+
+  await screen.findByText('Sending…');
+  expect(screen.queryByText(/model is busy/)).toBeNull();
+});
+
+it('removes a proposal that was deleted on another device', async () => {
+  await renderConversation(buildProposalRun());
+
+  await emitEvent({
+    type: 'agent.runs.deleted',
+    conversationId: 'conversation-1',
+    runIds: ['run-1'],
+  });
+
+  expect(screen.queryByRole('button', {name: 'Confirm'})).toBeNull();
+});
+
 it('links only to screens of the app and loads no image', async () => {
   const answerMarkdown = [
     '| Startup |\n| --- |\n| [Voltgrid](dealwave://applications/1) |\n| [Outside](https://a.example) |',

@@ -23,7 +23,9 @@ export function RunList({runs}: RunListProps): ReactElement {
   const refreshProps = usePullToRefresh(runsQuery.refetch);
   const listRef = useRef<FlashListRef<Row>>(null);
   const isSending = outgoing !== null && !runs.some(({id}) => id === outgoing.id);
-  const rows: Row[] = isSending ? [...runs, OUTGOING_ROW] : runs;
+  // FlashList throws when its last row is removed while being measured, so a replaced run goes first.
+  const keptRuns = runs.filter(({id}) => id !== outgoing?.replacesRunId);
+  const rows: Row[] = isSending ? [...keptRuns, OUTGOING_ROW] : keptRuns;
   const lastRow = rows.at(-1);
 
   // An answer is read from its question downwards, so the list does not follow its end.

@@ -1,6 +1,6 @@
 import {useState} from 'react';
 
-import {storeRun} from '@core/agent/agentApi';
+import {removeRuns, storeRun} from '@core/agent/agentApi';
 import {useCreateAgentRunMutation} from '@core/api/generated';
 import {useAppDispatch} from '@core/store/hooks';
 import {useToast} from '@core/toasts/useToast';
@@ -46,11 +46,14 @@ export function usePromptSender(conversationId: string): PromptSender {
 
   async function sendPrompt(input: PromptInput): Promise<boolean> {
     const {id = createId(), prompt, voiceFile, replacesRunId} = input;
-    setOutgoing({id, prompt, voiceFile});
+    setOutgoing({...input, id});
     try {
       const voiceUploadId = voiceFile && (await uploadFile(voiceFile));
       const agentRunCreate = {id, conversationId, prompt, voiceUploadId, replacesRunId};
-      dispatch(storeRun(await createRun({agentRunCreate}).unwrap(), replacesRunId));
+      dispatch(storeRun(await createRun({agentRunCreate}).unwrap()));
+      if (replacesRunId) {
+        dispatch(removeRuns(conversationId, [replacesRunId]));
+      }
       clearOutgoing(voiceFile);
       return true;
     } catch (error) {

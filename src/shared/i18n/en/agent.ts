@@ -43,7 +43,7 @@ export const agent = {
     titles: {
       move_stage: 'Move {{name}}',
       set_lead: 'Change the lead of {{name}}',
-      request_document: 'Request from {{name}}',
+      request_document: 'Ask {{name}} for a document',
     },
     statuses: {
       pending: 'Needs your confirmation',

@@ -16,7 +16,7 @@ from dealwave.agent.models import (
     Run,
     RunState,
 )
-from dealwave.agent.runs.publishing import end_run
+from dealwave.agent.runs.publishing import end_run, publish_deletion
 from dealwave.agent.runs.scope import select_active_runs
 from dealwave.agent.schemas import AgentConversation, AgentConversationPage
 from dealwave.core.clock import get_current_time
@@ -77,5 +77,9 @@ async def delete_conversation(
     active_runs = select_active_runs(user).where(Run.conversation_id == conversation_id)
     for run in await session.scalars(active_runs.order_by(Run.id).with_for_update()):
         await end_run(session, run, RunState.CANCELLED)
+    run_ids = (
+        await session.scalars(select(Run.id).filter_by(conversation_id=conversation_id))
+    ).all()
+    publish_deletion(session, user_id=user.id, conversation_id=conversation_id, run_ids=run_ids)
     await session.flush()
     await session.delete(conversation)

@@ -9,6 +9,7 @@ from sqlalchemy import select
 from dealwave.agent.events import (
     AgentActionUpdatedEvent,
     AgentRunDoneEvent,
+    AgentRunsDeletedEvent,
     AgentThreadUpdatedEvent,
 )
 from dealwave.agent.models import Action, ActionStatus, Run, RunState
@@ -61,6 +62,13 @@ async def publish_run(
     [item] = await load_run_items(session, [run])
     publish_event(session, event_type(run=item), audience="user", audience_id=run.user_id)
     return item
+
+
+def publish_deletion(
+    session: DatabaseSession, *, user_id: UUID, conversation_id: UUID, run_ids: Sequence[UUID]
+) -> None:
+    event = AgentRunsDeletedEvent(conversation_id=conversation_id, run_ids=run_ids)
+    publish_event(session, event, audience="user", audience_id=user_id)
 
 
 async def end_run(session: DatabaseSession, run: Run, state: RunState) -> None:

@@ -9,7 +9,7 @@ from dealwave.accounts.models import User
 from dealwave.accounts.permissions import require_member
 from dealwave.agent.models import ACTIVE_STATES, Action, ActionStatus, Run, RunState
 from dealwave.agent.runs.conversations import open_conversation
-from dealwave.agent.runs.publishing import end_run, load_run_items
+from dealwave.agent.runs.publishing import end_run, load_run_items, publish_deletion
 from dealwave.agent.runs.scope import get_run, select_active_runs, select_visible_runs
 from dealwave.agent.schemas import AgentRun, AgentRunCreate, AgentRunPage, AgentRunQuery
 from dealwave.core.database import DatabaseSession
@@ -58,6 +58,9 @@ async def discard_run(session: DatabaseSession, *, user: User, run_id: UUID) -> 
     is_applied = exists().where(Action.run_id == run_id, Action.status == ActionStatus.CONFIRMED)
     if not await session.scalar(select(is_applied)):
         await session.delete(run)
+        publish_deletion(
+            session, user_id=user.id, conversation_id=run.conversation_id, run_ids=[run_id]
+        )
 
 
 async def create_run(session: DatabaseSession, *, user: User, request: AgentRunCreate) -> AgentRun:
