@@ -38,6 +38,17 @@ async def test_unread_notifications_share_one_email(
     assert "Second remark" in email.text
 
 
+async def test_single_notification_does_not_repeat_its_title(
+    manager_client, notify_client, run_jobs, deliver_emails
+):
+    await notify_client(manager_client, body="First remark", minutes_ago=11)
+
+    await run_jobs(UNREAD_JOB)
+
+    [email] = await deliver_emails()
+    assert email.text.startswith("First remark")
+
+
 async def test_notification_is_emailed_once(
     manager_client, notify_client, run_jobs, deliver_emails
 ):

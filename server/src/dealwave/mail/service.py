@@ -40,6 +40,7 @@ class EmailContent:
     bullet_points: Sequence[str] = ()
     code: str | None = None
     link: EmailLink | None = None
+    footnote: str | None = None
     calendar: CalendarPart | None = None
     reply_to: str | None = None
 

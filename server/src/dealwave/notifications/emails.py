@@ -43,27 +43,31 @@ async def list_due_user_ids(session: DatabaseSession, *, policy: EmailPolicy) ->
 
 
 def build_subject(policy: EmailPolicy, notifications: Sequence[Notification]) -> str:
-    if len(notifications) == 1:
-        return notifications[0].title
     if policy is EmailPolicy.DAILY_DIGEST:
         return f"{len(notifications)} new applications"
     return f"{len(notifications)} unread updates in Dealwave"
 
 
-def build_summary_email(
-    settings: Settings, policy: EmailPolicy, notifications: Sequence[Notification]
-) -> EmailContent:
+def list_bullet_points(notifications: Sequence[Notification]) -> list[str]:
     bullet_points = [
         f"{notification.title}: {notification.body}" if notification.body else notification.title
         for notification in notifications[:MAX_LISTED_COUNT]
     ]
     if len(notifications) > MAX_LISTED_COUNT:
         bullet_points.append(f"and {len(notifications) - MAX_LISTED_COUNT} more in the app")
+    return bullet_points
+
+
+def build_summary_email(
+    settings: Settings, policy: EmailPolicy, notifications: Sequence[Notification]
+) -> EmailContent:
+    first, *others = notifications
     return EmailContent(
-        subject=build_subject(policy, notifications),
-        paragraphs=["Waiting for you in Dealwave. You can turn these emails off in Settings."],
-        bullet_points=bullet_points,
+        subject=build_subject(policy, notifications) if others else first.title,
+        paragraphs=[] if others else [first.body],
+        bullet_points=list_bullet_points(notifications) if others else [],
         link=build_download_link(settings),
+        footnote="Open the Dealwave app for more. You can turn these emails off in its Settings.",
     )
 
 
