@@ -114,3 +114,11 @@ it('opens a thread at the message that a search found', async () => {
 
   expect(await screen.findByText('Update 7')).toBeOnTheScreen();
 });
+
+it('offers the application link when there is no one to write to', async () => {
+  stubApi('GET /chats/search', {nameMatches: [], messageMatches: []});
+
+  await renderApp({path: 'new-chat'});
+
+  expect(await screen.findByRole('button', {name: 'Share application link'})).toBeOnTheScreen();
+});

@@ -11,6 +11,7 @@ import {useDebouncedValue} from '@shared/hooks/useDebouncedValue';
 import {useTheme} from '@shared/hooks/useTheme';
 import type {StackRoutes} from '@shared/types/routes';
 
+import {NoApplicationsView} from './NoApplicationsView';
 import {ThreadRow} from './ThreadRow';
 
 interface ChatSearchResultListProps {
@@ -28,9 +29,10 @@ export function ChatSearchResultList({
   const paddingBottom = useBottomInset() + 8;
   const text = useDebouncedValue(searchText.trim());
   const query = useSearchChatsQuery({text});
-  const emptyKey = text ? 'noMatches' : 'noApplications';
-  const emptyView = (
-    <EmptyView icon="search" title={t(`${emptyKey}.title`)} message={t(`${emptyKey}.message`)} />
+  const emptyView = text ? (
+    <EmptyView icon="search" title={t('noMatches.title')} message={t('noMatches.message')} />
+  ) : (
+    <NoApplicationsView />
   );
 
   function renderResults({nameMatches, messageMatches}: ChatSearchResults): ReactElement {

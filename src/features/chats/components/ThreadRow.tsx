@@ -44,10 +44,11 @@ export function ThreadRow({
   const formatSentAt = message && isToday(message.createdAt) ? formatClock : formatRecentDay;
   const sentAt = message && formatSentAt(message.createdAt);
   const unreadLabel = unreadCount > 0 && t('preview.unread', {count: unreadCount});
+  const draftLabel = draftText && `${t('preview.draft')} ${draftText}`;
 
   return (
     <Card
-      aria-label={joinDetails(title, unreadLabel, previewText, sentAt)}
+      aria-label={joinDetails(title, unreadLabel, draftLabel || previewText, sentAt)}
       onPress={onPress}
       style={tw`mb-2 flex-row items-center gap-3 p-3`}>
       <Logo name={thread.title} url={thread.logoUrl} size={48} />

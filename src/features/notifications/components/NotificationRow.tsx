@@ -42,7 +42,7 @@ export function NotificationRow({group}: NotificationRowProps): ReactElement {
       style={tw`flex-row gap-3 p-3.5`}>
       <IconTile {...TILE_BY_KIND[latest.kind]} size={40} />
       <View style={tw`flex-1 gap-0.5`}>
-        <AppText weight={isUnread ? 'semibold' : 'medium'} numberOfLines={2}>
+        <AppText weight={isUnread ? 'semibold' : 'medium'} numberOfLines={3}>
           {latest.title}
         </AppText>
         {latest.body ? (

@@ -8,7 +8,10 @@ export const chats = {
   noMatches: {title: 'Nothing found', message: 'Check the spelling, or try a shorter word.'},
   noApplications: {
     title: 'No one to write to yet',
-    message: 'Every application gets its own chat once its founder has access.',
+    member: 'Every application gets its own chat once its founder has access.',
+    founder: 'Each fund that you apply to gets its own chat.',
+    memberAction: 'Share application link',
+    founderAction: 'Apply to a fund',
   },
   empty: {
     title: 'No chats yet',
