@@ -36,6 +36,9 @@ test('Agent consent and greeting', async ({fund, openApp}) => {
   await page.getByRole('button', {name: 'Turn on'}).click();
   await page.getByRole('button', {name: 'Accept'}).click();
   await captureScreen(page.getByText('Type or talk'), 'agent-greeting');
+
+  await page.getByRole('button', {name: 'History'}).click();
+  await captureScreen(page.getByText('No conversations yet'), 'agent-history-empty');
 });
 
 test('Agent runs', async ({fund, openApp}) => {
@@ -50,6 +53,12 @@ test('Agent runs', async ({fund, openApp}) => {
 
   await page.getByRole('button', {name: 'Reject'}).scrollIntoViewIfNeeded();
   await captureScreen(page.getByRole('button', {name: 'Reject'}), 'agent-action');
+
+  await page.getByRole('button', {name: 'Confirm', exact: true}).click();
+  await captureScreen(page.getByText('Confirmed'), 'agent-confirmed');
+
+  await reloadWithRunState(page, run => ({...run, isVoice: true}));
+  await captureScreen(page.getByText('Correct what I heard'), 'agent-voice');
 
   await reloadWithRunState(page, rewindSecondThread);
   await captureScreen(page.getByText('Working in 2 threads'), 'agent-working');

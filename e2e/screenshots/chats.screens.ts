@@ -1,5 +1,6 @@
 import {createApplication, getSeededAccount} from '../support/api';
 import {attachFile, recordVoiceNote, sendTexts, typeAndSend} from '../support/chats';
+import {API_URL} from '../support/environment';
 import {expect, test} from '../support/fixtures';
 import {buildMicrophoneOptions} from '../support/microphone';
 import {captureScreen} from './capture';
@@ -20,6 +21,32 @@ test('chat lists', async ({openApp}) => {
 test('notifications', async ({openApp}) => {
   const page = await openApp(getSeededAccount('manager'), '/notifications');
   await captureScreen(page.getByRole('img', {name: 'Unread'}).first(), 'notifications-list');
+});
+
+test('a new fund', async ({fund, openApp}) => {
+  const page = await openApp(fund.manager, '/notifications');
+  await captureScreen(page.getByText('Nothing new'), 'notifications-empty');
+
+  const hintedPage = await openApp(fund.colleague, '/new-chat', {seenHints: []});
+  await expect(hintedPage.getByText('No one to write to yet')).toBeVisible();
+  await captureScreen(hintedPage.getByText('Find anyone'), 'chats-new-empty');
+});
+
+test('a thread that does not load or send', async ({fund, openApp}) => {
+  const {id} = await createApplication(fund, {name: 'Voltgrid'});
+  const page = await openApp(fund.manager, `/chats/${id}`);
+  const refusal = {status: 422, json: {code: 'unknown', message: 'Refused'}};
+  await page.route(`${API_URL}/uploads`, route => route.fulfill(refusal));
+  await attachFile(page, {name: 'Terms.pdf', mimeType: 'application/pdf', buffer: Buffer.alloc(9)});
+  await captureScreen(page.getByText('Not sent', {exact: true}), 'chats-not-sent');
+
+  const otherPage = await openApp(fund.colleague, '/chats');
+  const heldRoute = new Promise(resolve => otherPage.route(/\/messages$/, resolve));
+  await otherPage.goto(`/chats/${id}`);
+  await captureScreen(otherPage.getByRole('heading', {name: 'Voltgrid'}), 'chats-loading');
+
+  await (await heldRoute).abort();
+  await captureScreen(otherPage.getByRole('button', {name: 'Retry'}), 'chats-error');
 });
 
 test('a conversation', async ({fund, openApp}) => {
