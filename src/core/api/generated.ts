@@ -3283,6 +3283,11 @@ export type AgentRunDoneEvent = {
   type: 'agent.run.done';
   run: AgentRun;
 };
+export type AgentRunsDeletedEvent = {
+  type: 'agent.runs.deleted';
+  conversationId: string;
+  runIds: string[];
+};
 export type AgentThreadUpdatedEvent = {
   type: 'agent.thread.updated';
   run: AgentRun;
@@ -3375,6 +3380,7 @@ export type RealtimeEvent =
   | AccessChangedEvent
   | AgentActionUpdatedEvent
   | AgentRunDoneEvent
+  | AgentRunsDeletedEvent
   | AgentThreadUpdatedEvent
   | AiSummaryUpdatedEvent
   | ApplicationUpdatedEvent
