@@ -23,7 +23,7 @@ function listResourceNames(text, pattern) {
 const xmlText = concatenateFiles('android/*.xml');
 const definedResources = [
   ...listResourceNames(listFiles(RESOURCE_DIRECTORY).join('\n'), /res\/([a-z]+)[^/]*\/(\w+)/g),
-  ...listResourceNames(xmlText, /<(color|string|style) name="([\w.]+)"/g),
+  ...listResourceNames(xmlText, /<(color|dimen|string|style) name="([\w.]+)"/g),
   ...listResourceNames(xmlText, /@\+(id)\/(\w+)/g),
 ];
 

@@ -1,8 +1,17 @@
 <resources>
+    <dimen name="widget_vertical_padding">12dp</dimen>
+
     <style name="WidgetCard">
         <item name="android:background">@drawable/widget_card</item>
         <item name="android:orientation">vertical</item>
-        <item name="android:padding">14dp</item>
+        <item name="android:paddingBottom">@dimen/widget_vertical_padding</item>
+        <item name="android:paddingLeft">14dp</item>
+        <item name="android:paddingRight">14dp</item>
+        <item name="android:paddingTop">@dimen/widget_vertical_padding</item>
+    </style>
+
+    <style name="WidgetCount">
+        <item name="android:orientation">vertical</item>
     </style>
 
     <style name="WidgetText">
