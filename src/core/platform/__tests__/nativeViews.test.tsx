@@ -77,11 +77,14 @@ describe('DateTimeDialog on iOS', () => {
   });
 });
 
-it.each(['error', 'httpError'])('reports the %s of a web page', eventName => {
-  const onError = jest.fn();
-  render(<WebPage url="https://pay.example" onLoadEnd={jest.fn()} onError={onError} />);
+it.each(['error', 'httpError', 'contentProcessDidTerminate', 'renderProcessGone'])(
+  'reports the %s event of a web page as an error',
+  eventName => {
+    const onError = jest.fn();
+    render(<WebPage url="https://pay.example" onLoadEnd={jest.fn()} onError={onError} />);
 
-  fireEvent(screen.UNSAFE_getByType('WebView'), eventName);
+    fireEvent(screen.UNSAFE_getByType('WebView'), eventName);
 
-  expect(onError).toHaveBeenCalledTimes(1);
-});
+    expect(onError).toHaveBeenCalledTimes(1);
+  },
+);
