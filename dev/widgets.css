@@ -4,6 +4,7 @@
   grid-template-columns: 1fr 1fr;
   gap: 16px;
   width: 330px;
+  color-scheme: light dark;
   white-space: nowrap;
 }
 
@@ -27,7 +28,8 @@
   min-height: 125px;
   padding: 16px;
   border-radius: 22px;
-  background: #ffffff;
+  background: light-dark(#ffffff, #141a28);
+  color: light-dark(#0e1526, #f1f4fa);
 }
 
 .widgets h3 {
@@ -55,12 +57,15 @@
 }
 
 .widgets :is(time, mark) {
-  color: #1b5bf5;
+  color: light-dark(#1b5bf5, #7ba3ff);
+}
+
+.shell .widgets :is(p, small) {
+  color: light-dark(#5a6478, #9ba6bb);
 }
 
 .widgets p {
   margin: auto;
-  color: #5a6478;
 }
 
 .widgets i {
@@ -77,18 +82,18 @@
   margin-left: auto;
   padding: 1px 9px;
   border-radius: 12px;
-  background: #e6eeff;
+  background: light-dark(#e6eeff, #17264b);
   font-size: 12px;
 }
 
 .widgets .success {
-  background: #dff6ec;
-  color: #05744f;
+  background: light-dark(#dff6ec, #0e2e27);
+  color: light-dark(#05744f, #4fd8a7);
 }
 
 .widgets .warning {
-  background: #fdf1da;
-  color: #9a5205;
+  background: light-dark(#fdf1da, #33270f);
+  color: light-dark(#9a5205, #f6bd5b);
 }
 
 .widgets .accessory {
@@ -102,7 +107,7 @@
   margin-top: auto;
   padding: 8px 12px;
   border-radius: 12px;
-  background: #f3f5f9;
+  background: light-dark(#f3f5f9, #090d16);
 }
 
 .widgets .shortcut {
@@ -127,7 +132,7 @@
 }
 
 .widgets .record {
-  background: #0e1526;
+  background: light-dark(#0e1526, #2a3550);
 }
 
 .widgets .record i {
@@ -139,7 +144,7 @@
 }
 
 .widgets .assistant {
-  background: #1b5bf5;
+  background: light-dark(#1b5bf5, #2f68f6);
 }
 
 .widgets .assistant i::before {
