@@ -11,6 +11,18 @@ test('import and export', async ({openApp}) => {
   await captureScreen(page.getByText('Brinewell'), 'imports-past-report');
 });
 
+test('ambiguous encoding', async ({fund, openApp}) => {
+  const page = await openApp(fund.director, '/imports', {seenHints: ['importColumns']});
+  await captureScreen(page.getByText('No need to tidy up'), 'imports-hint');
+
+  await page.getByRole('button', {name: 'Got it'}).click();
+  await chooseSpreadsheet(page, Buffer.from('Company\nSøren Labs\nCrème Studio', 'latin1'));
+  await captureScreen(page.getByText('Check the spelling'), 'imports-encoding');
+
+  await page.getByRole('radio', {name: /Søren/}).click();
+  await captureScreen(page.getByText('Match your columns'), 'imports-encoding-chosen');
+});
+
 test('import steps', async ({fund, openApp}) => {
   const page = await openApp(fund.director, '/imports');
   await chooseSpreadsheet(page, 'Company,Website\n');

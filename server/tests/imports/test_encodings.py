@@ -37,6 +37,7 @@ async def test_unambiguous_encoding_needs_no_question(importer, name, encoding):
     [
         ("Søren", "windows-1252"),
         ("Dvořák", "windows-1250"),
+        ("Petrović", "windows-1250"),
         ("Yılmaz", "windows-1254"),
         ("Société", "mac-roman"),
         ("카카오", "cp949"),

@@ -79,8 +79,8 @@ DECODING_ARTIFACT = re.compile(
         ]
     )
 )
-# Plausible, but more often the Western reading of Turkish or Baltic text.
-ICELANDIC_LETTER = re.compile("[ðýþ]", re.IGNORECASE)
+# Plausible, but more often the Western reading of another Latin code page: "Yýlmaz", "Petroviæ".
+RARE_WESTERN_SPELLING = re.compile(r"(?i:[ðýþ]|[ìòù]\w|iæ\b)|È[a-z]")
 NON_ASCII_LETTERS = re.compile(rf"(?![A-Za-z]){LETTER}")
 
 

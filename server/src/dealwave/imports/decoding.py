@@ -6,7 +6,7 @@ from contextlib import suppress
 from dataclasses import dataclass
 
 from dealwave.core.schemas import Schema
-from dealwave.imports.code_pages import ICELANDIC_LETTER, CodePage, is_plausible_word
+from dealwave.imports.code_pages import RARE_WESTERN_SPELLING, CodePage, is_plausible_word
 from dealwave.imports.errors import SpreadsheetError
 
 # UTF-32 comes first, because its little-endian mark begins with that of UTF-16.
@@ -55,7 +55,7 @@ def decode_unicode(content: bytes) -> str | None:
 
 
 def rank_reading(reading: Reading) -> tuple[int, bool]:
-    return reading.implausible_count, any(map(ICELANDIC_LETTER.search, reading.words))
+    return reading.implausible_count, any(map(RARE_WESTERN_SPELLING.search, reading.words))
 
 
 def list_readings(content: bytes) -> list[Reading]:

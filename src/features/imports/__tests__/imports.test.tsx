@@ -50,7 +50,7 @@ async function renderReview(columns, encodingChoices = []) {
   });
   const requests = stubApi('POST /imports/:id/preview', {...DETAIL, state: 'previewing'});
   const {user} = await renderImport();
-  await screen.findByText('Match your columns');
+  await screen.findByText(/Step 1 of 3/);
 
   async function submitOptions() {
     await user.press(screen.getByRole('button', {name: 'Preview'}));
@@ -79,7 +79,7 @@ it('does not continue without a name column', async () => {
 it('does not continue while the encoding is ambiguous', async () => {
   await renderReview([NAME_COLUMN], ENCODING_CHOICES);
 
-  expect(screen.getByRole('button', {name: 'Continue'})).toBeDisabled();
+  expect(screen.queryByRole('button', {name: 'Continue'})).toBeNull();
 });
 
 it('reads the file again in the encoding of the chosen spelling', async () => {

@@ -5,7 +5,7 @@ import type {ListRowProps} from '@shared/components/ListRow';
 import {useDisclosure} from '@shared/hooks/useDisclosure';
 
 interface ChoiceRowProps<Value> extends Pick<ListRowProps, 'title' | 'subtitle' | 'icon' | 'tone'> {
-  options: {value: Value; label: string}[];
+  options: {value: Value; label: string; subtitle?: string}[];
   value: Value;
   valueLabel?: string;
   onSelect: (value: Value) => void;

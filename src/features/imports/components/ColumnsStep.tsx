@@ -1,57 +1,24 @@
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import {useSelectImportSheetMutation, type ColumnAnalysis} from '@core/api/generated';
+import type {ColumnAnalysis} from '@core/api/generated';
 import {Hint} from '@core/hints/Hint';
 import {Button, RowGroup} from '@shared/components';
 import {useDisclosure} from '@shared/hooks/useDisclosure';
 import {joinDetails} from '@shared/utils/text';
 
-import {useImportRequest} from '../hooks/useImportRequest';
 import {isRepeatableField} from '../services/mapping';
-import {ChoiceRow} from './ChoiceRow';
-import {EncodingQuestion} from './EncodingQuestion';
 import {FieldSheet} from './FieldSheet';
+import {EncodingChoice, SheetChoice} from './FileChoices';
 import {MatchRow} from './MatchRow';
 import {StepFrame, type StepProps} from './StepFrame';
-
-function SheetChoice({detail, draft}: StepProps): ReactElement {
-  const {t} = useTranslation('imports');
-  const applyRequest = useImportRequest();
-  const [selectSheet] = useSelectImportSheetMutation();
-  return (
-    <RowGroup>
-      <ChoiceRow
-        icon="sheet"
-        tone="success"
-        title={t('columns.sheet')}
-        subtitle={t('columns.sheetNote')}
-        options={draft.mapping.analysis.sheetNames.map(name => ({value: name, label: name}))}
-        value={detail.sheetName ?? ''}
-        onSelect={sheetName =>
-          applyRequest(selectSheet({importId: detail.id, importSheetUpdate: {sheetName}}))
-        }
-      />
-    </RowGroup>
-  );
-}
 
 export function ColumnsStep(props: StepProps): ReactElement {
   const {t} = useTranslation('imports');
   const {mapping, onChange} = props.draft;
   const fieldSheet = useDisclosure();
   const [editedIndex, setEditedIndex] = useState(0);
-  const hasEncodingQuestion = mapping.analysis.encodingChoices.length > 0;
-  const isEncodingOpen = hasEncodingQuestion && !props.detail.encoding;
-  const blockingMessage = getBlockingMessage();
-
-  function getBlockingMessage(): string | undefined {
-    if (isEncodingOpen) {
-      return t('questions.open');
-    }
-    const hasName = mapping.options.columns.some(column => column.field === 'name');
-    return hasName ? undefined : t('errors.import_name_missing');
-  }
+  const hasName = mapping.options.columns.some(column => column.field === 'name');
 
   function renderColumn({label, examples}: ColumnAnalysis, index: number): ReactElement {
     const field = mapping.options.columns[index]?.field ?? 'extra';
@@ -86,17 +53,17 @@ export function ColumnsStep(props: StepProps): ReactElement {
     <StepFrame
       {...props}
       step="columns"
-      blockingMessage={blockingMessage}
+      blockingMessage={hasName ? undefined : t('errors.import_name_missing')}
       mainButton={
         <Button
           label={t('steps.next')}
-          disabled={blockingMessage !== undefined}
+          disabled={!hasName}
           onPress={() => props.onStepChange('values')}
         />
       }>
-      {hasEncodingQuestion && <EncodingQuestion {...props} />}
+      <EncodingChoice {...props} />
       {mapping.analysis.sheetNames.length > 1 && <SheetChoice {...props} />}
-      {!isEncodingOpen && <RowGroup>{mapping.analysis.columns.map(renderColumn)}</RowGroup>}
+      <RowGroup>{mapping.analysis.columns.map(renderColumn)}</RowGroup>
       <FieldSheet {...fieldSheet} mapping={mapping} onChange={onChange} columnIndex={editedIndex} />
     </StepFrame>
   );

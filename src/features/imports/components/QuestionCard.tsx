@@ -8,14 +8,12 @@ import {isAnswered, type Answer} from '../services/questions';
 
 interface QuestionCardProps<Value> {
   title: string;
-  note?: string;
   answers: Answer<Value>[];
   onAnswer: (value: Value) => void;
 }
 
 export function QuestionCard<Value>({
   title,
-  note,
   answers,
   onAnswer,
 }: QuestionCardProps<Value>): ReactElement {
@@ -52,11 +50,6 @@ export function QuestionCard<Value>({
           </Touchable>
         ))}
       </View>
-      {note ? (
-        <AppText variant="caption" color="secondary">
-          {note}
-        </AppText>
-      ) : null}
     </Card>
   );
 }

@@ -6,6 +6,7 @@ import {Screen} from '@shared/components';
 
 import {useMappingDraft} from '../hooks/useMappingDraft';
 import {ColumnsStep} from './ColumnsStep';
+import {EncodingStep} from './EncodingStep';
 import {PreviewStep} from './PreviewStep';
 import type {Step} from './StepFrame';
 import {ValuesStep} from './ValuesStep';
@@ -19,6 +20,9 @@ function CurrentStep({detail, mapping}: ReviewStepsProps & {mapping: ImportMappi
   const [step, setStep] = useState<Step>(detail.preview ? 'preview' : 'columns');
   const stepProps = {detail, draft, onStepChange: setStep};
 
+  if (mapping.analysis.encodingChoices.length > 0 && !detail.encoding) {
+    return <EncodingStep {...stepProps} />;
+  }
   if (step === 'preview' && detail.preview) {
     return <PreviewStep {...stepProps} preview={detail.preview} />;
   }

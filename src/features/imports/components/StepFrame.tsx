@@ -24,7 +24,8 @@ export interface StepProps {
 
 interface StepFrameProps extends StepProps {
   step: Step;
-  mainButton: ReactNode;
+  heading?: Step | 'encoding';
+  mainButton?: ReactNode;
   /** Why `mainButton` is disabled. */
   blockingMessage?: string;
   children: ReactNode;
@@ -40,6 +41,7 @@ export function StepFrame({
   detail,
   draft,
   step,
+  heading = step,
   onStepChange,
   mainButton,
   blockingMessage,
@@ -79,7 +81,7 @@ export function StepFrame({
     <Screen
       title={detail.fileName}
       actions={<IconButton icon="trash-2" label={t('discard.action')} onPress={confirmDiscard} />}
-      footer={footer}>
+      footer={mainButton && footer}>
       <View style={tw`flex-row gap-1.5 px-4 pb-2`}>
         {STEPS.map((name, index) => (
           <View
@@ -100,9 +102,9 @@ export function StepFrame({
             )}
           </AppText>
           <AppText role="heading" variant="heading">
-            {t(`steps.${step}.title`)}
+            {t(`steps.${heading}.title`)}
           </AppText>
-          <AppText color="secondary">{t(`steps.${step}.message`)}</AppText>
+          <AppText color="secondary">{t(`steps.${heading}.message`)}</AppText>
         </View>
         {children}
       </ScrollContent>

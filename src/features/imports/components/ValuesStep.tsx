@@ -3,7 +3,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {useGetFactOptionsQuery} from '@core/api/generated';
-import {useFund} from '@core/session/useFund';
+import {useCurrentMembers} from '@core/session/useCurrentMembers';
 import {Avatar, Button, RowGroup, SectionHeader} from '@shared/components';
 import {joinDetails} from '@shared/utils/text';
 
@@ -37,7 +37,7 @@ function DefaultCurrencyRow({mapping: {options}, onChange}: MappingProps): React
 function LeadMatches({mapping, onChange}: MappingProps): ReactElement {
   const {t} = useTranslation('imports');
   const {options} = mapping;
-  const members = useFund()?.members.filter(member => member.status !== 'removed') ?? [];
+  const members = useCurrentMembers();
   const memberTargets = members.map(member => ({
     value: member.id,
     label: member.name,

@@ -38,6 +38,10 @@ export const imports = {
     position: 'Step {{number}} of {{total}}',
     next: 'Continue',
     previous: 'Previous',
+    encoding: {
+      title: 'Check the spelling',
+      message: 'This file does not say how its special letters are saved.',
+    },
     columns: {
       title: 'Match your columns',
       message: 'Tap a column to change our guess. Only the company name is required.',
@@ -54,6 +58,7 @@ export const imports = {
   columns: {
     sheet: 'Sheet',
     sheetNote: 'One sheet is imported at a time',
+    encoding: 'Spelling',
     empty: 'No values',
     choose: 'Import “{{label}}” as',
     takenBy: 'Now “{{label}}”',
@@ -106,7 +111,7 @@ export const imports = {
     thousands: 'A thousands separator',
     decimal: 'A decimal mark',
     between: 'Between {{lower}} and {{upper}}',
-    encoding: 'Which spelling is the one in your file?',
+    encoding: 'Which words are spelled right?',
     encodingNote: 'If none is right, save the file as Excel or as “CSV UTF-8” and start again.',
   },
   encodings: {
@@ -151,6 +156,7 @@ export const imports = {
     problemsNote: 'A cell that we cannot read is kept as text, and its row is still added.',
     moreProblems: 'The report will list the other {{count, number}}.',
     nothingNew: 'There is nothing to add: every row is a duplicate or was skipped.',
+    action_zero: 'Nothing to import',
     action_one: 'Import {{count, number}} deal',
     action_other: 'Import {{count, number}} deals',
   },
