@@ -97,12 +97,13 @@ async def test_managers_count_only_cards_on_the_board(director_client, history):
 async def test_passes_are_grouped_by_reason(director_client, create_application):
     for reason in ["team", "team", None]:
         await create_application(created_at=NOW, stage=Stage.PASSED, pass_reason=reason)
+    await create_application(created_at=build_time(2, 1), stage=Stage.PASSED, pass_reason="team")
 
     analytics = await get_analytics(director_client)
 
     assert analytics["passReasons"] == [
-        {"reason": "team", "count": 2},
-        {"reason": None, "count": 1},
+        {"reason": "team", "count": 2, "previousCount": 1},
+        {"reason": None, "count": 1, "previousCount": 0},
     ]
 
 

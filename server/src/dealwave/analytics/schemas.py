@@ -33,6 +33,7 @@ class ManagerCount(Schema):
 class PassReasonCount(Schema):
     reason: PassReason | None
     count: int
+    previous_count: int
 
 
 class PeriodFigures(Schema):

@@ -60,15 +60,22 @@ async def count_by_manager(
 
 
 async def count_by_pass_reason(
-    session: DatabaseSession, is_in_cohort: ColumnElement[bool]
+    session: DatabaseSession,
+    is_in_cohort: ColumnElement[bool],
+    is_in_previous_cohort: ColumnElement[bool],
 ) -> list[PassReasonCount]:
+    current_count = func.count().filter(is_in_cohort)
     rows = await session.execute(
-        select(Application.pass_reason, func.count())
-        .where(is_in_cohort, Application.stage == Stage.PASSED)
+        select(Application.pass_reason, current_count, func.count().filter(is_in_previous_cohort))
+        .where(is_in_cohort | is_in_previous_cohort, Application.stage == Stage.PASSED)
         .group_by(Application.pass_reason)
-        .order_by(func.count().desc(), Application.pass_reason)
+        .having(current_count > 0)
+        .order_by(current_count.desc(), Application.pass_reason)
     )
-    return [PassReasonCount(reason=reason, count=count) for reason, count in rows]
+    return [
+        PassReasonCount(reason=reason, count=count, previous_count=previous_count)
+        for reason, count, previous_count in rows
+    ]
 
 
 async def get_analytics(session: DatabaseSession, *, user: User, days: int) -> Analytics:
@@ -91,5 +98,5 @@ async def get_analytics(session: DatabaseSession, *, user: User, days: int) -> A
         previous=await compute_period_figures(session, is_in_previous_cohort),
         weeks=await count_by_week(session, is_in_cohort, mondays, zone),
         managers=await count_by_manager(session, user=user, period_start=period_start),
-        pass_reasons=await count_by_pass_reason(session, is_in_cohort),
+        pass_reasons=await count_by_pass_reason(session, is_in_cohort, is_in_previous_cohort),
     )

@@ -39,6 +39,19 @@ it('shows the value of a tapped week', async () => {
   expect(screen.getByText('Week of 28 Dec: 9 applications')).toBeOnTheScreen();
 });
 
+it('compares a tapped stage with the previous period', async () => {
+  const step = {stage: 'in_review', count: 3};
+  const {user} = await renderAnalytics({
+    ...ANALYTICS,
+    current: {...ANALYTICS.current, funnel: [{...step, conversionPercent: 25}]},
+    previous: {...ANALYTICS.previous, funnel: [{...step, conversionPercent: 30}]},
+  });
+
+  await user.press(await screen.findByRole('button', {name: /reached In review/}));
+
+  expect(screen.getByText(/conversion −5 points/)).toBeOnTheScreen();
+});
+
 it('names the next action when the period is empty', async () => {
   await renderAnalytics({...ANALYTICS, current: {...ANALYTICS.current, applicationCount: 0}});
 

@@ -10,7 +10,7 @@ import {joinDetails} from '@shared/utils/text';
 import {
   compareCounts,
   compareDecisionTimes,
-  compareScores,
+  comparePoints,
   formatHours,
   type FigureChange,
 } from '../services/figureChanges';
@@ -50,14 +50,14 @@ interface PeriodsProps {
 }
 
 export function HeadlineTiles({current, previous}: PeriodsProps): ReactElement {
-  const {t} = useTranslation('analytics');
+  const {t, i18n} = useTranslation('analytics');
   const {tw} = useTheme();
   return (
     <View style={tw`flex-row gap-3`}>
       <View style={tw`flex-1`}>
         <FigureTile
           label={t('applications')}
-          value={String(current.applicationCount)}
+          value={current.applicationCount.toLocaleString(i18n.language)}
           change={compareCounts(current.applicationCount, previous.applicationCount)}
         />
       </View>
@@ -65,7 +65,7 @@ export function HeadlineTiles({current, previous}: PeriodsProps): ReactElement {
         <FigureTile
           label={t('averageScore')}
           value={String(current.averageScore ?? NO_VALUE)}
-          change={compareScores(current.averageScore, previous.averageScore)}
+          change={comparePoints(current.averageScore, previous.averageScore)}
         />
       </View>
     </View>

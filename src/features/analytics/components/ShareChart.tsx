@@ -5,6 +5,7 @@ import {useTranslation} from 'react-i18next';
 import {useFund} from '@core/session/useFund';
 import {Avatar} from '@shared/components';
 import type {ColorName} from '@shared/constants/theme.config';
+import {joinDetails} from '@shared/utils/text';
 
 import {BarRow} from './BarRow';
 import {ChartCard} from './ChartCard';
@@ -13,7 +14,7 @@ interface ShareChartProps {
   title: string;
   emptyMessage: string;
   color: ColorName;
-  rows: {label: string; count: number; memberId?: string}[];
+  rows: {label: string; count: number; previousCount?: number; memberId?: string}[];
 }
 
 export function ShareChart({title, emptyMessage, color, rows}: ShareChartProps): ReactElement {
@@ -24,18 +25,16 @@ export function ShareChart({title, emptyMessage, color, rows}: ShareChartProps):
   const maxCount = Math.max(...rows.map(row => row.count));
   return (
     <ChartCard title={title} caption={rows.length === 0 ? emptyMessage : caption}>
-      {rows.map(({label, count, memberId}) => {
+      {rows.map(({label, count, previousCount, memberId}) => {
         const member = members?.find(({id}) => id === memberId);
         return (
           <BarRow
             key={memberId ?? label}
             label={label}
-            description={t('share', {
-              label,
-              count,
-              total,
-              percent: Math.round((100 * count) / total),
-            })}
+            description={joinDetails(
+              t('share', {label, count, total, percent: Math.round((100 * count) / total)}),
+              previousCount !== undefined && t('previousCount', {previousCount}),
+            )}
             count={count}
             maxCount={maxCount}
             color={color}

@@ -57,7 +57,11 @@ export function AnalyticsScreen({navigation}: ScreenProps<'Analytics'>): ReactEl
             <ScrollContent key={days} onRefresh={query.refetch}>
               <HeadlineTiles current={current} previous={previous} />
               <WeeklyChart weeks={weeks} />
-              <FunnelChart steps={current.funnel} total={current.applicationCount} />
+              <FunnelChart
+                steps={current.funnel}
+                previousSteps={previous.funnel}
+                total={current.applicationCount}
+              />
               <ShareChart
                 title={t('perManager')}
                 emptyMessage={t('noManagers')}
@@ -73,8 +77,9 @@ export function AnalyticsScreen({navigation}: ScreenProps<'Analytics'>): ReactEl
                 title={t('passReasons')}
                 emptyMessage={t('noPasses')}
                 color="warningFill"
-                rows={passReasons.map(({reason, count}) => ({
+                rows={passReasons.map(({reason, count, previousCount}) => ({
                   label: reason ? t(`common:passReasons.${reason}`) : t('noReason'),
+                  previousCount,
                   count,
                 }))}
               />

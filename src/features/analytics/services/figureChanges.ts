@@ -32,7 +32,7 @@ export function compareCounts(current: number, previous: number): FigureChange |
     : describeDifference(Math.round((100 * (current - previous)) / previous), '%');
 }
 
-export function compareScores(
+export function comparePoints(
   current: number | null,
   previous: number | null,
 ): FigureChange | null {

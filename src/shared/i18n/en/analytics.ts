@@ -17,6 +17,8 @@ export const analytics = {
   week_other: 'Week of {{date}}: {{count}} applications',
   conversion: 'Stage conversion',
   reached: '{{count}} of {{total}} applications reached {{stage}}',
+  conversionChange: 'conversion {{change}} points from the previous period',
+  previousCount: '{{previousCount}} in the previous period',
   perManager: 'Cards per manager',
   noManagers: 'No deal with a lead arrived or moved in this period.',
   passReasons: 'Why you passed',
