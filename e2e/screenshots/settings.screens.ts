@@ -14,6 +14,15 @@ test('More and Analytics', async ({openApp}) => {
   await captureScreen(page.getByText('Changes compare'), 'analytics-end');
 });
 
+test('Analytics without data', async ({fund, openApp}) => {
+  const page = await openApp(fund.director, '/analytics');
+  await captureScreen(page.getByText('No applications in 30 days'), 'analytics-empty');
+
+  await page.route('**/analytics?days=90', route => route.fulfill({status: 500, json: {}}));
+  await page.getByRole('tab', {name: '90 days'}).click();
+  await captureScreen(page.getByRole('button', {name: 'Retry'}), 'analytics-error');
+});
+
 test('Settings', async ({fund, openApp}) => {
   const page = await openApp(fund.director, '/settings', {seenHints: []});
   await captureScreen(page.getByText('Make it yours'), 'settings-hint');
@@ -34,6 +43,9 @@ test('Settings', async ({fund, openApp}) => {
     await pageWithoutHints.goto(`/${path}`);
     await captureScreen(pageWithoutHints.getByText(text), path.replace('/', '-'));
   }
+
+  await pageWithoutHints.getByRole('button', {name: 'Email me a code'}).click();
+  await captureScreen(pageWithoutHints.getByText('Save password'), 'settings-password-form');
 });
 
 test('Team and API keys', async ({fund, openApp}) => {
@@ -58,4 +70,9 @@ test('Team and API keys', async ({fund, openApp}) => {
 
   await page.goto('/api-keys');
   await captureScreen(page.getByText('Website form'), 'team-api-keys');
+
+  await page.getByRole('button', {name: 'Add'}).click();
+  await page.getByLabel('What will use this key?').fill('Accelerator portal');
+  await page.getByRole('button', {name: 'Create a key'}).click();
+  await captureScreen(page.getByText('Copy your key now'), 'team-api-key-created');
 });

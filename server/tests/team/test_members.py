@@ -21,6 +21,14 @@ async def test_invitation_can_be_sent_again(admin_client, deliver_emails):
     assert len(await deliver_emails("new@alder.example")) == 2
 
 
+async def test_second_invitation_names_the_existing_member(admin_client):
+    await invite_member(admin_client)
+
+    response = await invite_member(admin_client)
+
+    assert "already in your team" in response.json()["fields"]["email"]
+
+
 @pytest.mark.parametrize("email", ["otto@birch.example", "frida@acme.example"])
 async def test_email_of_another_account_is_refused(
     admin_client, other_fund_client, founder_client, email

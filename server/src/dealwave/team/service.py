@@ -43,6 +43,8 @@ async def invite_member(
     session: DatabaseSession, *, user: User, invitation: MemberInvitation
 ) -> User:
     fund = await session.get_one(Fund, require_admin(user))
+    if await session.scalar(select_members(fund.id).filter_by(email=invitation.email)):
+        raise FieldError({"email": "This person is already in your team or invited to it."})
     return await add_member(session, fund=fund, invitation=invitation)
 
 

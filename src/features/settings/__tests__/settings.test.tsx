@@ -80,6 +80,16 @@ it('shows a refused password beside its field', async () => {
   expect(await screen.findByRole('alert', {name: 'Too short.'})).toBeOnTheScreen();
 });
 
+it('confirms that a new password code was sent', async () => {
+  stubApi('POST /me/password/code', null);
+  const {user} = await renderApp({path: 'settings/password'});
+  await pressButton(user, 'Email me a code');
+
+  await pressButton(user, 'Send a new code');
+
+  expect(await screen.findByText('A new code is on its way')).toBeOnTheScreen();
+});
+
 it('signs another device out after confirmation', async () => {
   const now = new Date().toISOString();
   stubApi(

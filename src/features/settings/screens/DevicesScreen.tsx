@@ -1,4 +1,4 @@
-import partition from 'lodash-es/partition';
+import sortBy from 'lodash-es/sortBy';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 
@@ -16,26 +16,17 @@ export function DevicesScreen(): ReactElement {
   return (
     <Screen title={t('devices.title')}>
       <QueryView query={query}>
-        {({items}) => {
-          const [[currentDevice], otherDevices] = partition(items, device => device.isCurrent);
-          return (
-            <ScrollContent onRefresh={query.refetch}>
+        {({items}) => (
+          <ScrollContent onRefresh={query.refetch}>
+            <Hint id="devices" title={t('hints.devices.title')} body={t('hints.devices.body')}>
               <RowGroup>
-                {currentDevice && (
-                  <Hint
-                    id="devices"
-                    title={t('hints.devices.title')}
-                    body={t('hints.devices.body')}>
-                    <DeviceRow device={currentDevice} />
-                  </Hint>
-                )}
-                {otherDevices.map(device => (
+                {sortBy(items, device => !device.isCurrent).map(device => (
                   <DeviceRow key={device.id} device={device} />
                 ))}
               </RowGroup>
-            </ScrollContent>
-          );
-        }}
+            </Hint>
+          </ScrollContent>
+        )}
       </QueryView>
     </Screen>
   );

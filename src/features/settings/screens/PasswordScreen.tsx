@@ -12,7 +12,7 @@ import {PasswordForm} from '../components/PasswordForm';
 export function PasswordScreen(): ReactElement {
   const {t} = useTranslation('settings');
   const {email, hasPassword} = useCurrentUser();
-  const {showError} = useToast();
+  const {showToast, showError} = useToast();
   const [sendPasswordCode, {isLoading}] = useSendPasswordCodeMutation();
   const [isCodeSent, setIsCodeSent] = useState(false);
   const title = t(hasPassword ? 'password.change' : 'password.set');
@@ -21,6 +21,12 @@ export function PasswordScreen(): ReactElement {
     sendPasswordCode()
       .unwrap()
       .then(() => setIsCodeSent(true), showError);
+  }
+
+  function requestAnotherCode(): void {
+    sendPasswordCode()
+      .unwrap()
+      .then(() => showToast(t('password.resent')), showError);
   }
 
   if (!isCodeSent) {
@@ -47,7 +53,7 @@ export function PasswordScreen(): ReactElement {
           variant="plain"
           label={t('password.resend')}
           isLoading={isLoading}
-          onPress={requestCode}
+          onPress={requestAnotherCode}
         />
       </ScrollContent>
     </Screen>

@@ -19,7 +19,7 @@ interface MemberActionsProps {
 }
 
 export function MemberActions({member}: MemberActionsProps): ReactElement {
-  const {t} = useTranslation(['team', 'common']);
+  const {t} = useTranslation('team');
   const navigation = useNavigation();
   const {showToast, showError} = useToast();
   const removalSheet = useDisclosure();
@@ -27,6 +27,7 @@ export function MemberActions({member}: MemberActionsProps): ReactElement {
   const [resendInvitation, resending] = useResendInvitationMutation();
   const [removeMember, removal] = useRemoveMemberMutation();
   const isInvited = member.status === 'invited';
+  const removalKind = isInvited ? 'revocation' : 'removal';
 
   function sendAgain(): void {
     resendInvitation({memberId: member.id})
@@ -37,7 +38,7 @@ export function MemberActions({member}: MemberActionsProps): ReactElement {
   async function confirmRemoval(): Promise<void> {
     const {error} = await removeMember({memberId: member.id, successorId});
     if (!error) {
-      showToast(t('member.removed', {name: member.name}));
+      showToast(t(`${removalKind}.done`, {name: member.name}));
       navigation.goBack();
     }
   }
@@ -59,13 +60,15 @@ export function MemberActions({member}: MemberActionsProps): ReactElement {
           isDestructive
           icon="user-minus"
           tone="danger"
-          title={t(isInvited ? 'member.revoke' : 'member.remove')}
+          title={t(`${removalKind}.action`)}
           trailing={null}
           onPress={removalSheet.onOpen}
         />
       </RowGroup>
-      <Sheet {...removalSheet} title={t('member.removeTitle', {name: member.name})}>
-        <AppText color="secondary">{t('member.removeMessage')}</AppText>
+      <Sheet {...removalSheet} title={t(`${removalKind}.title`, {name: member.name})}>
+        <AppText color="secondary">
+          {t(`${removalKind}.message`, {email: member.email ?? member.name})}
+        </AppText>
         {!isInvited && (
           <SuccessorPicker
             leavingMemberId={member.id}
@@ -76,7 +79,7 @@ export function MemberActions({member}: MemberActionsProps): ReactElement {
         {removal.isError && <Callout tone="danger" message={getErrorMessage(removal.error)} />}
         <Button
           variant="destructive"
-          label={t('common:actions.remove')}
+          label={t(`${removalKind}.confirm`)}
           isLoading={removal.isLoading}
           onPress={confirmRemoval}
         />

@@ -4,6 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {useGetFundQuery} from '@core/api/generated';
 import {QueryView} from '@core/api/QueryView';
 import {Hint} from '@core/hints/Hint';
+import {useCurrentMembers} from '@core/session/useCurrentMembers';
 import {Button, EmptyView, IconButton, Screen, ScrollContent} from '@shared/components';
 import type {ScreenProps} from '@shared/types/routes';
 
@@ -12,6 +13,7 @@ import {MemberSection} from '../components/MemberSection';
 export function TeamScreen({navigation}: ScreenProps<'Team'>): ReactElement {
   const {t} = useTranslation('team');
   const query = useGetFundQuery();
+  const isAlone = useCurrentMembers().length === 1;
   const openInvitation = (): void => navigation.navigate('InviteMember');
   const inviteButton = (
     <Hint id="team" title={t('hints.team.title')} body={t('hints.team.body')}>
@@ -36,7 +38,7 @@ export function TeamScreen({navigation}: ScreenProps<'Team'>): ReactElement {
               title={t('pending')}
               members={members.filter(({status}) => status === 'invited')}
             />
-            {members.filter(({status}) => status !== 'removed').length === 1 && (
+            {isAlone && (
               <EmptyView icon="users" title={t('alone.title')} message={t('alone.message')}>
                 <Button label={t('invite.title')} onPress={openInvitation} />
               </EmptyView>

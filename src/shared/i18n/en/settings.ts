@@ -36,6 +36,7 @@ export const settings = {
     sendCode: 'Email me a code',
     enterCode: 'Enter the code that we sent to {{email}}.',
     resend: 'Send a new code',
+    resent: 'A new code is on its way',
     label: 'New password',
     help: 'At least 10 characters.',
     changeHelp: 'At least 10 characters. Your other devices will be signed out.',

@@ -25,16 +25,25 @@ export const team = {
     adminRights: 'Administrator rights',
     adminRightsDescription: 'Can also manage the team and API keys',
     resend: 'Send the invitation again',
-    revoke: 'Revoke invitation',
-    remove: 'Remove from the fund',
-    removeTitle: 'Remove {{name}}?',
-    removeMessage: 'They lose access on every device at once. Their comments and decisions stay.',
-    removed: '{{name}} was removed',
     gone: 'No longer a member',
     goneMessage: 'This person has left the fund. You can invite them again from Team.',
     giveUpTitle: 'Give up your administrator rights?',
     giveUpMessage: 'Only another administrator can give them back.',
     giveUpAction: 'Change my role',
+  },
+  removal: {
+    action: 'Remove from the fund',
+    title: 'Remove {{name}}?',
+    message: 'They lose access on every device at once. Their comments and decisions stay.',
+    confirm: 'Remove',
+    done: '{{name}} was removed',
+  },
+  revocation: {
+    action: 'Revoke invitation',
+    title: 'Revoke this invitation?',
+    message: '{{email}} can no longer sign in. You can invite them again later.',
+    confirm: 'Revoke',
+    done: 'Invitation to {{name}} revoked',
   },
   successor: {title: 'Who takes over the applications?', nobody: 'No one for now'},
   apiKeys: {
@@ -71,5 +80,8 @@ export const team = {
       body: 'Then you can revoke one without stopping the others.',
     },
   },
-  errors: {last_admin: 'A fund needs an administrator. Give another member those rights first.'},
+  errors: {
+    last_admin:
+      'A fund needs an administrator. First give those rights to a member who has signed in.',
+  },
 } as const;
