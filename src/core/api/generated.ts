@@ -2060,6 +2060,7 @@ export type ManagerCount = {
 export type PassReasonCount = {
   reason: PassReason | null;
   count: number;
+  previousCount: number;
 };
 export type Analytics = {
   days: number;
