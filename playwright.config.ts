@@ -7,6 +7,7 @@ export default defineConfig({
   testMatch: '*.spec.ts',
   outputDir: 'build/test-results',
   fullyParallel: true,
+  workers: 2,
   forbidOnly: true,
   reporter: 'list',
   timeout: 90_000,
