@@ -85,3 +85,13 @@ async def test_brief_has_the_summary_of_the_previous_recording(
     brief = await get_brief()
 
     assert brief["previousRecording"]["summary"]["keyPoints"][0]["text"] == "Signed"
+
+
+async def test_brief_marks_a_summary_from_a_draft_transcript(
+    get_brief, application, manager_client, save_row
+):
+    recording = build_summarized_recording(application, manager_client.user, key_point="Signed")
+    recording.is_draft = True
+    await save_row(recording)
+
+    assert (await get_brief())["previousRecording"]["isDraft"] is True

@@ -156,3 +156,31 @@ async def test_edit_cannot_add_a_member_of_another_fund(manager_client, other_fu
     )
 
     assert list(response.json()["fields"]) == ["attendeeIds"]
+
+
+async def test_series_invitation_skips_an_occurrence_linked_to_another_application(
+    manager_client, founder_client, other_founder_client, create_application
+):
+    application = await create_application(founder=founder_client)
+    other_application = await create_application(founder=other_founder_client)
+    series = await create_series(manager_client, application=application)
+    await update_meeting(manager_client, series[2], applicationId=str(other_application.id))
+
+    await update_meeting(manager_client, series[0], scope="following", invitesFounders=True)
+
+    assert await list_field(manager_client, "invitesFounders") == [True, True, False]
+
+
+async def test_relinked_series_does_not_pass_a_later_invitation_to_the_new_founders(
+    manager_client, founder_client, other_founder_client, create_application
+):
+    application = await create_application(founder=founder_client)
+    other_application = await create_application(founder=other_founder_client)
+    series = await create_series(manager_client, application=application)
+    await update_meeting(manager_client, series[2], invitesFounders=True)
+
+    await update_meeting(
+        manager_client, series[0], scope="following", applicationId=str(other_application.id)
+    )
+
+    assert (await other_founder_client.get("/founder/schedule")).json()["meetings"] == []

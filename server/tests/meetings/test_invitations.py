@@ -54,6 +54,19 @@ async def test_invitation_states_the_time_in_the_zone_of_its_recipient(
     assert "Monday 9 January 2040, 19:00–19:30 (Asia/Tokyo)" in email.text
 
 
+async def test_invitation_uses_the_meetings_zone_for_a_founder_who_never_signed_in(
+    manager_client, founder_client, create_application, deliver_emails
+):
+    application = await create_application(founder=founder_client)
+
+    await create_meeting(
+        manager_client, application=application, invitesFounders=True, timeZone="America/New_York"
+    )
+
+    [email] = await deliver_emails(founder_client.user.email)
+    assert "05:00–05:30 (America/New York)" in email.text
+
+
 async def test_editing_notes_sends_no_email(manager_client, deliver_emails):
     meeting = await create_meeting(manager_client)
 

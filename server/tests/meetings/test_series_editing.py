@@ -212,9 +212,9 @@ async def test_frequency_changed_on_a_later_occurrence_emails_two_events_that_co
 
     await set_recurrence(manager_client, series[1], "biweekly", "2040-02-13")
 
-    invitation, cancellation, _ = await deliver_emails()
-    assert parse_events(invitation.calendar)[0].uid != parse_events(cancellation.calendar)[0].uid
-    emailed_starts = expand_event(cancellation) + expand_event(invitation)
+    invitation, replacement, _ = await deliver_emails()
+    assert parse_events(invitation.calendar)[0].uid != parse_events(replacement.calendar)[0].uid
+    emailed_starts = expand_event(replacement) + expand_event(invitation)
     assert emailed_starts == await list_starts(manager_client)
 
 
@@ -226,3 +226,12 @@ async def test_email_states_the_new_end_of_the_series(manager_client, deliver_em
 
     newest_email, _ = await deliver_emails()
     assert "repeats every week until Monday 16 January 2040" in newest_email.text
+
+
+async def test_new_frequency_is_not_announced_as_a_cancellation(manager_client, deliver_emails):
+    series = await create_series(manager_client)
+
+    await set_recurrence(manager_client, series[1], "monthly", "2040-02-16")
+
+    subjects = [email.subject for email in await deliver_emails()]
+    assert subjects[:2] == ["Invitation: Intro call", "Repeat changed: Intro call"]

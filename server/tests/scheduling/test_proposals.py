@@ -6,6 +6,7 @@ import pytest
 from sqlalchemy import delete
 
 from dealwave.accounts.models import StartupFounder
+from dealwave.core.clock import get_current_time
 from tests.support.meetings import build_instant, create_meeting, list_field, list_meetings
 
 SLOTS = [build_instant("10:00"), build_instant("14:00")]
@@ -58,10 +59,12 @@ async def test_pick_on_the_page_books_the_meeting_for_everyone(
 
 
 async def test_page_shows_the_slots_in_the_zone_of_the_founder(
-    manager_client, founder_client, anonymous_client, application, deliver_emails
+    manager_client, create_founder_client, create_application, anonymous_client, deliver_emails
 ):
-    await founder_client.patch("/me", json={"timeZone": "Asia/Tokyo"})
-    await propose_times(manager_client, application)
+    founder = await create_founder_client(
+        "yui@acme.example", time_zone="Asia/Tokyo", first_signed_in_at=get_current_time()
+    )
+    await propose_times(manager_client, await create_application(founder=founder))
 
     response = await anonymous_client.get(extract_pick_url((await deliver_emails())[0]))
 
@@ -116,6 +119,15 @@ async def test_simultaneous_picks_by_two_startups_book_one_slot_once(
     responses = await asyncio.gather(*picks)
 
     assert sorted(response.status_code for response in responses) == [200, 409]
+
+
+async def test_founder_is_not_notified_of_their_own_pick_in_the_app(pick_url, founder_client):
+    [proposal] = await list_proposals(founder_client)
+
+    await pick_in_app(founder_client, proposal, SLOTS[0])
+
+    newest_notification = (await founder_client.get("/notifications")).json()["items"][0]
+    assert newest_notification["title"].startswith("Pick a time")
 
 
 async def test_founder_of_another_startup_cannot_pick(

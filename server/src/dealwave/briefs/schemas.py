@@ -30,6 +30,7 @@ class PreviousRecording(Schema):
     id: UUID
     title: str
     started_at: datetime
+    is_draft: bool
     summary: RecordingSummary
 
 

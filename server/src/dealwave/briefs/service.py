@@ -61,6 +61,7 @@ async def find_previous_recording(
         id=recording.id,
         title=recording.title,
         started_at=recording.started_at,
+        is_draft=recording.is_draft,
         summary=parse_summary(recording),
     )
 

@@ -34,6 +34,7 @@ class AnnouncementKind(StrEnum):
     INVITATION = "Invitation"
     UPDATE = "Updated"
     CANCELLATION = "Cancelled"
+    REPLACEMENT = "Repeat changed"
 
 
 @dataclass(frozen=True)
@@ -49,7 +50,10 @@ class Announcement:
 
 
 def build_announcement(
-    participant: Participant, previous: list[CalendarEntry], current: list[CalendarEntry]
+    participant: Participant,
+    previous: list[CalendarEntry],
+    current: list[CalendarEntry],
+    removal_kind: AnnouncementKind,
 ) -> Announcement | None:
     """Return None when the participant's entries differ only in meetings that have ended."""
     if all(entry.end_at < get_current_time() for entry in set(previous) ^ set(current)):
@@ -59,7 +63,7 @@ def build_announcement(
     if updated_entries := [entry for entry in current if entry not in previous]:
         return Announcement(AnnouncementKind.UPDATE, participant, updated_entries, current)
     removed_entries = [entry for entry in previous if entry not in current]
-    return Announcement(AnnouncementKind.CANCELLATION, participant, removed_entries, current)
+    return Announcement(removal_kind, participant, removed_entries, current)
 
 
 def describe_announcement(announcement: Announcement) -> list[str]:
@@ -68,7 +72,11 @@ def describe_announcement(announcement: Announcement) -> list[str]:
     paragraphs = describe_entry(changed_entries[0], time_zone)
     if len(changed_entries) > 1:
         paragraphs.append(f"This covers {len(changed_entries)} meetings, starting with this one.")
-    if len(current_entries) > 1 and (frequency := current_entries[-1].frequency):
+    if announcement.kind is AnnouncementKind.REPLACEMENT:
+        paragraphs.append(
+            "The old repeat ends here. Everyone in the new one gets a new invitation."
+        )
+    elif len(current_entries) > 1 and (frequency := current_entries[-1].frequency):
         last_day = format_day(current_entries[-1].start_at, time_zone)
         paragraphs.append(f"The series repeats {FREQUENCY_LABELS[frequency]} until {last_day}.")
     return paragraphs
@@ -131,22 +139,26 @@ async def announce_change(
     previous_entries: EntriesByParticipant,
     actor_id: UUID | None,
     notifies_founders: bool = True,
+    removal_kind: AnnouncementKind = AnnouncementKind.CANCELLATION,
 ) -> None:
     """The actor gets the email, which their own calendar needs, and no notification."""
     publish_event(session, MeetingsChangedEvent(), audience="fund", audience_id=series[0].fund_id)
     current_entries = await load_entries_by_participant(session, series)
     for participant in previous_entries | current_entries:
         announcement = build_announcement(
-            participant, previous_entries.get(participant, []), current_entries.get(participant, [])
+            participant,
+            previous_entries.get(participant, []),
+            current_entries.get(participant, []),
+            removal_kind,
         )
         if announcement is None:
             continue
         await send_email(session, announcement, series)
         user_id = participant.user_id
-        if user_id is None or user_id == actor_id:
+        if user_id is None:
             continue
         is_founder = participant.founder_application_id is not None
-        if notifies_founders or not is_founder:
+        if user_id != actor_id and (notifies_founders or not is_founder):
             content = build_notification(announcement, series[0])
             await notify_users(session, content, user_ids=[user_id])
         if is_founder:

@@ -1,6 +1,7 @@
 """Creating a meeting or a series."""
 
 from datetime import datetime
+from uuid import UUID
 from zoneinfo import ZoneInfo
 
 from dealwave.accounts.models import User
@@ -66,23 +67,25 @@ async def link_application(session: DatabaseSession, *, user: User, request: Mee
         validate_founder_invitation(application)
 
 
-async def create_meeting(
-    session: DatabaseSession,
-    *,
-    user: User,
-    request: MeetingCreate,
-    is_booked_by_founder: bool = False,
+async def store_meeting(
+    session: DatabaseSession, *, organizer: User, request: MeetingCreate, actor_id: UUID | None
 ) -> Meeting:
-    """Create the meeting with `user` as its organizer, and return its first occurrence."""
-    fund_id = require_member(user)
+    """Store and announce the meeting, and return its first occurrence."""
+    series = build_series(organizer, request)
+    fund_id = require_member(organizer)
+    await validate_attendees(session, fund_id=fund_id, attendee_ids=series[0].attendee_ids)
+    await link_application(session, user=organizer, request=request)
+    session.add_all(series)
+    await session.flush()
+    await announce_change(session, series, previous_entries={}, actor_id=actor_id)
+    return series[0]
+
+
+async def create_meeting(
+    session: DatabaseSession, *, user: User, request: MeetingCreate
+) -> Meeting:
+    require_member(user)
     statement = select_visible_meetings(user, include_cancelled=True)
     if stored_meeting := await session.scalar(statement.where(Meeting.id == request.id)):
         return stored_meeting
-    series = build_series(user, request)
-    await validate_attendees(session, fund_id=fund_id, attendee_ids=series[0].attendee_ids)
-    await link_application(session, user=user, request=request)
-    session.add_all(series)
-    await session.flush()
-    actor_id = None if is_booked_by_founder else user.id
-    await announce_change(session, series, previous_entries={}, actor_id=actor_id)
-    return series[0]
+    return await store_meeting(session, organizer=user, request=request, actor_id=user.id)

@@ -8,13 +8,13 @@ from dealwave.accounts.models import User
 from dealwave.applications.scope import get_application
 from dealwave.core.database import DatabaseSession
 from dealwave.core.errors import ConflictError
-from dealwave.meetings.announcements import announce_change
+from dealwave.meetings.announcements import AnnouncementKind, announce_change
 from dealwave.meetings.changes import check_conflict, get_targets, lock_series, record_change
 from dealwave.meetings.models import Meeting, MeetingChange
 from dealwave.meetings.participants import load_entries_by_participant
 from dealwave.meetings.recurrence import compute_moved_starts
 from dealwave.meetings.reminders import schedule_reminder
-from dealwave.meetings.schemas import MeetingChangeRequest, MeetingUpdate, SeriesScope
+from dealwave.meetings.schemas import MeetingUpdate, SeriesScope
 from dealwave.meetings.scope import get_fund_meeting
 from dealwave.meetings.series import (
     change_series_end,
@@ -24,26 +24,36 @@ from dealwave.meetings.series import (
 )
 from dealwave.meetings.validation import validate_attendees, validate_founder_invitation
 
-CLEARABLE_FIELDS = {"application_id", "reminder_min"}
-NON_COPIED_FIELDS = {"start_at", "recurrence", "notes", *MeetingChangeRequest.model_fields}
+SHARED_FIELDS = {"title", "duration_min", "attendee_ids", "location"}
+
+
+def update_link(targets: Sequence[Meeting], update: MeetingUpdate) -> None:
+    """An occurrence with another application than the edited one keeps its own invitation."""
+    meeting = targets[0]
+    is_relinked = "application_id" in update.model_fields_set
+    if not is_relinked and update.invites_founders is None:
+        return
+    application_id = update.application_id if is_relinked else meeting.application_id
+    invites_founders = (
+        meeting.invites_founders if update.invites_founders is None else update.invites_founders
+    )
+    for target in targets:
+        if is_relinked or target.application_id == application_id:
+            target.application_id = application_id
+            target.invites_founders = invites_founders and application_id is not None
 
 
 def update_fields(targets: Sequence[Meeting], update: MeetingUpdate) -> None:
-    """`update.notes` does not replace notes that differ from those of the edited occurrence."""
-    values = update.model_dump(exclude_unset=True, exclude=NON_COPIED_FIELDS)
+    """An occurrence with other notes than the edited one keeps them."""
+    values = update.model_dump(include=SHARED_FIELDS, exclude_none=True)
     previous_notes = targets[0].notes
     for target in targets:
-        if target.cancelled_at is not None:
-            continue
-        previous_reminder_min = target.reminder_min
         for field, value in values.items():
-            if value is not None or field in CLEARABLE_FIELDS:
-                setattr(target, field, value)
+            setattr(target, field, value)
         if update.notes is not None and target.notes == previous_notes:
             target.notes = update.notes
-        if target.application_id is None:
-            target.invites_founders = False
-        if target.reminder_min != previous_reminder_min:
+        if "reminder_min" in update.model_fields_set and update.reminder_min != target.reminder_min:
+            target.reminder_min = update.reminder_min
             schedule_reminder(target)
 
 
@@ -56,8 +66,8 @@ def move_targets(targets: Sequence[Meeting], start_at: datetime) -> None:
 
 def update_schedule(
     series: Sequence[Meeting], targets: Sequence[Meeting], update: MeetingUpdate
-) -> list[Sequence[Meeting]]:
-    """Apply `update.start_at` and `update.recurrence`, and return the resulting series.
+) -> tuple[Sequence[Meeting], Sequence[Meeting]]:
+    """Apply `update.start_at` and `update.recurrence`; return the split-off and the edited series.
 
     A recurring event has one rule, so a new frequency splits the earlier occurrences off.
     """
@@ -67,12 +77,12 @@ def update_schedule(
         earlier_series = series[: meeting.occurrence_index]
         move_occurrence(meeting, update.start_at or meeting.start_at)
         new_series = restart_series(targets, update.recurrence, change_id=update.change_id)
-        return [earlier_series, new_series] if earlier_series else [new_series]
+        return earlier_series, new_series
     if update.start_at:
         move_targets(targets, update.start_at)
     if update.recurrence:
-        return [change_series_end(series, meeting, update.recurrence, change_id=update.change_id)]
-    return [series]
+        series = change_series_end(series, meeting, update.recurrence, change_id=update.change_id)
+    return [], series
 
 
 async def validate_links(
@@ -110,15 +120,21 @@ async def update_meeting(
     await validate_links(session, user=user, meeting=meeting, update=update)
     record_change(session, series, targets, user=user, change_id=update.change_id)
     previous_entries = await load_entries_by_participant(session, series)
-    update_fields(targets, update)
-    for new_series in update_schedule(series, targets, update):
-        session.add_all(new_series)
-        update_until_date(new_series)
-        is_same_event = new_series[0] is series[0]
+    uncancelled_targets = [target for target in targets if target.cancelled_at is None]
+    update_fields(uncancelled_targets, update)
+    update_link(uncancelled_targets, update)
+    earlier_series, series = update_schedule(series, targets, update)
+    session.add_all(series)
+    update_until_date(series)
+    if earlier_series:
+        update_until_date(earlier_series)
         await announce_change(
             session,
-            new_series,
-            previous_entries=previous_entries if is_same_event else {},
+            earlier_series,
+            previous_entries=previous_entries,
             actor_id=user.id,
+            removal_kind=AnnouncementKind.REPLACEMENT,
         )
+        previous_entries = {}
+    await announce_change(session, series, previous_entries=previous_entries, actor_id=user.id)
     return meeting

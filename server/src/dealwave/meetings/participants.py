@@ -58,11 +58,14 @@ def build_entry(meeting: Meeting) -> CalendarEntry:
     )
 
 
-def build_participant(user: User, founder_application_id: UUID | None = None) -> Participant:
+def build_participant(
+    user: User, default_time_zone: str, founder_application_id: UUID | None = None
+) -> Participant:
     return Participant(
         email=user.email or "",
         name=user.name,
-        time_zone=user.time_zone,
+        # A user's own zone is unknown until the first sign-in.
+        time_zone=user.time_zone if user.first_signed_in_at else default_time_zone,
         user_id=user.id,
         accepts_reminder_emails=user.email_notifications,
         founder_application_id=founder_application_id,
@@ -80,7 +83,7 @@ async def list_founders(
         .order_by(StartupFounder.created_at)
     )
     return [
-        build_participant(user, application_id)
+        build_participant(user, default_time_zone, application_id)
         if user
         else Participant(
             email=founder.email,
@@ -109,7 +112,9 @@ async def load_entries_by_participant(
         if meeting.cancelled_at is not None:
             continue
         participants = [
-            build_participant(member) for member in members if member.id in meeting.attendee_ids
+            build_participant(member, series[0].time_zone)
+            for member in members
+            if member.id in meeting.attendee_ids
         ]
         if meeting.invites_founders and meeting.application_id:
             participants += founders_by_application_id[meeting.application_id]

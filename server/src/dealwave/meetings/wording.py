@@ -18,7 +18,7 @@ def format_time_range(start_at: datetime, end_at: datetime, time_zone: str) -> s
 
 def format_period(start_at: datetime, end_at: datetime, time_zone: str) -> str:
     time_range = format_time_range(start_at, end_at, time_zone)
-    return f"{format_day(start_at, time_zone)}, {time_range} ({time_zone})"
+    return f"{format_day(start_at, time_zone)}, {time_range} ({time_zone.replace('_', ' ')})"
 
 
 def describe_entry(entry: CalendarEntry, time_zone: str) -> list[str]:

@@ -146,5 +146,7 @@ async def check_availability(
             calendar.user_id for calendar in calendars if not calendar.is_working(*period)
         ],
         suggestions=list(islice(iterate_free_starts(calendars, query), SUGGESTION_COUNT)),
-        later_conflicts=await find_later_conflicts(session, user=user, query=query),
+        later_conflicts=await find_later_conflicts(
+            session, user=user, query=query, member_ids=[calendar.user_id for calendar in calendars]
+        ),
     )

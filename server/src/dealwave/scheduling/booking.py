@@ -12,7 +12,7 @@ from dealwave.applications.scope import build_visibility_condition, lock_applica
 from dealwave.core.clock import get_current_time
 from dealwave.core.database import DatabaseSession
 from dealwave.core.errors import ConflictError, NotFoundError
-from dealwave.meetings.creation import create_meeting
+from dealwave.meetings.creation import store_meeting
 from dealwave.meetings.models import Meeting
 from dealwave.meetings.schemas import MeetingCreate
 from dealwave.meetings.scope import build_ends_after_condition, select_visible_meetings
@@ -26,7 +26,11 @@ def select_visible_proposals(user: User) -> Select[MeetingProposal]:
 
 
 async def book_slot(
-    session: DatabaseSession, proposal: MeetingProposal, *, start_at: datetime
+    session: DatabaseSession,
+    proposal: MeetingProposal,
+    *,
+    start_at: datetime,
+    actor_id: UUID | None,
 ) -> Meeting:
     """Return the proposal's meeting, which is at another time when a co-founder picked first."""
     # The fund's lock orders picks of one slot from different proposals; the application's lock
@@ -49,9 +53,7 @@ async def book_slot(
         invites_founders=True,
         location=proposal.location,
     )
-    meeting = await create_meeting(
-        session, user=hosts[0], request=request, is_booked_by_founder=True
-    )
+    meeting = await store_meeting(session, organizer=hosts[0], request=request, actor_id=actor_id)
     proposal.meeting_id = meeting.id
     return meeting
 
@@ -74,7 +76,7 @@ async def pick_slot(
     if proposal is None:
         raise NotFoundError(f"proposal {proposal_id} not found")
     require_founder(user)
-    meeting = await book_slot(session, proposal, start_at=start_at)
+    meeting = await book_slot(session, proposal, start_at=start_at, actor_id=user.id)
     if not is_booking_current(proposal, meeting):
         raise NotFoundError(f"proposal {proposal_id} is closed")
     return FounderMeeting.model_validate(meeting)

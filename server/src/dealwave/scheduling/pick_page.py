@@ -97,5 +97,5 @@ async def submit_pick(session: DatabaseSession, *, token: str, start_at: datetim
         proposal = await session.get_one(MeetingProposal, link.proposal_id)
         # The page rendered next explains a taken slot or a withdrawn proposal.
         with suppress(ConflictError, NotFoundError):
-            await book_slot(session, proposal, start_at=start_at)
+            await book_slot(session, proposal, start_at=start_at, actor_id=None)
     return await render_pick_page(session, token=token, has_picked=True)

@@ -1,6 +1,7 @@
 """Who is busy during the later occurrences of a series."""
 
 from datetime import timedelta
+from uuid import UUID
 from zoneinfo import ZoneInfo
 
 from sqlalchemy import or_
@@ -25,8 +26,9 @@ def is_edited_with(meeting: Meeting, edited_meeting: Meeting | None) -> bool:
 
 
 async def find_later_conflicts(
-    session: DatabaseSession, *, user: User, query: AvailabilityQuery
+    session: DatabaseSession, *, user: User, query: AvailabilityQuery, member_ids: list[UUID]
 ) -> list[OccurrenceConflict]:
+    """`member_ids` are those of `query.attendee_ids` who are still members."""
     if query.frequency is None or query.until_date is None:
         return []
     recurrence = Recurrence(frequency=query.frequency, until_date=query.until_date)
@@ -40,7 +42,7 @@ async def find_later_conflicts(
         visible_meetings.where(Meeting.id == query.ignored_meeting_id)
     )
     statement = visible_meetings.where(
-        Meeting.attendee_ids.overlap(query.attendee_ids),
+        Meeting.attendee_ids.overlap(member_ids),
         or_(*(build_overlap_condition(*period) for period in periods)),
     )
     meetings = [
@@ -53,7 +55,7 @@ async def find_later_conflicts(
         overlapping_meetings = [item for item in meetings if item.overlaps(start_at, end_at)]
         busy_user_ids = [
             user_id
-            for user_id in query.attendee_ids
+            for user_id in member_ids
             if any(user_id in meeting.attendee_ids for meeting in overlapping_meetings)
         ]
         if busy_user_ids:
