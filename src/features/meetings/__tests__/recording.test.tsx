@@ -97,6 +97,17 @@ it('reports audio that cannot be played', async () => {
   expect(screen.getByText(/This audio could not be played/)).toBeOnTheScreen();
 });
 
+it('pauses playback when a call takes the audio focus', async () => {
+  const {pressButton} = await renderRecording();
+  await pressButton('Play');
+
+  await act(async () =>
+    screen.UNSAFE_getByType(Video).props.onAudioFocusChanged({hasAudioFocus: false}),
+  );
+
+  expect(screen.getByRole('button', {name: 'Play'})).toBeOnTheScreen();
+});
+
 it('opens the document request that a next step names', async () => {
   const {pressButton} = await renderRecording();
 

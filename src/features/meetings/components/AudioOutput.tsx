@@ -22,6 +22,7 @@ export function AudioOutput({url, videoProps}: AudioOutputProps): ReactElement {
       source={source}
       playInBackground
       playWhenInactive
+      preventsDisplaySleepDuringVideoPlayback={false}
       ignoreSilentSwitch="ignore"
       style={tw`absolute size-0`}
     />

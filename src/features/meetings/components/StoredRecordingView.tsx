@@ -88,6 +88,7 @@ export function StoredRecordingView({
       </View>
       <Hint
         id="browseRecording"
+        isEnabled={recording.summary !== null}
         title={t('hints.browseRecording.title')}
         body={t('hints.browseRecording.body')}>
         <SegmentedControl

@@ -72,6 +72,12 @@ export function useRecordingPlayer(): RecordingPlayer {
       }
     },
     onAudioBecomingNoisy: () => setIsPlaying(false),
+    // Android reports a call or another player here and does not pause by itself.
+    onAudioFocusChanged({hasAudioFocus}) {
+      if (!hasAudioFocus) {
+        setIsPlaying(false);
+      }
+    },
     onEnd() {
       unloadAudio();
       setPositionSec(0);
