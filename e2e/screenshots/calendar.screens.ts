@@ -1,6 +1,7 @@
 import {randomUUID} from 'node:crypto';
 
 import {createApiClient, createApplication, getSeededAccount} from '../support/api';
+import {API_URL} from '../support/environment';
 import {test} from '../support/fixtures';
 import {waitForEmail} from '../support/inbox';
 import {captureScreen} from './capture';
@@ -50,6 +51,48 @@ test('meeting form with a conflict', async ({openApp}) => {
 
   await page.getByRole('button', {name: 'Voltgrid'}).click();
   await captureScreen(page.getByRole('dialog').getByText('Quillon'), 'calendar-form-application');
+});
+
+test('editing a series', async ({fund, openApp}) => {
+  const client = await createApiClient(fund.manager);
+  const fields = {title: 'Partner meeting', durationMin: 60, timeZone: 'Europe/Berlin'};
+  const recurrence = {frequency: 'monthly', untilDate: '2040-03-31'};
+  await client.post('/meetings', {...fields, startAt: '2040-01-23T10:00:00Z'});
+  const series = {...fields, startAt: '2040-01-09T10:00:00Z', recurrence};
+  const {id} = (await client.post('/meetings', series)).data;
+  const page = await openApp(fund.manager, `/meetings/${id}`);
+  await page.getByRole('button', {name: 'Edit meeting'}).click();
+  await page.getByRole('button', {name: 'Repeat'}).click();
+  await page.getByRole('button', {name: /^Every other/}).click();
+  await page.getByRole('dialog').waitFor({state: 'hidden'});
+  const conflictNotice = page.getByText('1 later meeting overlaps');
+  await conflictNotice.scrollIntoViewIfNeeded();
+  await captureScreen(conflictNotice, 'calendar-series-conflict');
+
+  await page.getByRole('button', {name: 'Save changes'}).click();
+  const confirmButton = page.getByRole('button', {name: 'Change meetings'});
+  await captureScreen(confirmButton, 'calendar-series-confirmation');
+
+  await confirmButton.click();
+  const cancelButton = page.getByRole('button', {name: 'Cancel meeting'});
+  await cancelButton.scrollIntoViewIfNeeded();
+  await captureScreen(page.getByText('on Europe/Berlin time'), 'calendar-series');
+
+  await client.post(`/meetings/${id}/cancel`, {changeId: randomUUID(), baseVersion: 2});
+  await captureScreen(page.getByText('This meeting was cancelled'), 'calendar-meeting-cancelled');
+});
+
+test('hint, loading and error states', async ({fund, openApp}) => {
+  const page = await openApp(fund.manager, '/calendar', {seenHints: []});
+  await captureScreen(page.getByRole('tooltip'), 'calendar-hint');
+
+  await page.route(`${API_URL}/meetings/*`, () => {});
+  await page.goto(`/meetings/${randomUUID()}`);
+  await captureScreen(page.getByLabel('Loading'), 'calendar-meeting-loading');
+
+  await page.route(`${API_URL}/meetings/*`, route => route.fulfill({status: 500}));
+  await page.reload();
+  await captureScreen(page.getByRole('button', {name: 'Retry'}), 'calendar-meeting-error');
 });
 
 test('proposing times', async ({openApp}) => {

@@ -36,6 +36,8 @@ export interface CancelMeetingPayload {
 
 export interface UpdateMeetingPayload extends CancelMeetingPayload {
   edits: MeetingEdits;
+  /** True if the meeting existed only in the offline queue when it was edited. */
+  isUnsent: boolean;
 }
 
 export type MeetingChange =

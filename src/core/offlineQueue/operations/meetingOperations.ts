@@ -50,8 +50,8 @@ const updateMeeting: OperationDefinition<UpdateMeetingPayload> = {
     storeConfirmedChange(dispatch, {kind: 'updateMeeting', payload}, await response.unwrap());
   },
   describeChange: ({meeting}) => i18n.t('changes.update', {ns: 'calendar', title: meeting.title}),
-  getDraft: ({meeting, edits}) => ({
-    key: buildMeetingDraftKey(meeting.id),
+  getDraft: ({meeting, edits, isUnsent}) => ({
+    key: buildMeetingDraftKey(isUnsent ? undefined : meeting.id),
     text: joinTypedText(edits),
   }),
 };

@@ -291,6 +291,14 @@ describe('meeting', () => {
     expect(Linking.openURL).toHaveBeenCalledWith('https://meet.example/abc');
   });
 
+  it('names the zone of a series that keeps its time elsewhere', async () => {
+    const recurrence = {frequency: 'weekly', untilDate: '2040-03-26'};
+
+    await renderMeeting(buildMeeting({recurrence, timeZone: 'Pacific/Port_Moresby'}));
+
+    expect(await screen.findByText(/on Pacific\/Port Moresby time/)).toBeOnTheScreen();
+  });
+
   it('marks notes written offline as pending', async () => {
     const {user} = await renderMeeting(buildMeeting());
     await user.press(await findButton('Add notes'));
@@ -314,6 +322,16 @@ describe('More', () => {
     await renderCalendar(meetings, {path: 'more'});
 
     expect(await screen.findByText('Upcoming')).toBeOnTheScreen();
+  });
+
+  it("loads the next meeting's brief before it is opened", async () => {
+    const startAt = addMinutes(new Date(), 60).toISOString();
+    const meeting = buildMeeting({startAt, application: buildCard()});
+    const briefRequests = stubApi('GET /meetings/:id/brief', {});
+
+    await renderCalendar([meeting], {path: 'more'});
+
+    await waitFor(() => expect(briefRequests[0].params.id).toBe(meeting.id));
   });
 });
 

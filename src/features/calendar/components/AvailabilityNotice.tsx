@@ -46,7 +46,10 @@ export function AvailabilityNotice({
       }),
     );
     const names = formatNames(offHoursUserIds);
-    return sentences.join(' ') || (names && t('availability.offHours', {names}));
+    const offHoursText = t(isAlone ? 'availability.yourOffHours' : 'availability.offHours', {
+      names,
+    });
+    return sentences.join(' ') || (names && offHoursText);
   }
 
   const problem = describeProblem(availability);

@@ -22,6 +22,7 @@ function RecordingRecap({recording}: RecordingRecapProps): ReactElement {
   const {tw} = useTheme();
   const navigation = useNavigation();
   const {isModelWritten, keyPoints, nextSteps} = recording.summary;
+  const quotedSourceKey = recording.isDraft ? 'brief.draftSummary' : 'brief.recordingSummary';
   const points = [
     ...keyPoints.map(({text}) => ({text, icon: 'dot' as const})),
     ...nextSteps.map(({text}) => ({text, icon: 'arrow-right' as const})),
@@ -31,7 +32,7 @@ function RecordingRecap({recording}: RecordingRecapProps): ReactElement {
       <ListRow
         icon="mic"
         tone="danger"
-        title={t(isModelWritten ? 'brief.aiSummary' : 'brief.recordingSummary')}
+        title={t(isModelWritten ? 'brief.aiSummary' : quotedSourceKey)}
         subtitle={joinDetails(formatShortDate(recording.startedAt), recording.title)}
         onPress={() => navigation.navigate('Recording', {recordingId: recording.id})}
       />

@@ -37,9 +37,11 @@ export function DayView({attendeeId, selectedDay, onSelectDay}: CalendarViewProp
   const {saveTiming, scopePrompt} = useTimelineEdit();
   const monthStatus = getMonthStatus(selectedDay);
   const dayKey = formatDayKey(selectedDay);
+  const placements = layOutMeetings(meetingsByDay[dayKey] ?? [], selectedDay);
 
   function scrollToStart(): void {
-    const minute = isToday(selectedDay) ? getMinuteOfDay(Date.now()) : MORNING_MINUTE;
+    const firstMinute = placements[0]?.startMinute ?? MORNING_MINUTE;
+    const minute = isToday(selectedDay) ? getMinuteOfDay(Date.now()) : firstMinute;
     const y = Math.max(0, minute - SCROLL_LEAD_MIN) * TIMELINE.pointsPerMinute;
     scroll.scrollRef.current?.scrollTo({y, animated: false});
   }
@@ -62,7 +64,7 @@ export function DayView({attendeeId, selectedDay, onSelectDay}: CalendarViewProp
           <View
             pointerEvents="box-none"
             style={[tw`absolute inset-0`, {left: TIMELINE.gutterWidth}]}>
-            {layOutMeetings(meetingsByDay[dayKey] ?? [], selectedDay).map(placement => (
+            {placements.map(placement => (
               <TimelineBlock
                 key={placement.meeting.id}
                 placement={placement}

@@ -4,10 +4,12 @@ import {useTranslation} from 'react-i18next';
 
 import type {MeetingItem} from '@core/api/generated';
 import {Avatar, ListRow, Logo, RowGroup, SectionHeader} from '@shared/components';
+import {usePlatform} from '@shared/hooks/usePlatform';
 import {formatShortDate} from '@shared/utils/dates';
+import {joinDetails} from '@shared/utils/text';
 
 import {useAttendees} from '../hooks/useAttendees';
-import {describeFrequency, describeReminder} from '../services/meetingText';
+import {describeFrequency, describeReminder, formatZoneName} from '../services/meetingText';
 
 interface MeetingFactsProps {
   meeting: MeetingItem;
@@ -17,7 +19,8 @@ interface MeetingFactsProps {
 export function MeetingFacts({meeting}: MeetingFactsProps): ReactElement {
   const {t} = useTranslation('calendar');
   const attendees = useAttendees(meeting.attendeeIds);
-  const {application, recurrence} = meeting;
+  const {application, recurrence, timeZone} = meeting;
+  const isInOtherZone = timeZone !== usePlatform().device.getTimeZone();
   return (
     <>
       <SectionHeader title={t('detail.people')} />
@@ -38,20 +41,25 @@ export function MeetingFacts({meeting}: MeetingFactsProps): ReactElement {
           />
         )}
       </RowGroup>
-      <RowGroup>
-        {recurrence && (
+      {!meeting.isCancelled && (
+        <RowGroup>
+          {recurrence && (
+            <ListRow
+              icon="repeat"
+              title={describeFrequency(recurrence.frequency, meeting.startAt)}
+              subtitle={joinDetails(
+                t('repeat.untilDate', {date: formatShortDate(parseISO(recurrence.untilDate))}),
+                isInOtherZone && t('repeat.zone', {zone: formatZoneName(timeZone)}),
+              )}
+            />
+          )}
           <ListRow
-            icon="repeat"
-            title={describeFrequency(recurrence.frequency, meeting.startAt)}
-            value={t('repeat.untilDate', {date: formatShortDate(parseISO(recurrence.untilDate))})}
+            icon="bell"
+            title={t('reminder.title')}
+            value={describeReminder(meeting.reminderMin)}
           />
-        )}
-        <ListRow
-          icon="bell"
-          title={t('reminder.title')}
-          value={describeReminder(meeting.reminderMin)}
-        />
-      </RowGroup>
+        </RowGroup>
+      )}
     </>
   );
 }

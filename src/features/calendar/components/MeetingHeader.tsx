@@ -8,6 +8,7 @@ import {AppText, Callout, Icon, type IconName} from '@shared/components';
 import {useTheme} from '@shared/hooks/useTheme';
 import {joinDetails} from '@shared/utils/text';
 
+import {useIsNarrow} from '../hooks/useIsNarrow';
 import {useTimeRangeFormat} from '../hooks/useMeetingTimeFormat';
 import {useSyncState} from '../hooks/useSyncState';
 import {findCallUrl, formatLongDay} from '../services/meetingText';
@@ -27,7 +28,7 @@ function DetailLine({icon, text}: DetailLineProps): ReactElement {
       <View style={tw`pt-0.5`}>
         <Icon name={icon} size={16} color="secondary" />
       </View>
-      <AppText selectable color="secondary" style={tw`flex-1`}>
+      <AppText selectable color="secondary" style={tw`min-w-0 flex-1`}>
         {text}
       </AppText>
     </View>
@@ -44,7 +45,9 @@ export function MeetingHeader({meeting}: MeetingHeaderProps): ReactElement {
   const {tw} = useTheme();
   const formatTimeRange = useTimeRangeFormat();
   const syncState = useSyncState(meeting);
+  const isNarrow = useIsNarrow();
   const {location} = meeting;
+  const timing = [formatLongDay(meeting.startAt), formatTimeRange(meeting)];
   const isCall = findCallUrl(location) !== undefined;
 
   return (
@@ -56,10 +59,7 @@ export function MeetingHeader({meeting}: MeetingHeaderProps): ReactElement {
         </AppText>
       </View>
       <View style={tw`-mt-1.5 gap-1`}>
-        <DetailLine
-          icon="clock"
-          text={joinDetails(formatLongDay(meeting.startAt), formatTimeRange(meeting))}
-        />
+        <DetailLine icon="clock" text={isNarrow ? timing.join('\n') : joinDetails(...timing)} />
         {location ? <DetailLine icon={isCall ? 'video' : 'map-pin'} text={location} /> : null}
       </View>
       {meeting.isCancelled ? (

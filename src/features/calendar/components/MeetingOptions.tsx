@@ -8,8 +8,9 @@ import type {MeetingFormState} from '../hooks/useMeetingForm';
 import {describeReminder} from '../services/meetingText';
 import {AttendeesRow} from './AttendeesRow';
 import {ChoiceRow} from './ChoiceRow';
-import {RepeatRows} from './RepeatRows';
+import {RepeatRow} from './RepeatRow';
 import {TextEntryRow} from './TextEntryRow';
+import {UntilDateRow} from './UntilDateRow';
 
 interface MeetingOptionsProps {
   form: MeetingFormState;
@@ -39,7 +40,8 @@ export function MeetingOptions({form}: MeetingOptionsProps): ReactElement {
         text={values.location}
         onChange={location => editFields({location})}
       />
-      <RepeatRows form={form} />
+      <RepeatRow form={form} />
+      {values.recurrence && <UntilDateRow form={form} recurrence={values.recurrence} />}
       <ChoiceRow
         icon="bell"
         title={t('reminder.title')}

@@ -66,15 +66,12 @@ export function MeetingRow({meeting, day, dayMeetings}: MeetingRowProps): ReactE
     <IconTile icon="users" />
   );
 
-  function renderMark(): ReactElement {
-    if (syncState) {
-      return <SyncBadge state={syncState} />;
-    }
-    if (overlapsEarlierMeeting(meeting, dayMeetings)) {
-      return <Badge tone="warning" label={t('marks.overlaps')} />;
-    }
-    return <AvatarStack people={attendees} />;
-  }
+  const overlapBadge = overlapsEarlierMeeting(meeting, dayMeetings) && (
+    <Badge tone="warning" label={t('marks.overlaps')} />
+  );
+  const badge = syncState ? <SyncBadge state={syncState} /> : overlapBadge;
+  // A narrow row has its badge under the title.
+  const trailingMark = badge ? !isNarrow && badge : <AvatarStack people={attendees} />;
 
   return (
     <Card style={tw`flex-row items-center p-0`}>
@@ -102,10 +99,20 @@ export function MeetingRow({meeting, day, dayMeetings}: MeetingRowProps): ReactE
               {subtitle}
             </AppText>
           ) : null}
+          {isNarrow && badge && <View style={tw`mt-1 items-start`}>{badge}</View>}
         </View>
-        {!showsRecord && renderMark()}
+        {!showsRecord && trailingMark}
       </Touchable>
-      {showsRecord && <RecordButton isCompact meeting={meeting} style={tw`mr-3 gap-1.5 px-3.5`} />}
+      {showsRecord && (
+        <View style={tw`mr-3`}>
+          <RecordButton
+            isCompact
+            isIconOnly={isNarrow}
+            meeting={meeting}
+            style={tw`gap-1.5 px-3.5`}
+          />
+        </View>
+      )}
     </Card>
   );
 }

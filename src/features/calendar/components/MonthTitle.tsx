@@ -25,9 +25,7 @@ export function MonthTitle({day, onSelectDay}: MonthTitleProps): ReactElement {
           aria-label={t('goToDateLabel', {month})}
           onPress={openPicker}
           style={tw`min-h-11 justify-center`}>
-          <AppText variant="subheading" numberOfLines={1}>
-            {isNarrow ? format(day, 'MMM yyyy') : month}
-          </AppText>
+          <AppText variant="subheading">{isNarrow ? format(day, 'MMM yyyy') : month}</AppText>
         </Touchable>
       )}
     </DateTimeField>

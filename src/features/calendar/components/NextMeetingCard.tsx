@@ -1,9 +1,10 @@
 import {useNavigation} from '@react-navigation/native';
+import {skipToken} from '@reduxjs/toolkit/query';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
-import type {MeetingItem} from '@core/api/generated';
+import {useGetMeetingBriefQuery, type MeetingItem} from '@core/api/generated';
 import {getEndTime} from '@core/meetings/meetingCache';
 import {AppText, Button} from '@shared/components';
 import {useClockFormat} from '@shared/hooks/useClockFormat';
@@ -29,6 +30,8 @@ export function NextMeetingCard(): ReactElement | null {
   const formatMeetingTime = useMeetingTimeFormat();
   const currentTime = useCurrentTime(CLOCK_INTERVAL_MS);
   const meeting = useOwnNextMeeting(currentTime);
+  // Loaded ahead, so that the brief opens without a connection on the way to the meeting.
+  useGetMeetingBriefQuery(meeting?.application ? {meetingId: meeting.id} : skipToken);
 
   function describeTiming(nextMeeting: MeetingItem): string {
     const remainingMin = getMinutesUntil(nextMeeting.startAt, currentTime);

@@ -10,11 +10,8 @@ import {Callout, Chip} from '@shared/components';
 import {usePlatform} from '@shared/hooks/usePlatform';
 import {useTheme} from '@shared/hooks/useTheme';
 
+import {formatZoneName} from '../services/meetingText';
 import {ChoiceRow} from './ChoiceRow';
-
-function formatZoneName(timeZone: string): string {
-  return timeZone.replaceAll('_', ' ');
-}
 
 export function TimeZoneRow(): ReactElement {
   const {t} = useTranslation('calendar');

@@ -1,6 +1,6 @@
 import {useGetMeetingQuery, type MeetingItem} from '@core/api/generated';
 import type {QueryState} from '@core/api/QueryView';
-import {applyMeetingChange, isTargetOfChange} from '@core/meetings/meetingChanges';
+import {applyMeetingChange} from '@core/meetings/meetingChanges';
 import {useAppSelector} from '@core/store/hooks';
 
 import {selectCachedMeeting, selectMeetingChanges} from '../services/meetingSelectors';
@@ -17,9 +17,7 @@ export function useMeeting(meetingId: string): MeetingResult {
   const meeting = changes
     .reduce(applyMeetingChange, cachedMeeting ? [cachedMeeting] : [])
     .find(({id}) => id === meetingId);
-  const isUnsent = changes.some(
-    change => change.kind === 'createMeeting' && meeting && isTargetOfChange(meeting, change),
-  );
+  const isUnsent = meeting !== undefined && cachedMeeting === undefined;
   const {error, isFetching, refetch} = useGetMeetingQuery({meetingId}, {skip: isUnsent});
   return {currentData: meeting, error, isFetching, refetch, isUnsent};
 }

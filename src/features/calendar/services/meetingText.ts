@@ -69,6 +69,10 @@ export function getShortTitle({title, application}: MeetingItem): string {
   return suffix && title.endsWith(suffix) ? title.slice(0, -suffix.length) : title;
 }
 
+export function formatZoneName(timeZone: string): string {
+  return timeZone.replaceAll('_', ' ');
+}
+
 export function getFirstName(name: string): string {
   return name.split(' ')[0] ?? name;
 }

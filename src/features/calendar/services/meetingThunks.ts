@@ -4,6 +4,8 @@ import {enqueueOperation} from '@core/offlineQueue/queueThunks';
 import type {AppThunk} from '@core/store/types';
 import {createId} from '@shared/utils/ids';
 
+import {selectCachedMeeting} from './meetingSelectors';
+
 export function createMeeting(meeting: MeetingItem): AppThunk {
   return enqueueOperation({kind: 'createMeeting', payload: {meeting}});
 }
@@ -13,8 +15,11 @@ export function updateMeeting(
   edits: MeetingEdits,
   scope: SeriesScope,
 ): AppThunk {
-  const payload = {meeting, edits, scope, changeId: createId()};
-  return enqueueOperation({kind: 'updateMeeting', payload});
+  return (dispatch, getState) => {
+    const isUnsent = selectCachedMeeting(getState(), meeting.id) === undefined;
+    const payload = {meeting, edits, scope, isUnsent, changeId: createId()};
+    dispatch(enqueueOperation({kind: 'updateMeeting', payload}));
+  };
 }
 
 export function cancelMeeting(meeting: MeetingItem, scope: SeriesScope): AppThunk {
