@@ -2344,6 +2344,7 @@ export type PreviousRecording = {
   id: string;
   title: string;
   startedAt: string;
+  isDraft: boolean;
   summary: RecordingSummary;
 };
 export type MeetingBrief = {
