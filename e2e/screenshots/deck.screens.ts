@@ -69,7 +69,8 @@ test('empty fund', async ({openApp, fund}) => {
 
 test('loading and failed cards', async ({openApp, fund}) => {
   const page = await openApp(fund.manager, '/more');
-  const {promise: responseAllowed, resolve: allowResponse} = Promise.withResolvers();
+  let allowResponse;
+  const responseAllowed = new Promise(resolve => (allowResponse = resolve));
   await page.route('**/applications?*', async route => {
     await responseAllowed;
     await route.fulfill({status: 500, json: {code: 'internal_error'}});
