@@ -142,7 +142,7 @@ async def create_startup(
     founder_name: str | None,
 ) -> Startup:
     """Create a startup whose applications `founder_email` can see."""
-    startup = Startup(name=facts.name, website=facts.website)
+    startup = Startup(name=facts.name)
     session.add(startup)
     await session.flush()
     await add_founder(
