@@ -32,20 +32,25 @@ interface HintBubbleProps {
 
 export function HintBubble({
   hint: {id, title, body, isAlwaysAbove, anchor},
-}: HintBubbleProps): ReactElement {
+}: HintBubbleProps): ReactElement | null {
   const {t} = useTranslation();
   const {tw} = useTheme();
   const dispatch = useAppDispatch();
   const frame = useSafeAreaFrame();
   useAnnouncement(`${title}. ${body}`);
 
+  const anchorCenterY = anchor.y + anchor.height / 2;
+  // The hint waits until its control is scrolled into view.
+  if (anchorCenterY < 0 || anchorCenterY > frame.height) {
+    return null;
+  }
   const anchorCenterX = anchor.x + anchor.width / 2;
   const left = clamp(
     anchorCenterX - BUBBLE_WIDTH / 2,
     PAGE_MARGIN,
     frame.width - BUBBLE_WIDTH - PAGE_MARGIN,
   );
-  const isBelowAnchor = !isAlwaysAbove && anchor.y + anchor.height / 2 < frame.height / 2;
+  const isBelowAnchor = !isAlwaysAbove && anchorCenterY < frame.height / 2;
   const position = isBelowAnchor
     ? {top: anchor.y + anchor.height + ANCHOR_GAP}
     : {bottom: frame.height - anchor.y + ANCHOR_GAP};

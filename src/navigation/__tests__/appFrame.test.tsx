@@ -80,6 +80,16 @@ describe('first-open hint', () => {
 
   afterEach(() => jest.useRealTimers());
 
+  it('is hidden while its control is scrolled out of view', async () => {
+    View.prototype.measure.mockImplementation(onMeasure => onMeasure(0, 0, 300, 50, 16, 100));
+    await renderApp({path: 'more', profile: buildUser({seenHints: []})});
+    await screen.findByText('Got it');
+
+    View.prototype.measure.mockImplementation(onMeasure => onMeasure(0, 0, 300, 50, 16, -100));
+
+    await waitFor(() => expect(screen.queryByText('Got it')).toBeNull());
+  });
+
   it('does not return when its screen is opened again offline', async () => {
     const {user} = await dismissHint();
     await user.press(screen.getByRole('tab', {name: 'Chats'}));

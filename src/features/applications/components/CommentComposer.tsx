@@ -1,6 +1,8 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {ScrollView, View} from 'react-native';
+import {View} from 'react-native';
+// Inside a sheet on Android, the sheet's pan gesture takes the drag from React Native's ScrollView.
+import {ScrollView} from 'react-native-gesture-handler';
 
 import {useDraft} from '@core/drafts/useDraft';
 import {getCommentDraftKey} from '@core/offlineQueue/operations/commentOperations';

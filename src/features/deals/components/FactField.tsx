@@ -3,7 +3,6 @@ import {useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 
 import {AppText, FormTextField} from '@shared/components';
-import {useTheme} from '@shared/hooks/useTheme';
 import type {ENGLISH_STRINGS} from '@shared/i18n/en';
 
 import type {FactsFormValues} from '../services/factsForm';
@@ -26,12 +25,10 @@ interface FactFieldProps {
   name: TextFact;
   kind: keyof typeof INPUT_PROPS_BY_KIND;
   unit?: string;
-  isHalfWidth?: boolean;
 }
 
-export function FactField({name, kind, unit, isHalfWidth = false}: FactFieldProps): ReactElement {
+export function FactField({name, kind, unit}: FactFieldProps): ReactElement {
   const {t} = useTranslation('deals');
-  const {tw} = useTheme();
   const isFocused = useContext(FocusedFieldContext) === name;
   const {length} = useWatch<FactsFormValues, TextFact>({name}).trim();
   return (
@@ -50,7 +47,6 @@ export function FactField({name, kind, unit, isHalfWidth = false}: FactFieldProp
           </AppText>
         ) : null
       }
-      style={isHalfWidth && tw`flex-1`}
     />
   );
 }

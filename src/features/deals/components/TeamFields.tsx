@@ -8,6 +8,7 @@ import {useTheme} from '@shared/hooks/useTheme';
 
 import {TEAM_TRAITS, type FactsFormValues} from '../services/factsForm';
 import {ChipGroup} from './ChipGroup';
+import {FieldPair} from './FieldPair';
 
 const NEW_MEMBER = {
   name: '',
@@ -51,21 +52,15 @@ function TeamMemberCard({index, onRemove}: TeamMemberCardProps): ReactElement {
         autoCapitalize="words"
         autoCorrect={false}
       />
-      <View style={tw`flex-row gap-3`}>
-        <FormTextField
-          control={control}
-          name={`team.${index}.role`}
-          label={t('team.role')}
-          style={tw`flex-1`}
-        />
+      <FieldPair>
+        <FormTextField control={control} name={`team.${index}.role`} label={t('team.role')} />
         <FormTextField
           control={control}
           name={`team.${index}.experienceYears`}
           label={t('team.experienceYears')}
           inputMode="numeric"
-          style={tw`flex-1`}
         />
-      </View>
+      </FieldPair>
       <ChipGroup
         choices={TEAM_TRAITS.map(trait => ({value: trait, label: t(`team.${trait}`)}))}
         selectedValues={TEAM_TRAITS.filter(trait => member?.[trait])}

@@ -2,7 +2,6 @@ import xor from 'lodash-es/xor';
 import type {ReactElement} from 'react';
 import {useController} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
 
 import {Card, FieldFrame, FormTextField} from '@shared/components';
 import {useTheme} from '@shared/hooks/useTheme';
@@ -12,6 +11,7 @@ import type {FundProfileValues} from '../hooks/useFundProfileForm';
 import {ChipGroup} from './ChipGroup';
 import {CountriesField} from './CountriesField';
 import {INPUT_PROPS_BY_KIND} from './FactField';
+import {FieldPair} from './FieldPair';
 import {SectorsField} from './SectorsField';
 import {SelectField} from './SelectField';
 
@@ -38,7 +38,7 @@ export function ThesisFields(): ReactElement {
         <CountriesField />
       </Card>
       <Card style={tw`gap-3`}>
-        <View style={tw`flex-row gap-3`}>
+        <FieldPair>
           {CHEQUE_BOUNDS.map(name => (
             <FormTextField<FundProfileValues>
               key={name}
@@ -46,10 +46,9 @@ export function ThesisFields(): ReactElement {
               name={name}
               label={t(`profile.${name}`)}
               placeholder={t('profile.anyAmount')}
-              style={tw`flex-1`}
             />
           ))}
-        </View>
+        </FieldPair>
         <SelectField name="currency" isRequired />
       </Card>
     </>

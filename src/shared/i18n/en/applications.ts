@@ -48,7 +48,7 @@ export const applications = {
   },
   summaryTitles: {rubric: 'Summary', model: 'AI summary', platform: 'Platform summary'},
   findings: {strength: 'Strength: {{text}}', risk: 'Risk: {{text}}'},
-  round: {ask: 'Ask', size: 'Round', share: 'The ask is {{percent}}% of the round'},
+  round: {ask: 'Ask', size: 'Round size', share: 'The ask is {{percent}}% of the round'},
   metrics: {
     title: 'Metrics',
     revenue: 'Monthly revenue',
