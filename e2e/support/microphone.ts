@@ -13,6 +13,7 @@ export function buildMicrophoneOptions(text) {
     await provide({
       ...launchOptions,
       args: [
+        ...(launchOptions.args ?? []),
         '--use-fake-ui-for-media-stream',
         '--use-fake-device-for-media-stream',
         `--use-file-for-fake-audio-capture=${speechPath}`,
