@@ -2,9 +2,16 @@ import {createFund} from '../support/api';
 import {test} from '../support/fixtures';
 import {captureScreen} from './capture';
 
+async function captureAndDismissHint(page, name) {
+  await captureScreen(page.getByRole('tooltip'), name);
+  await page.getByRole('button', {name: 'Got it'}).click();
+  await page.getByRole('tooltip').waitFor({state: 'hidden'});
+}
+
 test('sign-in screens', async ({page}) => {
   const fund = await createFund();
   await page.goto('/');
+  await captureAndDismissHint(page, 'auth-sign-in-hint');
   await captureScreen(page.getByLabel('Email', {exact: true}), 'auth-sign-in');
 
   await page.getByRole('button', {name: 'Use a password instead'}).click();
@@ -17,5 +24,6 @@ test('sign-in screens', async ({page}) => {
   await page.getByLabel('Email', {exact: true}).fill(fund.manager.email);
   await page.getByRole('button', {name: 'Send me a code'}).click();
   await page.getByLabel('Six-digit code').fill('482');
+  await captureAndDismissHint(page, 'auth-code-hint');
   await captureScreen(page.getByText('Check your email'), 'auth-code');
 });

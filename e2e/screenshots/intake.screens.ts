@@ -1,6 +1,6 @@
 import {createFund} from '../support/api';
 import {API_URL} from '../support/environment';
-import {test} from '../support/fixtures';
+import {expect, test} from '../support/fixtures';
 import {waitForCode} from '../support/inbox';
 import {captureScreen} from './capture';
 
@@ -34,4 +34,16 @@ test('public form pages', async ({page}) => {
 
   await page.getByRole('button', {name: 'Send application'}).click();
   await captureScreen(page.getByText('Application sent'), 'form-receipt');
+
+  await page.goto(`${API_URL}/apply/${slug}`);
+  await fillRequiredAnswers(page, email);
+  const firstCode = await waitForCode(email);
+  await page.getByRole('button', {name: 'Continue'}).click();
+  await expect.poll(() => waitForCode(email)).not.toBe(firstCode);
+  await page.getByLabel('Six-digit code').fill(await waitForCode(email));
+  await page.getByRole('button', {name: 'Send application'}).click();
+  await captureScreen(page.getByText('Welcome back'), 'form-choice');
+
+  await page.goto(`${API_URL}/apply/missing`);
+  await captureScreen(page.getByText('This form is not available'), 'form-not-found');
 });

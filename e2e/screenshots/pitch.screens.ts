@@ -49,11 +49,15 @@ test('pitch preview', async ({openApp}) => {
   await pauseAtTractionScene(page);
   await captureScreen(page.getByRole('button', {name: 'Change funds'}), 'pitch-preview');
 
+  const againButton = page.getByRole('button', {name: 'Generate again'});
+  await againButton.scrollIntoViewIfNeeded();
+  await captureScreen(againButton, 'pitch-preview-actions');
+
   await page.getByRole('button', {name: 'Change funds'}).click();
   await captureScreen(page.getByRole('button', {name: 'Publish to 1 fund'}), 'pitch-publish');
 
   await page.getByRole('button', {name: 'Close'}).click();
-  await page.getByRole('button', {name: 'Generate again'}).click();
+  await againButton.click();
   await captureScreen(page.getByRole('dialog', {name: 'Paid attempt'}), 'pitch-paid-attempt');
 });
 
@@ -83,21 +87,46 @@ test('feed', async ({openApp}) => {
 
   await page.getByRole('button', {name: 'Write a news post'}).click();
   await captureScreen(page.getByRole('textbox', {name: 'Headline'}), 'feed-news-form');
+
+  const {application} = items.find(({type}) => type === 'pitch');
+  await page.goto(`/applications/${application.id}/pitch`);
+  await pauseAtTractionScene(page);
+  await captureScreen(page.getByRole('heading', {name: 'Video pitch'}), 'feed-player');
 });
 
 test('pitch generation', async ({fund, openApp}) => {
   const {founder} = await createApplication(fund, {
-    name: 'Ledgerly',
+    name: 'さくら農園',
     website: 'ledgerly.example',
     askAmount: 500_000,
   });
   await (await createApiClient(founder)).patch('/me', {aiConsent: true});
   const page = await openApp(founder, '/pitch');
   await chooseLogo(page);
-  await captureScreen(page.getByRole('button', {name: 'Change logo'}), 'pitch-form-sparse');
+  const noticeTitle = page.getByText('Your video could say more');
+  await noticeTitle.scrollIntoViewIfNeeded();
+  await captureScreen(noticeTitle, 'pitch-form-sparse');
 
   await page.getByRole('button', {name: 'Generate'}).click();
+  const confirmButton = page.getByRole('button', {name: 'Generate anyway'});
+  await captureScreen(confirmButton, 'pitch-left-out-text');
+
+  await confirmButton.click();
   await captureScreen(page.getByText(/^\d\d%$/), 'pitch-progress');
+});
+
+test('pitch hint and failure', async ({fund, openApp}) => {
+  const {founder} = await createApplication(fund, {name: 'Ledgerly'});
+  const page = await openApp(founder, '/pitch', {seenHints: []});
+  await captureScreen(page.getByRole('tooltip'), 'pitch-hint');
+  await page.getByRole('button', {name: 'Got it'}).click();
+
+  const failedPitch = {id: 'pitch-1', state: 'failed', error: 'interrupted'};
+  await page.route('**/pitches', route =>
+    route.fulfill({json: {items: [failedPitch], nextCursor: null}}),
+  );
+  await page.reload();
+  await captureScreen(page.getByText('Your video was not made'), 'pitch-failed');
 });
 
 test('empty feed', async ({fund, openApp}) => {

@@ -98,6 +98,7 @@
 
 .invalid > :is(input, select, textarea) {
   border-color: var(--danger);
+  outline-color: var(--danger);
 }
 
 .check {

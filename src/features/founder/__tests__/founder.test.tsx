@@ -1,4 +1,4 @@
-import {screen, waitFor} from '@testing-library/react-native';
+import {act, screen, waitFor} from '@testing-library/react-native';
 
 import {buildErrorResponse, stubApi} from '@testing/apiServer';
 import {buildFounder, buildPage} from '@testing/builders';
@@ -71,6 +71,24 @@ describe('application', () => {
     await emitEvent({type: 'founder.application.updated', applicationId: 'application-1'});
 
     expect(await screen.findByLabelText('Score 74 of 100')).toBeOnTheScreen();
+  });
+
+  it('announces no rise when a notification opens an application with a higher score', async () => {
+    const {platform} = await renderFounderApp(DETAIL_PATH);
+    await screen.findByText('Why this score');
+    stubApi(
+      'GET /founder/applications/application-2',
+      buildFounderApplication({id: 'application-2', scoreTotal: 10}),
+    );
+    await act(async () =>
+      platform.push.openMessage({id: 'notification-1', linkPath: 'applications/application-2'}),
+    );
+    await screen.findByLabelText('Score 10 of 100');
+
+    await act(async () => platform.push.openMessage({id: 'notification-2', linkPath: DETAIL_PATH}));
+
+    await waitFor(() => expect(screen.queryByLabelText('Score 10 of 100')).toBeNull());
+    expect(screen.queryByText(/Your score rose/)).toBeNull();
   });
 
   it('shows the note of a fund that passed', async () => {

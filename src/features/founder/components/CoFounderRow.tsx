@@ -4,7 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {useRemoveCoFounderMutation, type CoFounder, type StartupTeam} from '@core/api/generated';
 import {useCurrentUser} from '@core/session/useCurrentUser';
 import {useConfirmedRemoval} from '@core/toasts/useConfirmedRemoval';
-import {Avatar, Badge, IconButton, ListRow} from '@shared/components';
+import {Avatar, IconButton, ListRow} from '@shared/components';
 import {useTheme} from '@shared/hooks/useTheme';
 
 interface CoFounderRowProps {
@@ -32,25 +32,23 @@ export function CoFounderRow({startup, founder}: CoFounderRowProps): ReactElemen
 
   return (
     <ListRow
-      title={founder.name}
-      subtitle={founder.email}
+      title={isCurrentUser ? t('coFounders.you', names) : founder.name}
+      subtitle={
+        founder.hasSignedIn ? founder.email : t('coFounders.invited', {email: founder.email})
+      }
       leading={<Avatar person={founder} size={40} />}
       trailing={
-        <>
-          {isCurrentUser && <Badge label={t('coFounders.you')} tone="primary" />}
-          {!founder.hasSignedIn && <Badge label={t('coFounders.invited')} tone="warning" />}
-          {startup.founders.length > 1 && (
-            <IconButton
-              icon={isCurrentUser ? 'log-out' : 'user-minus'}
-              label={t(`coFounders.${action}.label`, names)}
-              variant="plain"
-              color="secondary"
-              disabled={isLoading}
-              onPress={confirmAndRemove}
-              style={tw`-mx-3`}
-            />
-          )}
-        </>
+        startup.founders.length > 1 && (
+          <IconButton
+            icon={isCurrentUser ? 'log-out' : 'user-minus'}
+            label={t(`coFounders.${action}.label`, names)}
+            variant="plain"
+            color="secondary"
+            disabled={isLoading}
+            onPress={confirmAndRemove}
+            style={tw`-mx-3`}
+          />
+        )
       }
     />
   );

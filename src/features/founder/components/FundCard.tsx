@@ -54,15 +54,11 @@ export function FundCard({application, nextMeeting, showsCompany}: FundCardProps
         <ScoreRing score={scoreTotal} size={52} />
       </View>
       <StatusProgress stage={stage} />
-      <View style={tw`flex-row gap-3`}>
+      <View style={tw`flex-row flex-wrap justify-between gap-x-3`}>
         <AppText variant="caption" weight="semibold">
           {t(`statuses.${stage}`)}
         </AppText>
-        <AppText
-          variant="caption"
-          color="secondary"
-          numberOfLines={1}
-          style={tw`flex-1 text-right`}>
+        <AppText variant="caption" color="secondary" numberOfLines={2} style={tw`shrink`}>
           {describeNextStep()}
         </AppText>
       </View>

@@ -94,6 +94,19 @@ describe('form', () => {
     expect(await screen.findByText(/only Latin.*web address is shown instead/)).toBeOnTheScreen();
   });
 
+  it('spends no attempt when the warning about left-out text is cancelled', async () => {
+    const requests = stubApi('POST /pitches', buildPitch());
+    const {user} = await renderPitchScreen({
+      applications: [buildApplication({undrawableTopics: ['name']})],
+    });
+    await user.press(await findButton('Generate'));
+
+    await user.press(await findButton('Cancel'));
+
+    await waitFor(() => expect(screen.getByRole('button', {name: 'Generate'})).not.toBeBusy());
+    expect(requests).toEqual([]);
+  });
+
   it('promises no free video without an application', async () => {
     await renderPitchScreen({applications: []});
 

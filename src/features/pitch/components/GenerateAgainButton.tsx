@@ -26,7 +26,7 @@ export function GenerateAgainButton({options, disabled}: GenerateAgainButtonProp
       <Touchable
         disabled={disabled}
         onPress={application ? () => navigation.navigate('NewPitch') : onOpen}
-        style={tw`min-h-[50px] flex-row items-center justify-center gap-2 rounded-full border border-border bg-surface px-4`}>
+        style={tw`min-h-[50px] flex-row flex-wrap content-center items-center justify-center gap-x-2 rounded-full border border-border bg-surface px-4 py-2`}>
         <AppText weight="semibold" style={tw`text-[16px]`}>
           {t('preview.generateAgain')}
         </AppText>

@@ -1,10 +1,13 @@
 import {useNavigation} from '@react-navigation/native';
+import compact from 'lodash-es/compact';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import type {PitchApplication, PitchTopic} from '@core/api/generated';
+import type {PitchApplication} from '@core/api/generated';
 import {Button, Callout} from '@shared/components';
 import {useTheme} from '@shared/hooks/useTheme';
+
+import {describeMissingTopics, describeUndrawableTopics} from '../services/omissionText';
 
 interface OmissionsNoticeProps {
   application: PitchApplication;
@@ -15,29 +18,21 @@ export function OmissionsNotice({application}: OmissionsNoticeProps): ReactEleme
   const {t} = useTranslation('pitch');
   const {tw} = useTheme();
   const navigation = useNavigation();
-  const {id: applicationId, missingTopics, undrawableTopics} = application;
+  const paragraphs = compact([
+    describeUndrawableTopics(application),
+    describeMissingTopics(application),
+  ]);
 
-  function formatTopics(topics: PitchTopic[]): string {
-    return topics.map(topic => t(`omissions.topics.${topic}`)).join(', ');
-  }
-
-  const sentences = [
-    undrawableTopics.length > 0 &&
-      t('omissions.undrawable', {topics: formatTopics(undrawableTopics)}),
-    undrawableTopics.includes('name') && t('omissions.undrawableName'),
-    missingTopics.length > 0 && t('omissions.missing', {topics: formatTopics(missingTopics)}),
-  ].filter(Boolean);
-
-  if (sentences.length === 0) {
+  if (paragraphs.length === 0) {
     return null;
   }
   return (
-    <Callout tone="warning" title={t('omissions.title')} message={sentences.join(' ')}>
+    <Callout tone="warning" title={t('omissions.title')} message={paragraphs.join('\n\n')}>
       <Button
         isCompact
         variant="secondary"
         label={t('omissions.openApplication')}
-        onPress={() => navigation.navigate('FounderApplication', {applicationId})}
+        onPress={() => navigation.navigate('FounderApplication', {applicationId: application.id})}
         style={tw`mt-1.5 self-start`}
       />
     </Callout>

@@ -54,15 +54,15 @@ export function PaidAttemptSheet({options, isOpen, onClose}: PaidAttemptSheetPro
   const action = usePurchaseAction(options);
   return (
     <Sheet isOpen={isOpen} onClose={onClose} title={t('paid.title')}>
-      <View style={tw`mb-2 flex-row gap-3`}>
+      <View style={tw`flex-row items-center gap-3`}>
         <IconTile icon="credit-card" tone="warning" size={44} />
-        <View style={tw`flex-1 gap-1`}>
-          <AppText variant="subheading">{t('paid.used')}</AppText>
-          <AppText selectable color="secondary">
-            {action.message}
-          </AppText>
-        </View>
+        <AppText variant="subheading" style={tw`flex-1`}>
+          {t('paid.used')}
+        </AppText>
       </View>
+      <AppText selectable color="secondary" style={tw`mb-2`}>
+        {action.message}
+      </AppText>
       <Button
         label={action.label}
         onPress={() => {

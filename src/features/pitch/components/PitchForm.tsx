@@ -15,6 +15,7 @@ import {
   ProgressBar,
   ScreenFooter,
   ScrollContent,
+  useConfirm,
 } from '@shared/components';
 import {useDiscardGuard} from '@shared/hooks/useDiscardGuard';
 import {useDisclosure} from '@shared/hooks/useDisclosure';
@@ -24,6 +25,7 @@ import {FORM_RULES} from '@shared/utils/formRules';
 
 import {usePitchForm, type PitchFormValues} from '../hooks/usePitchForm';
 import {findApplicationWithAttempt} from '../services/attempts';
+import {describeUndrawableTopics} from '../services/omissionText';
 import {ApplicationField} from './ApplicationField';
 import {LogoField} from './LogoField';
 import {PaidAttemptSheet} from './PaidAttemptSheet';
@@ -54,6 +56,7 @@ function PitchFields({
   const {tw} = useTheme();
   const {hasConsent, requestConsent} = useAiConsent();
   const isOffline = useAppSelector(selectIsOffline);
+  const requestConfirmation = useConfirm();
   const paidNotice = useDisclosure();
   const {form, application, uploadProgress, selectApplication, requestPitch} = usePitchForm(
     options.applications,
@@ -63,8 +66,21 @@ function PitchFields({
   const markSaved = useDiscardGuard(isDirty);
   const needsPayment = application.nextAttempt === 'payment_required';
 
+  // The notice with the same text can be scrolled out of view while Generate is not.
+  async function confirmUndrawableText(): Promise<boolean> {
+    const message = describeUndrawableTopics(application);
+    if (message === null) {
+      return true;
+    }
+    return requestConfirmation({
+      title: t('omissions.confirmTitle'),
+      message,
+      confirmLabel: t('omissions.confirm'),
+    });
+  }
+
   async function submitValues(values: PitchFormValues): Promise<void> {
-    if (await requestPitch(values)) {
+    if ((await confirmUndrawableText()) && (await requestPitch(values))) {
       markSaved();
       onQueued?.();
     }

@@ -56,13 +56,13 @@ export function PitchPreview({pitch, otherPitches, options}: PitchPreviewProps):
           />
         )}
       </RowGroup>
-      <View style={tw`flex-row gap-2.5`}>
+      <View style={tw`flex-row flex-wrap gap-2.5`}>
         {isPublished && <UnpublishButton pitchId={pitch.id} disabled={isOffline} />}
         <Hint
           id="pitchPublish"
           title={t('hints.pitchPublish.title')}
           body={t('hints.pitchPublish.body')}
-          style={tw`flex-1`}>
+          style={tw`grow-2`}>
           <Button
             icon="send"
             label={t(isPublished ? 'preview.changeFunds' : 'publish.action')}

@@ -38,7 +38,7 @@ export function UnpublishButton({pitchId, disabled}: UnpublishButtonProps): Reac
       disabled={disabled}
       isLoading={isLoading}
       onPress={confirmUnpublish}
-      style={tw`px-6`}
+      style={tw`grow`}
     />
   );
 }

@@ -21,7 +21,7 @@ export const auth = {
   hints: {
     signIn: {
       title: 'No sign-up needed',
-      body: 'Funds: use the email that was invited. Founders: the one you applied with.',
+      body: 'We email you a code if you were invited or have applied. You can set a password later.',
     },
     signInCode: {
       title: 'Type or paste the code',

@@ -107,8 +107,8 @@ export const founder = {
     intro:
       'Co-founders see every application of their startup, and can edit it, upload documents and chat with the funds.',
     appliedTo: 'Applied to {{funds}}',
-    you: 'You',
-    invited: 'Invited',
+    you: '{{name}} (you)',
+    invited: '{{email}}\nNot signed in yet',
     invite: 'Invite a co-founder',
     inviteIntro: 'They get an email and can then see every application of {{name}}.',
     name: 'Name (optional)',

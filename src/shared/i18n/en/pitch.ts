@@ -48,7 +48,7 @@ export const pitch = {
     missing:
       'This application has nothing on: {{topics}}. Add it first, or those scenes are left out.',
     undrawable:
-      'Videos can show only Latin, Greek and Cyrillic letters, so text in another script is left out of: {{topics}}.',
+      'Videos can show only Latin, Greek and Cyrillic letters, so other scripts are left out ({{topics}}).',
     undrawableName: 'Your web address is shown instead of the name.',
     topics: {
       name: 'company name',
@@ -57,6 +57,8 @@ export const pitch = {
       team: 'team',
       ask: 'the ask',
     },
+    confirmTitle: 'Some text will be left out',
+    confirm: 'Generate anyway',
     openApplication: 'Open the application',
   },
   progress: {
