@@ -41,6 +41,7 @@ def build_reply(**lines):
         ("Cafe\u0301 для всех", "Café для всех"),
         ("Payroll for farms 🌾.", "Payroll for farms."),
         ("農場の給与計算", None),
+        ("Saves farms ৳5M", None),
         (f"{DESCRIPTION} Known in Japan as 給与.", DESCRIPTION),
         (
             "Payroll software for dairy farms in the US. Sold through vets.",

@@ -7,7 +7,7 @@ from dealwave.pitches.video import format as video_format
 from dealwave.pitches.video.backdrop import Backdrop
 from dealwave.pitches.video.elements import scale_number
 from dealwave.pitches.video.layouts import lay_out_scene
-from dealwave.pitches.video.logo import DARK_TILE_COLOR, build_logo_tile
+from dealwave.pitches.video.logo import DARK_TILE_COLOR, build_logo_tile, load_logo
 from dealwave.pitches.video.palette import WHITE, build_palette, compute_luminance
 from dealwave.pitches.video.scenes import (
     AskScene,
@@ -135,6 +135,12 @@ def test_transparent_logo_gets_a_contrasting_tile(color, expected):
     tile = build_logo_tile(draw_transparent_logo(color))
 
     assert tile.convert("RGB").getpixel((tile.width // 2, 4)) == expected
+
+
+def test_16_bit_logo_keeps_its_gray_levels(tmp_path):
+    Image.new("I;16", (4, 4), 0x4000).save(tmp_path / "logo.png")
+
+    assert load_logo(tmp_path / "logo.png").getpixel((0, 0)) == (64, 64, 64, 255)
 
 
 @pytest.mark.parametrize(

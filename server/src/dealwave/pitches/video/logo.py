@@ -27,7 +27,11 @@ def load_logo(path: Path) -> Image.Image:
     with Image.open(path, formats=["PNG", "JPEG"]) as image:
         # Any other filter first copies an image with alpha, which is 200 MB at 50 megapixels.
         image.thumbnail(WORKING_SIZE_PX, Image.Resampling.NEAREST)
-        logo = ImageOps.exif_transpose(image).convert("RGBA")
+        logo = ImageOps.exif_transpose(image)
+    if logo.mode == "I;16":
+        # Pillow's conversion clips 16-bit grey levels to white instead of scaling them.
+        logo = logo.point(lambda level: level / 256)
+    logo = logo.convert("RGBA")
     return logo.crop(logo.getchannel("A").point(lambda alpha: alpha >= MIN_VISIBLE_ALPHA).getbbox())
 
 

@@ -51,14 +51,18 @@ def has_glyph(character: str) -> bool:
 
 
 def has_unsupported_letters(text: str) -> bool:
-    """True when the font lacks a letter or digit of `text`."""
-    return not all(map(has_glyph, filter(str.isalnum, unicodedata.normalize("NFC", text))))
+    """True when the font lacks a letter, digit or currency sign of `text`."""
+    return any(
+        not has_glyph(character)
+        for character in unicodedata.normalize("NFC", text)
+        if character.isalnum() or unicodedata.category(character) == "Sc"
+    )
 
 
 def clean_text(text: str | None) -> str | None:
     """Return `text` on one line, without symbols that the font lacks, such as emoji.
 
-    Return None when no word remains, or when the font lacks one of its letters or digits.
+    Return None when no word remains, or when dropping a character would change the meaning.
     """
     characters = unicodedata.normalize("NFC", text or "")
     if not any(map(str.isalnum, characters)) or has_unsupported_letters(characters):
