@@ -52,6 +52,10 @@
   scroll-margin: 120px;
 }
 
+::placeholder {
+  color: var(--secondary);
+}
+
 .field > textarea {
   resize: vertical;
 }

@@ -82,6 +82,35 @@ describe('form', () => {
     });
   });
 
+  it('points to a missing logo from beside Generate', async () => {
+    const {user} = await renderPitchScreen({applications: [buildApplication({logoUrl: null})]});
+
+    await user.press(await findButton('Generate'));
+
+    expect(await screen.findByText('Choose a logo above to continue.')).toBeOnTheScreen();
+  });
+
+  it('prefills a website that is added to the application meanwhile', async () => {
+    await renderPitchScreen({applications: [buildApplication({website: null})]});
+    await findButton('Generate');
+    stubPitchOptions();
+
+    await emitEvent({type: 'founder.application.updated', applicationId: 'application-alder'});
+
+    expect(await screen.findByDisplayValue('https://acme.example')).toBeOnTheScreen();
+  });
+
+  it('keeps a typed website when the application changes', async () => {
+    const {user} = await renderPitchScreen({applications: [buildApplication({website: null})]});
+    await user.paste(await screen.findByLabelText('Website'), 'typed.example');
+    stubPitchOptions({applications: [buildApplication({name: 'Renamed'})]});
+
+    await emitEvent({type: 'founder.application.updated', applicationId: 'application-alder'});
+
+    await screen.findByText(/Renamed/);
+    expect(screen.getByLabelText('Website')).toHaveDisplayValue('typed.example');
+  });
+
   it('names the topics that the application lacks', async () => {
     await renderPitchScreen({applications: [buildApplication({missingTopics: ['team', 'ask']})]});
 

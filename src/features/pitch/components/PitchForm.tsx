@@ -58,7 +58,7 @@ function PitchFields({
   const isOffline = useAppSelector(selectIsOffline);
   const requestConfirmation = useConfirm();
   const paidNotice = useDisclosure();
-  const {form, application, uploadProgress, selectApplication, requestPitch} = usePitchForm(
+  const {form, application, uploadProgress, requestPitch} = usePitchForm(
     options.applications,
     defaultApplication,
   );
@@ -104,7 +104,7 @@ function PitchFields({
         <ApplicationField
           applications={options.applications}
           selected={application}
-          onSelect={selectApplication}
+          onSelect={applicationId => form.setValue('applicationId', applicationId)}
         />
         <LogoField form={form} application={application} />
         <FormTextField
@@ -124,7 +124,7 @@ function PitchFields({
         />
       </ScrollContent>
       <ScreenFooter>
-        <FormError message={errors.root?.message} />
+        <FormError message={errors.logo ? t('form.logoInvalid') : errors.root?.message} />
         {isOffline && <Callout tone="neutral" icon="wifi-off" message={t('form.offline')} />}
         {uploadProgress !== null && (
           <ProgressBar progress={uploadProgress} label={t('form.uploading')} />

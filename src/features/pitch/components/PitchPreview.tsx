@@ -56,7 +56,7 @@ export function PitchPreview({pitch, otherPitches, options}: PitchPreviewProps):
           />
         )}
       </RowGroup>
-      <View style={tw`flex-row flex-wrap gap-2.5`}>
+      <View style={tw`flex-row flex-wrap-reverse gap-2.5`}>
         {isPublished && <UnpublishButton pitchId={pitch.id} disabled={isOffline} />}
         <Hint
           id="pitchPublish"

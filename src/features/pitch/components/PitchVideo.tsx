@@ -13,6 +13,8 @@ import {useMediaUrl} from '@shared/hooks/useMediaUrl';
 import {useTheme} from '@shared/hooks/useTheme';
 
 export const VIDEO_ASPECT_RATIO = 9 / 16;
+// A tall screen crops the video's sides, and its text has a narrower margin on the left.
+const LEFT_CROP_SHARE = 0.4;
 
 interface PitchVideoProps {
   playback: PitchPlayback;
@@ -48,6 +50,7 @@ export function PitchVideo({
   const [status, setStatus] = useState<'loading' | 'loaded' | 'failed'>('loading');
   const posterSource = {uri: resolveMediaUrl(playback.posterUrl)};
   const width = Math.max(size.width, size.height * VIDEO_ASPECT_RATIO);
+  const left = (width - size.width) * (0.5 - LEFT_CROP_SHARE);
   const messageStyle = tw`absolute max-w-[86%] gap-3 rounded-[18px] bg-overlay p-4`;
   const shouldPlay = isPlayerMounted && !isPaused && isForeground;
 
@@ -57,7 +60,7 @@ export function PitchVideo({
 
   return (
     <View style={[tw`items-center justify-center overflow-hidden bg-overlay`, size]}>
-      <View style={{width, height: width / VIDEO_ASPECT_RATIO}}>
+      <View style={{left, width, height: width / VIDEO_ASPECT_RATIO}}>
         <Image source={posterSource} style={tw`absolute inset-0`} />
         {isPlayerMounted && status !== 'failed' && (
           <Video

@@ -1,3 +1,4 @@
+import {useEffect} from 'react';
 import {useForm, useWatch, type UseFormReturn} from 'react-hook-form';
 
 import {applyFormError} from '@core/api/formErrors';
@@ -16,7 +17,6 @@ interface PitchFormState {
   form: UseFormReturn<PitchFormValues>;
   application: PitchApplication;
   uploadProgress: number | null;
-  selectApplication: (applicationId: string) => void;
   /** Resolves to whether the job was queued; an error is shown in the form. */
   requestPitch: (values: PitchFormValues) => Promise<boolean>;
 }
@@ -34,19 +34,14 @@ export function usePitchForm(
       website: defaultApplication.website ?? '',
     },
   });
-  const application = getApplication(useWatch({control: form.control, name: 'applicationId'}));
+  const selectedId = useWatch({control: form.control, name: 'applicationId'});
+  const application = applications.find(({id}) => id === selectedId) ?? defaultApplication;
 
-  function getApplication(applicationId: string): PitchApplication {
-    return applications.find(({id}) => id === applicationId) ?? defaultApplication;
-  }
-
-  function selectApplication(applicationId: string): void {
-    const isWebsitePrefilled = form.getValues('website') === (application.website ?? '');
-    form.setValue('applicationId', applicationId);
-    if (isWebsitePrefilled) {
-      form.resetField('website', {defaultValue: getApplication(applicationId).website ?? ''});
+  useEffect(() => {
+    if (!form.getFieldState('website').isDirty) {
+      form.resetField('website', {defaultValue: application.website ?? ''});
     }
-  }
+  }, [application.website, form]);
 
   async function requestPitch({logo, website}: PitchFormValues): Promise<boolean> {
     try {
@@ -61,5 +56,5 @@ export function usePitchForm(
     }
   }
 
-  return {form, application, uploadProgress, selectApplication, requestPitch};
+  return {form, application, uploadProgress, requestPitch};
 }

@@ -33,6 +33,7 @@ export const pitch = {
     changeLogo: 'Change logo',
     logoHelp: 'PNG or JPG, up to {{limitMb}} MB',
     logoRequired: 'Choose your logo.',
+    logoInvalid: 'Choose a logo above to continue.',
     uploading: 'Uploading your logo',
     website: 'Website',
     websitePlaceholder: 'https://yourcompany.com',
