@@ -57,6 +57,14 @@ async def test_each_request_gets_its_own_thread(manager_client, ask_agent):
     assert titles == ["Applications above 75", "Your meetings"]
 
 
+async def test_proposal_is_announced_above_a_table(manager_client, create_application, ask_agent):
+    await create_application(name="Voltgrid")
+
+    run = await ask_agent(manager_client, "Show new applications and pass on Voltgrid")
+
+    assert run["answerMarkdown"].startswith("*1 change proposed below*")
+
+
 async def test_follow_up_narrows_the_rows_shown(manager_client, create_application, ask_agent):
     await create_application(name="Voltgrid", sector="Climate", score_total=90)
     await create_application(name="Ledgerly", sector="Fintech", score_total=80)

@@ -4,7 +4,7 @@ from collections.abc import Sequence
 from dataclasses import dataclass
 
 from dealwave.accounts.models import User
-from dealwave.agent.answers.blocks import Block, BulletList, Heading, Paragraph
+from dealwave.agent.answers.blocks import Block, BulletList, Caption, Heading, Paragraph
 from dealwave.agent.answers.markdown import render_markdown
 from dealwave.agent.execution.history import expand_clarification, load_history
 from dealwave.agent.execution.progress import RunProgress
@@ -16,8 +16,10 @@ from dealwave.agent.planners.rule_planner import RulePlanner
 from dealwave.agent.plans.calls import Plan
 from dealwave.agent.plans.conversation import CallRecord
 from dealwave.agent.runs.publishing import end_run
+from dealwave.agent.schemas import ActionPayload
 from dealwave.agent.voice.transcription import transcribe_prompt
 from dealwave.llm.client import is_model_configured
+from dealwave.scoring.criterion import format_count
 
 MAX_PLANNING_STEP_COUNT = 3
 PROPOSALS_ONLY_NOTE = "Nothing changes until you confirm."
@@ -34,6 +36,12 @@ def list_completed_calls(results: Sequence[ThreadResult]) -> list[CompletedCall]
     return [completed for result in results for completed in result.completed_calls]
 
 
+def list_proposals(results: Sequence[ThreadResult]) -> list[ActionPayload]:
+    return [
+        proposal for item in list_completed_calls(results) for proposal in item.result.proposals
+    ]
+
+
 def list_blocks(result: ThreadResult) -> list[Block]:
     return [block for completed in result.completed_calls for block in completed.result.blocks]
 
@@ -42,6 +50,10 @@ def compose_markdown(answer: Answer) -> str:
     sections, last_plan = list(filter(list_blocks, answer.results)), answer.last_plan
     # The reply comes first, because it can qualify the tables.
     blocks: list[Block] = [Paragraph(last_plan.reply)] if last_plan.reply else []
+    proposal_count = len(list_proposals(answer.results))
+    if proposal_count and sections:
+        # On a small phone, the cards are out of sight below the tables.
+        blocks.append(Caption([f"{format_count(proposal_count, 'change')} proposed below"]))
     for section in sections:
         if len(sections) > 1:
             blocks.append(Heading(section.title))
@@ -53,7 +65,6 @@ def compose_markdown(answer: Answer) -> str:
 
 async def store_answer(progress: RunProgress, answer: Answer) -> None:
     completed_calls = list_completed_calls(answer.results)
-    proposals = [proposal for item in completed_calls for proposal in item.result.proposals]
     suggestions = [text for item in completed_calls for text in item.result.suggestions]
     async with progress.begin_update() as (session, run):
         run.answer_markdown = compose_markdown(answer)
@@ -73,7 +84,7 @@ async def store_answer(progress: RunProgress, answer: Answer) -> None:
                 position=position,
                 payload=proposal.model_dump(mode="json"),
             )
-            for position, proposal in enumerate(proposals)
+            for position, proposal in enumerate(list_proposals(answer.results))
         )
         await end_run(session, run, RunState.DONE)
 

@@ -65,7 +65,7 @@ def require_clear_subject(clause: Clause) -> None:
         for token in clause.find_tokens(Kind.PERIOD):
             if clause.has_kind(Kind.NAME) or (token.value.start or date.min) >= clause.today:
                 raise NotUnderstoodError(token)
-    shown_count = len(clause.previous.application_ids) if clause.previous else 0
+    shown_count = len(set(clause.previous.application_ids)) if clause.previous else 0
     if shown_count > 1 and clause.find_words(*SINGULAR_REFERENCES):
         raise IncompleteRequestError(MISSING_REFERENCE_REPLY)
 

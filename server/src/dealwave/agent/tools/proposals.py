@@ -17,7 +17,6 @@ from dealwave.agent.tools.labels import STAGE_LABELS
 from dealwave.agent.tools.names import describe_member, resolve_member
 from dealwave.agent.tools.query import NO_MATCH_MESSAGE, ApplicationQuery
 from dealwave.applications.models import Application
-from dealwave.scoring.criterion import format_count
 
 MAX_PROPOSAL_COUNT = 20
 
@@ -44,8 +43,7 @@ async def propose_changes(
     blocks: list[Block] = [change for change in changes if isinstance(change, Paragraph)]
     # The cards of named startups need no caption to say how they were chosen.
     if proposals and not list_text_values(query.selection.conditions, TextField.NAME):
-        summary = f"{format_count(len(proposals), 'change')} proposed"
-        blocks.append(Caption([*query.labels, summary]))
+        blocks.append(Caption(query.labels))
     return ToolResult(
         outcome=f"{len(proposals)} proposed",
         blocks=blocks,
