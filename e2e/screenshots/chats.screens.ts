@@ -45,7 +45,7 @@ test('a thread that does not load or send', async ({fund, openApp}) => {
   await otherPage.goto(`/chats/${id}`);
   await captureScreen(otherPage.getByRole('heading', {name: 'Voltgrid'}), 'chats-loading');
 
-  await (await heldRoute).abort();
+  await (await heldRoute).fulfill({status: 500});
   await captureScreen(otherPage.getByRole('button', {name: 'Retry'}), 'chats-error');
 });
 

@@ -1,6 +1,6 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
+import {useWindowDimensions, View} from 'react-native';
 
 import {getErrorMessage} from '@core/api/errors';
 import {useCurrentUser} from '@core/session/useCurrentUser';
@@ -20,9 +20,11 @@ export function AiConsentSheet(): ReactElement {
   const {tw} = useTheme();
   const context = useCurrentUser().role === 'founder' ? 'founder' : undefined;
   const {isOpen, isSaving, error, acceptRequest, declineRequest} = useConsentRequest();
+  // With large text on a small phone, the tile would push Decline off the screen.
+  const hasLargeText = useWindowDimensions().fontScale > 1;
   return (
     <Sheet isOpen={isOpen} onClose={declineRequest}>
-      <IconTile icon="sparkles" size={56} />
+      {!hasLargeText && <IconTile icon="sparkles" size={56} />}
       <View style={tw`gap-2`}>
         <AppText role="heading" variant="heading">
           {t('consent.title')}

@@ -48,8 +48,10 @@ function SectionHeading({text, linkPath, isFirst}: TextRun & {isFirst: boolean})
 function BulletItem({children}: PropsWithChildren): ReactElement {
   const {tw} = useTheme();
   return (
-    <View style={tw`flex-row gap-2.5 pl-1`}>
-      <View style={tw`mt-2 size-1 rounded-full bg-secondary`} />
+    <View style={tw`flex-row gap-2 pl-0.5`}>
+      <AppText aria-hidden color="secondary" style={tw`text-[14px] leading-5`}>
+        •
+      </AppText>
       <AppText style={tw`flex-1 text-[14px] leading-5`}>{children}</AppText>
     </View>
   );

@@ -11,7 +11,7 @@ const SPINNER_STYLE = {transform: [{scale: 0.8}]};
 function StepRow({step, isCurrent}: {step: AgentStep; isCurrent: boolean}): ReactElement {
   const {colors, tw} = useTheme();
   return (
-    <View style={tw`flex-row gap-1.5`}>
+    <View style={tw`flex-row items-center gap-1.5`}>
       <View style={tw`size-5 items-center justify-center`}>
         {isCurrent ? (
           <ActivityIndicator aria-hidden color={colors.primary} style={SPINNER_STYLE} />
@@ -26,7 +26,7 @@ function StepRow({step, isCurrent}: {step: AgentStep; isCurrent: boolean}): Reac
       <AppText
         variant="caption"
         color={step.done || isCurrent ? 'text' : 'secondary'}
-        style={tw`flex-1 pt-px`}>
+        style={tw`flex-1`}>
         {step.text}
       </AppText>
     </View>

@@ -108,7 +108,7 @@ it('opens a thread at the message that a search found', async () => {
   const messageMatches = [{...thread, previewMessage: messages[6]}];
   stubApi('GET /chats/search', {nameMatches: [], messageMatches});
   const {user} = await renderApp({path: 'chats'});
-  await user.paste(await screen.findByLabelText('Search chats and messages'), 'Update 7');
+  await user.paste(await screen.findByLabelText('Search chats'), 'Update 7');
 
   await user.press(await screen.findByText('Frida: Update 7'));
 

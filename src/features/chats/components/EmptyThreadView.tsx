@@ -12,9 +12,8 @@ interface EmptyThreadViewProps {
   thread: ThreadDetail;
 }
 
-export function EmptyThreadView({thread}: EmptyThreadViewProps): ReactElement {
+function StatusExplanation({thread}: EmptyThreadViewProps): ReactElement {
   const {t} = useTranslation('chats');
-  const {tw} = useTheme();
   const navigation = useNavigation();
   const isFounder = useCurrentUser().role === 'founder';
   const {id: applicationId, title: name} = thread;
@@ -50,13 +49,20 @@ export function EmptyThreadView({thread}: EmptyThreadViewProps): ReactElement {
       );
     case 'open':
       return (
-        <ScrollView contentContainerStyle={tw`grow`}>
-          <EmptyView
-            icon="messages-square"
-            title={t('emptyThread.title')}
-            message={t(isFounder ? 'emptyThread.founder' : 'emptyThread.member', {name})}
-          />
-        </ScrollView>
+        <EmptyView
+          icon="messages-square"
+          title={t('emptyThread.title')}
+          message={t(isFounder ? 'emptyThread.founder' : 'emptyThread.member', {name})}
+        />
       );
   }
+}
+
+export function EmptyThreadView({thread}: EmptyThreadViewProps): ReactElement {
+  const {tw} = useTheme();
+  return (
+    <ScrollView contentContainerStyle={tw`grow`}>
+      <StatusExplanation thread={thread} />
+    </ScrollView>
+  );
 }

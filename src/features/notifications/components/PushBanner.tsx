@@ -49,7 +49,7 @@ export function PushBanner({message, onDismiss}: PushBannerProps): ReactElement 
           style={tw`flex-1 flex-row items-center gap-3 py-3 pl-3`}>
           <IconTile icon="bell" />
           <View style={tw`flex-1`}>
-            <AppText weight="semibold" color="onFill" numberOfLines={1}>
+            <AppText weight="semibold" color="onFill" numberOfLines={2}>
               {message.title}
             </AppText>
             <AppText variant="caption" color="overlaySecondary" numberOfLines={2}>

@@ -1,8 +1,8 @@
 export const chats = {
   title: 'Chats',
   newChat: 'New chat',
-  searchLabel: 'Search chats and messages',
-  searchStartups: 'Search startups and founders',
+  searchLabel: 'Search chats',
+  searchStartups: 'Startup or founder',
   searchFunds: 'Search funds',
   messageMatches: 'Messages',
   noMatches: {title: 'Nothing found', message: 'Check the spelling, or try a shorter word.'},
