@@ -127,6 +127,7 @@ async def test_one_amount_decides_the_decimal_mark_of_its_column(importer):
     [
         ("Company,Date\nAcme,03/04/2025", "import_ambiguous_date"),
         ("Company,Ask\nAcme,1.250", "import_ambiguous_number"),
+        ("Company,Ask\nAcme,2.000M", "import_ambiguous_number"),
         ("Company,Ask (€M)\nAcme,2.000", "import_ambiguous_number"),
         ("Sector,Ask\nAI,500", "import_name_missing"),
     ],

@@ -15,8 +15,11 @@ PREFIXED_CURRENCY = re.compile(
     r"(?<![a-z])([kmt])(€|(?:eur|usd|gbp|chf|sek|nok|dkk)\b)", re.IGNORECASE
 )
 # Nobody writes 750 as "750,000", so the mark is a group separator. That does not hold
-# under "Ask (€M)", where "2.000" can be two million shown with three decimals.
-ROUND_THOUSANDS = re.compile(r"(?<![0-9.,'’])(?<![0-9] )([1-9][0-9]{0,2})[.,]000(?![.,]?[0-9%])")
+# for "2.000M" or under "Ask (€M)", where it can be two million shown with three decimals.
+ROUND_THOUSANDS = re.compile(
+    r"(?<![0-9.,'’])(?<![0-9] )([1-9][0-9]{0,2})[.,]000(?![.,]?[0-9%]| ?(?:m|mio|mn|mm|million)\b)",
+    re.IGNORECASE,
+)
 
 
 def split_currency_prefix(text: str) -> str:
