@@ -1,12 +1,15 @@
 import type {ReactElement, ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import Svg, {Rect} from 'react-native-svg';
 
 import {AppText, Touchable} from '@shared/components';
 import type {ColorName} from '@shared/constants/theme.config';
+import {useFontScale} from '@shared/hooks/useFontScale';
 import {useTheme} from '@shared/hooks/useTheme';
 
 const MIN_VISIBLE_PERCENT = 3;
+const DIGIT_WIDTH = 9;
 
 interface BarRowProps {
   label: string;
@@ -33,6 +36,8 @@ export function BarRow({
   onSelect,
 }: BarRowProps): ReactElement {
   const {colors, tw} = useTheme();
+  const {i18n} = useTranslation();
+  const countWidth = maxCount.toLocaleString(i18n.language).length * DIGIT_WIDTH * useFontScale();
   const percent = count === 0 ? 0 : Math.max((100 * count) / maxCount, MIN_VISIBLE_PERCENT);
   const shape = {height: barHeight, rx: Math.min(barHeight / 2, 6)};
   return (
@@ -56,8 +61,8 @@ export function BarRow({
         isTabular
         variant="caption"
         weight="semibold"
-        style={[tw`text-right`, {minWidth: String(maxCount).length * 9}]}>
-        {count}
+        style={[tw`text-right`, {minWidth: countWidth}]}>
+        {count.toLocaleString(i18n.language)}
       </AppText>
       {trailing}
     </Touchable>

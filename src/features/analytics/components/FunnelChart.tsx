@@ -43,7 +43,7 @@ export function FunnelChart({steps, previousSteps, total}: FunnelChartProps): Re
           barHeight={20}
           onSelect={setCaption}
           trailing={
-            <AppText isTabular variant="caption" color="secondary" style={tw`min-w-10 text-right`}>
+            <AppText isTabular variant="caption" color="secondary" style={tw`min-w-11 text-right`}>
               {conversionPercent !== null && `${conversionPercent}%`}
             </AppText>
           }

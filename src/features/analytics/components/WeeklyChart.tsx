@@ -7,12 +7,14 @@ import Svg, {Line, Rect} from 'react-native-svg';
 
 import type {WeekCount} from '@core/api/generated';
 import {AppText, Touchable} from '@shared/components';
+import {useFontScale} from '@shared/hooks/useFontScale';
 import {useTheme} from '@shared/hooks/useTheme';
 import {formatCompactNumber} from '@shared/utils/amounts';
 
 import {ChartCard} from './ChartCard';
 
 const PLOT_HEIGHT = 104;
+const LABEL_HEIGHT = 16;
 const BAR_WIDTH_FRACTION = 0.7;
 const TICK_FRACTIONS = [1, 0.5, 0];
 
@@ -34,6 +36,7 @@ interface WeeklyChartProps {
 export function WeeklyChart({weeks}: WeeklyChartProps): ReactElement {
   const {t} = useTranslation('analytics');
   const {colors, tw} = useTheme();
+  const labelHeight = LABEL_HEIGHT * useFontScale();
   const [selectedIndex, setSelectedIndex] = useState(weeks.length - 1);
   const axisMaximum = getAxisMaximum(Math.max(...weeks.map(week => week.count)));
   const descriptions = weeks.map(week => t('week', {date: formatWeek(week), count: week.count}));
@@ -49,14 +52,14 @@ export function WeeklyChart({weeks}: WeeklyChartProps): ReactElement {
   return (
     <ChartCard title={t('byWeek')} caption={descriptions[selectedIndex]}>
       <View style={tw`mt-3 flex-row gap-2`}>
-        <View aria-hidden style={[tw`justify-between`, {height: PLOT_HEIGHT + 16}]}>
+        <View aria-hidden style={[tw`justify-between`, {height: PLOT_HEIGHT + labelHeight}]}>
           {TICK_FRACTIONS.map(fraction => (
             <AppText key={fraction} isTabular variant="label" color="secondary">
               {formatCompactNumber(axisMaximum * fraction)}
             </AppText>
           ))}
         </View>
-        <View style={tw`flex-1 pt-2`}>
+        <View style={[tw`flex-1`, {paddingTop: labelHeight / 2}]}>
           <View>
             <Svg width="100%" height={PLOT_HEIGHT + 1}>
               {TICK_FRACTIONS.map(fraction => fraction * PLOT_HEIGHT + 0.5).map(y => (

@@ -1,5 +1,6 @@
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
 
 import {useGetAnalyticsQuery, type PeriodDays} from '@core/api/generated';
 import {QueryView} from '@core/api/QueryView';
@@ -12,6 +13,7 @@ import {
   ScrollContent,
   SegmentedControl,
 } from '@shared/components';
+import {useFontScale} from '@shared/hooks/useFontScale';
 import {useTheme} from '@shared/hooks/useTheme';
 import type {ScreenProps} from '@shared/types/routes';
 
@@ -28,10 +30,12 @@ export function AnalyticsScreen({navigation}: ScreenProps<'Analytics'>): ReactEl
   const {tw} = useTheme();
   const [days, setDays] = useState<PeriodDays>(30);
   const query = useGetAnalyticsQuery({days});
+  // With larger text, the header has no room for both the title and the control.
+  const isControlInHeader = useFontScale() === 1;
   const periodControl = (
     <Hint id="analytics" title={t('hints.analytics.title')} body={t('hints.analytics.body')}>
       <SegmentedControl
-        isCompact
+        isCompact={isControlInHeader}
         options={PERIODS.map(value => ({value, label: t('period', {days: value})}))}
         value={days}
         onChange={setDays}
@@ -40,7 +44,8 @@ export function AnalyticsScreen({navigation}: ScreenProps<'Analytics'>): ReactEl
   );
 
   return (
-    <Screen title={t('title')} actions={periodControl}>
+    <Screen title={t('title')} actions={isControlInHeader ? periodControl : undefined}>
+      {!isControlInHeader && <View style={tw`px-4 pb-2`}>{periodControl}</View>}
       <QueryView query={query} skeleton={<AnalyticsSkeleton />}>
         {({current, previous, weeks, managers, passReasons}) =>
           current.applicationCount === 0 && managers.length === 0 ? (

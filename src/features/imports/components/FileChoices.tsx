@@ -43,9 +43,10 @@ export function EncodingChoice({detail, draft}: StepProps): ReactElement | null 
         icon="languages"
         tone="success"
         title={t('columns.encoding')}
+        subtitle={selectedAnswer.subtitle}
         options={answers.map(({value, title, subtitle}) => ({value, label: title, subtitle}))}
         value={selectedAnswer.value}
-        valueLabel={selectedAnswer.subtitle}
+        valueLabel=""
         onSelect={onAnswer}
       />
     </RowGroup>

@@ -49,12 +49,7 @@ function DealFlowLinks(): ReactElement {
   const openTab = useOpenTab();
   return (
     <View style={tw`flex-row gap-2`}>
-      <Button
-        variant="secondary"
-        label={t('report.openBoard')}
-        onPress={() => openTab('Board')}
-        style={tw`flex-1`}
-      />
+      <Button variant="secondary" label={t('report.openBoard')} onPress={() => openTab('Board')} />
       <Button
         label={t('report.openCards')}
         onPress={() =>

@@ -1,4 +1,4 @@
-import sortBy from 'lodash-es/sortBy';
+import partition from 'lodash-es/partition';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 
@@ -16,17 +16,26 @@ export function DevicesScreen(): ReactElement {
   return (
     <Screen title={t('devices.title')}>
       <QueryView query={query}>
-        {({items}) => (
-          <ScrollContent onRefresh={query.refetch}>
-            <Hint id="devices" title={t('hints.devices.title')} body={t('hints.devices.body')}>
+        {({items}) => {
+          const [[currentDevice], otherDevices] = partition(items, device => device.isCurrent);
+          return (
+            <ScrollContent onRefresh={query.refetch}>
               <RowGroup>
-                {sortBy(items, device => !device.isCurrent).map(device => (
+                {currentDevice && (
+                  <Hint
+                    id="devices"
+                    title={t('hints.devices.title')}
+                    body={t('hints.devices.body')}>
+                    <DeviceRow device={currentDevice} />
+                  </Hint>
+                )}
+                {otherDevices.map(device => (
                   <DeviceRow key={device.id} device={device} />
                 ))}
               </RowGroup>
-            </Hint>
-          </ScrollContent>
-        )}
+            </ScrollContent>
+          );
+        }}
       </QueryView>
     </Screen>
   );

@@ -13,7 +13,7 @@ export const settings = {
     apiKeys: 'API keys',
   },
   appearance: 'Appearance',
-  themes: {system: 'Match my phone', light: 'Light', dark: 'Dark'},
+  themes: {system: 'Auto', light: 'Light', dark: 'Dark'},
   calendar: 'Working hours and calendar',
   coFounders: 'Co-founders',
   emailNotifications: 'Email notifications',
