@@ -24,7 +24,7 @@ export function RecordButton({
   }
 
   return isIconOnly ? (
-    <IconButton icon="mic" variant="primary" label={t('record')} onPress={openRecorder} />
+    <IconButton icon="mic" variant="tinted" label={t('record')} onPress={openRecorder} />
   ) : (
     <Button icon="mic" label={t('record')} onPress={openRecorder} {...buttonProps} />
   );

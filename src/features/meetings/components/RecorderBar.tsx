@@ -27,11 +27,11 @@ export function RecorderBar(): ReactElement | null {
       aria-label={t('recorder.openRecorder', {status: label})}
       onPress={() => navigation.navigate('Recorder')}
       style={[
-        tw`mx-4 mb-2 min-h-11 flex-row items-center gap-2 rounded-full pl-4 pr-3`,
+        tw`mx-4 mb-2 min-h-11 flex-row items-center gap-2 rounded-[22px] py-1 pl-4 pr-3`,
         {backgroundColor: colors[background]},
       ]}>
       <Icon name={icon} size={16} color={foreground} />
-      <AppText weight="semibold" color={foreground} numberOfLines={1} style={tw`flex-1`}>
+      <AppText weight="semibold" color={foreground} style={tw`flex-1`}>
         {label}
       </AppText>
       <AppText weight="semibold" color={foreground} isTabular>

@@ -37,7 +37,7 @@ export function RecordingRow({recording}: {recording: ListedRecording}): ReactEl
           <AppText variant="caption" color="secondary" numberOfLines={1}>
             {joinDetails(applicationName, author?.name)}
           </AppText>
-          <AppText variant="caption" color="secondary" numberOfLines={1}>
+          <AppText variant="caption" color="secondary">
             {startText}
           </AppText>
         </View>
