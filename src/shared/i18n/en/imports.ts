@@ -124,11 +124,12 @@ export const imports = {
     'windows-1253': 'Greek',
     'windows-1257': 'Baltic',
     'windows-1256': 'Arabic',
+    'iso-8859-2': 'Central European (ISO)',
     cp850: 'Western European (MS-DOS)',
     cp932: 'Japanese',
     cp949: 'Korean',
     gb18030: 'Simplified Chinese',
-    cp950: 'Traditional Chinese',
+    big5hkscs: 'Traditional Chinese',
   },
   values: {
     stages: 'Stages',
