@@ -2845,11 +2845,12 @@ export type CodePage =
   | 'windows-1253'
   | 'windows-1257'
   | 'windows-1256'
+  | 'iso-8859-2'
   | 'cp850'
   | 'cp932'
   | 'cp949'
   | 'gb18030'
-  | 'cp950';
+  | 'big5hkscs';
 export type ImportState =
   | 'analyzing'
   | 'analyzed'
