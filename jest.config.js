@@ -24,7 +24,5 @@ module.exports = {
   setupFilesAfterEnv: ['<rootDir>/testing/setup.ts'],
   transform: {'\\.mjs$': 'babel-jest'},
   transformIgnorePatterns: [`node_modules/(?!${ES_MODULE_PACKAGES.join('|')})`],
-  // RTK Query's week-long cache expiry timers would keep a single-process run alive.
-  forceExit: true,
   testTimeout: 60_000,
 };

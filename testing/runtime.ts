@@ -1,6 +1,7 @@
 import NetInfo from '@react-native-community/netinfo';
 import {act} from '@testing-library/react-native';
 
+import {baseApi} from '@core/api/baseApi';
 import {createAppRuntime} from '@core/store/createAppRuntime';
 
 import {API_URL, stubApi} from './apiServer';
@@ -37,7 +38,8 @@ export async function startRuntime({
   const platform = {...createFakePlatform(tokens), ...platformOverrides};
   const runtime = await createAppRuntime({apiUrl: API_URL, platform, storage});
   const stopRuntime = runtime.startBackgroundTasks();
-  stopFunctions.push(stopRuntime);
+  // The reset clears the cache's week-long expiry timers, which would keep Jest alive.
+  stopFunctions.push(stopRuntime, () => runtime.store.dispatch(baseApi.util.resetApiState()));
   return {...runtime, platform, storage, stopRuntime};
 }
 
