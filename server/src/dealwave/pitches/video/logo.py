@@ -3,8 +3,9 @@
 from pathlib import Path
 
 import numpy as np
-from PIL import Image, ImageChops, ImageOps, ImageStat
+from PIL import Image, ImageChops, ImageStat
 
+from dealwave.media.images import convert_to_rgba
 from dealwave.pitches.video.format import CONTENT_WIDTH_PX
 from dealwave.pitches.video.palette import WHITE, Color
 from dealwave.pitches.video.shapes import draw_rounded_mask
@@ -27,11 +28,7 @@ def load_logo(path: Path) -> Image.Image:
     with Image.open(path, formats=["PNG", "JPEG"]) as image:
         # Any other filter first copies an image with alpha, which is 200 MB at 50 megapixels.
         image.thumbnail(WORKING_SIZE_PX, Image.Resampling.NEAREST)
-        logo = ImageOps.exif_transpose(image)
-    if logo.mode == "I;16":
-        # Pillow's conversion clips 16-bit grey levels to white instead of scaling them.
-        logo = logo.point(lambda level: level / 256)
-    logo = logo.convert("RGBA")
+        logo = convert_to_rgba(image)
     return logo.crop(logo.getchannel("A").point(lambda alpha: alpha >= MIN_VISIBLE_ALPHA).getbbox())
 
 
