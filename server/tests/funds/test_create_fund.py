@@ -17,6 +17,12 @@ async def test_form_link_is_printed(create_fund):
     assert "https://api.dealwave.example/apply/crete-capital" in result.output
 
 
+async def test_slug_spells_out_letters_without_an_ascii_base(create_fund):
+    result = await create_fund(name="Birch & Søn")
+
+    assert "/apply/birch-son" in result.output
+
+
 async def test_director_is_also_an_administrator(create_fund, runtime):
     await create_fund("--role", "director")
 

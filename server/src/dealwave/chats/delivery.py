@@ -16,7 +16,7 @@ from dealwave.chats.participants import list_notified_member_ids
 from dealwave.core.database import DatabaseSession
 from dealwave.mail.service import EmailContent, build_download_link, enqueue_email
 from dealwave.notifications.models import NotificationKind
-from dealwave.notifications.service import NotificationContent, notify_users, truncate_text
+from dealwave.notifications.service import NotificationContent, build_text_excerpt, notify_users
 
 SIGN_IN_EMAIL_INTERVAL = timedelta(hours=1)
 
@@ -26,7 +26,7 @@ def build_excerpt(message: Message) -> str:
         return "Sent a voice note"
     if message.kind is MessageKind.FILE:
         return "Sent a photo" if message.image_aspect_ratio else f"Sent {message.body}"
-    return truncate_text(message.body)
+    return build_text_excerpt(message.body)
 
 
 def add_unread_row(session: DatabaseSession, message: Message, *, user_id: UUID | None) -> None:

@@ -1,29 +1,23 @@
 """Finding the members that a comment's text mentions."""
 
 import re
-import unicodedata
 from collections import defaultdict
 from collections.abc import Iterable
 from uuid import UUID
 
 from dealwave.accounts.models import User
+from dealwave.core.text import fold_text
 
 # An "@" after a word character is part of an email address.
 MENTION_START_PATTERN = re.compile(r"(?<!\w)@")
 WORD_END_PATTERN = re.compile(r"\S(?!\w)")
 
 
-def normalize_name(name: str) -> str:
-    """Remove case and accents, so that "zoe" matches "Zoë"."""
-    characters = unicodedata.normalize("NFKD", name.casefold())
-    return "".join(character for character in characters if not unicodedata.combining(character))
-
-
 def index_members(members: Iterable[User]) -> dict[str, list[UUID]]:
     """Key member ids by normalized full name and first name."""
     member_ids_by_name = defaultdict(list)
     for member in members:
-        full_name = normalize_name(member.name)
+        full_name = fold_text(member.name)
         for name in {full_name, full_name.partition(" ")[0]}:
             member_ids_by_name[name].append(member.id)
     return dict(member_ids_by_name)
@@ -38,7 +32,7 @@ def find_mentions(text: str, members: Iterable[User]) -> dict[str, list[UUID]]:
         following_text = text[start.end() : start.end() + max_name_length + 1]
         names = [following_text[: end.end()] for end in WORD_END_PATTERN.finditer(following_text)]
         for name in reversed(names):
-            if member_ids := member_ids_by_name.get(normalize_name(name)):
+            if member_ids := member_ids_by_name.get(fold_text(name)):
                 mentions[f"@{name}"] = member_ids
                 break
     return mentions

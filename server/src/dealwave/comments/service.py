@@ -18,7 +18,7 @@ from dealwave.core.database import DatabaseSession
 from dealwave.core.errors import ConflictError, ForbiddenError, NotFoundError
 from dealwave.core.pagination import Keyset
 from dealwave.notifications.models import Notification, NotificationKind
-from dealwave.notifications.service import NotificationContent, notify_users, truncate_text
+from dealwave.notifications.service import NotificationContent, build_text_excerpt, notify_users
 
 COMMENT_KEYSET = Keyset([Comment.created_at, Comment.id])
 
@@ -59,7 +59,7 @@ async def record_mentions(
     content = NotificationContent(
         kind=NotificationKind.MENTION,
         title=f"{author.name} mentioned you on {application.name}",
-        body=truncate_text(comment.text),
+        body=build_text_excerpt(comment.text),
         link_path=f"applications/{application.id}?section=activity",
         deduplication_key=build_mention_key(comment),
         application_id=application.id,
@@ -124,7 +124,7 @@ async def update_comment(
         comment.text = text
         comment.edited_at = get_current_time()
         notifications = update(Notification).where(match_mention_notifications(comment))
-        await session.execute(notifications.values(body=truncate_text(text)))
+        await session.execute(notifications.values(body=build_text_excerpt(text)))
         await record_mentions(session, comment, author=user, application=application)
         await publish_application(session, application)
     return comment

@@ -1,5 +1,4 @@
 import re
-import unicodedata
 
 from sqlalchemy import select
 
@@ -9,14 +8,18 @@ from dealwave.core.database import DatabaseSession
 from dealwave.core.errors import FieldError, NotFoundError
 from dealwave.core.money import convert_to_reference_eur
 from dealwave.core.settings import Settings
+from dealwave.core.text import fold_text
 from dealwave.funds.members import add_member, build_member
 from dealwave.funds.schemas import FundCreate, FundProfile, Thesis
 from dealwave.media.urls import build_image_url
 
+# Letters that Unicode does not decompose into an ASCII letter and an accent.
+ASCII_SPELLINGS = str.maketrans({"æ": "ae", "đ": "d", "ı": "i", "ł": "l", "ø": "o", "œ": "oe"})
+
 
 def build_slug(text: str) -> str:
-    ascii_text = unicodedata.normalize("NFKD", text).encode("ascii", "ignore").decode()
-    return "-".join(re.findall(r"[a-z0-9]+", ascii_text.lower()))
+    ascii_text = fold_text(text).translate(ASCII_SPELLINGS).encode("ascii", "ignore").decode()
+    return "-".join(re.findall(r"[a-z0-9]+", ascii_text))
 
 
 def build_form_url(settings: Settings, fund: Fund) -> str:

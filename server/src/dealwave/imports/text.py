@@ -4,8 +4,9 @@ import re
 import unicodedata
 from functools import lru_cache
 
+from dealwave.core.text import fold_text
+
 CONTROL_CHARACTERS = re.compile(r"[\x00-\x08\x0b-\x1f\x7f\u200b\ufeff\ufffe\uffff]")
-LATIN_ACCENTS = re.compile(r"[\u0300-\u036f]")
 PUNCTUATION = re.compile(r"[!-/:-@\[-`{-~\u2010-\u205e\u2212]")
 LEADING_NUMBER = re.compile(r"^[0-9]{1,2} ")
 # A leading apostrophe is matched too, so that escaping is reversible.
@@ -24,8 +25,7 @@ def clean_text(text: str) -> str:
 @lru_cache(maxsize=4096)
 def build_key(text: str) -> str:
     """Return the words of `text` without case, accents and punctuation."""
-    unaccented = LATIN_ACCENTS.sub("", unicodedata.normalize("NFKD", text).casefold())
-    return " ".join(PUNCTUATION.sub(" ", unaccented).split())
+    return " ".join(PUNCTUATION.sub(" ", fold_text(text)).split())
 
 
 @lru_cache(maxsize=4096)

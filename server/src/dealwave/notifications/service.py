@@ -8,6 +8,7 @@ from sqlalchemy.dialects.postgresql import insert
 
 from dealwave.core.database import DatabaseSession
 from dealwave.core.events import publish_event
+from dealwave.core.text import truncate_text
 from dealwave.notifications.events import NotificationCreatedEvent
 from dealwave.notifications.models import EmailPolicy, Notification, NotificationKind
 from dealwave.notifications.schemas import NotificationItem
@@ -28,9 +29,9 @@ class NotificationContent:
     email_policy: EmailPolicy = EmailPolicy.WHEN_UNREAD
 
 
-def truncate_text(text: str) -> str:
+def build_text_excerpt(text: str) -> str:
     """Shorten a user's text to the excerpt that a notification quotes."""
-    return text if len(text) <= MAX_EXCERPT_LENGTH else f"{text[:MAX_EXCERPT_LENGTH]}…"
+    return truncate_text(text, MAX_EXCERPT_LENGTH)
 
 
 async def notify_users(

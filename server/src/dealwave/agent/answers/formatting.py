@@ -31,7 +31,3 @@ def format_period(period: Period) -> str:
 def join_words(words: Sequence[str], conjunction: str = "and") -> str:
     *leading_words, last_word = words
     return f"{', '.join(leading_words)} {conjunction} {last_word}" if leading_words else last_word
-
-
-def truncate_text(text: str, max_length: int) -> str:
-    return text if len(text) <= max_length else f"{text[: max_length - 1].rstrip()}…"

@@ -3,7 +3,7 @@
 from collections.abc import Sequence
 from difflib import get_close_matches
 
-from dealwave.agent.answers.formatting import join_words, truncate_text
+from dealwave.agent.answers.formatting import join_words
 from dealwave.agent.grammar.lexer import tokenize_text
 from dealwave.agent.grammar.tokens import IncompleteRequestError, NotUnderstoodError, Token
 from dealwave.agent.parsing.parser import PromptParser
@@ -11,6 +11,7 @@ from dealwave.agent.parsing.splitting import SUBJECTS, has_kind
 from dealwave.agent.plans.calls import MAX_SENTENCE_LENGTH
 from dealwave.agent.vocabulary.kinds import Kind
 from dealwave.agent.vocabulary.words import split_words
+from dealwave.core.text import truncate_text
 
 SUGGESTION_COUNT = 3
 MAX_QUOTED_PART_COUNT = 3

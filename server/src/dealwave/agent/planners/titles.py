@@ -1,6 +1,6 @@
 """Thread titles for the calls that the rule planner produces."""
 
-from dealwave.agent.answers.formatting import format_number, join_words, truncate_text
+from dealwave.agent.answers.formatting import format_number, join_words
 from dealwave.agent.plans.calls import AggregateCall, MeetingsCall, RequestDocumentCall, ToolCall
 from dealwave.agent.plans.fields import NumberField, TextField
 from dealwave.agent.plans.selection import (
@@ -11,6 +11,7 @@ from dealwave.agent.plans.selection import (
 )
 from dealwave.agent.tools.aggregate import get_measure_label
 from dealwave.agent.tools.labels import get_field_label, get_value_label
+from dealwave.core.text import truncate_text
 
 MAX_TITLE_LENGTH = 80
 TITLE_TEMPLATES = {

@@ -3,7 +3,7 @@
 from sqlalchemy import exists
 
 from dealwave.agent.answers.blocks import Cell, Link, Table
-from dealwave.agent.answers.formatting import format_day, truncate_text
+from dealwave.agent.answers.formatting import format_day
 from dealwave.agent.plans.calls import ChatsCall
 from dealwave.agent.tools.context import (
     ToolContext,
@@ -17,6 +17,7 @@ from dealwave.applications.models import Application
 from dealwave.chats.models import ChatThread, Message, UnreadMessage
 from dealwave.chats.read_state import build_recipient_condition
 from dealwave.chats.threads import select_summaries
+from dealwave.core.text import truncate_text
 
 MAX_PREVIEW_LENGTH = 60
 

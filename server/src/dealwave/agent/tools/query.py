@@ -13,7 +13,6 @@ from dealwave.agent.answers.formatting import (
     MISSING_VALUE,
     format_day,
     format_number,
-    truncate_text,
 )
 from dealwave.agent.plans.fields import MONEY_FIELDS, ColumnField, DateField, NumberField, TextField
 from dealwave.agent.plans.selection import Order, Selection, list_condition_fields
@@ -25,6 +24,7 @@ from dealwave.applications.cards import select_filtered_applications
 from dealwave.applications.models import Application
 from dealwave.applications.schemas import ApplicationFilter
 from dealwave.core.money import REFERENCE_RATES, format_amount
+from dealwave.core.text import truncate_text
 from dealwave.currency.service import load_rates
 
 DEFAULT_ORDER = Order(field=NumberField.SCORE)

@@ -8,6 +8,7 @@ from functools import cache
 from importlib.resources import files
 
 from dealwave.core.models import JsonObject
+from dealwave.core.text import fold_text
 
 WORD_PATTERN = re.compile(
     r"""
@@ -62,8 +63,7 @@ def normalize_word(text: str) -> str:
     if unicodedata.category(text[0]) == MATH_SYMBOL_CATEGORY:
         # Decomposing "≠" would leave "=".
         return text
-    decomposed = unicodedata.normalize("NFKD", text.casefold())
-    word = "".join(character for character in decomposed if not unicodedata.combining(character))
+    word = fold_text(text)
     return load_abbreviations().get(word, word)
 
 
