@@ -1,7 +1,11 @@
 import axios from 'axios';
+import {Agent} from 'node:http';
 
 import seededAccounts from '../../dev/accounts.json';
 import {API_URL} from './environment';
+
+// A reused connection fails when the server closes it as idle at the same moment.
+axios.defaults.httpAgent = new Agent({keepAlive: false});
 
 const anonymousClient = axios.create({baseURL: API_URL});
 
