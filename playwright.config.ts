@@ -4,7 +4,11 @@ import {BROWSER_OPTIONS, defineServers} from './e2e/support/environment';
 
 export default defineConfig({
   testDir: 'e2e',
-  testMatch: '*.spec.ts',
+  // The recording tests mostly wait for real time to pass, so they start first, beside the others.
+  projects: [
+    {name: 'recordings', testMatch: 'recordings.spec.ts'},
+    {name: 'app', testMatch: '*.spec.ts', testIgnore: 'recordings.spec.ts'},
+  ],
   outputDir: 'build/test-results',
   fullyParallel: true,
   workers: 2,

@@ -3,7 +3,8 @@ import path from 'node:path';
 
 const PROJECT_DIRECTORY = path.resolve(__dirname, '../..');
 const FIRST_PORT = Number(process.env.E2E_FIRST_PORT ?? 8100);
-const CHROMIUM_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+// The headless shell runs the tests a third faster than the full browser.
+const CHROMIUM_NAMES = ['chromium-headless-shell', 'chromium', 'chromium-browser', 'google-chrome'];
 
 const SERVER_ENVIRONMENT = {
   DATABASE_SUFFIX: '_e2e',
