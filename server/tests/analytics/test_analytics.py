@@ -94,6 +94,18 @@ async def test_managers_count_only_cards_on_the_board(director_client, history):
     assert (manager["name"], manager["count"]) == ("Mara Quinn", 2)
 
 
+async def test_managers_previous_count_has_arrivals_and_moves(
+    director_client, manager_client, create_application, history
+):
+    application = await create_application(created_at=build_time(1, 1))
+    with time_machine.travel(build_time(2, 1), tick=False):
+        await update_stage(manager_client, application.id, stage="pipeline")
+
+    [manager] = (await get_analytics(director_client))["managers"]
+
+    assert manager["previousCount"] == 2
+
+
 async def test_passes_are_grouped_by_reason(director_client, create_application):
     for reason in ["team", "team", None]:
         await create_application(created_at=NOW, stage=Stage.PASSED, pass_reason=reason)

@@ -28,6 +28,7 @@ class ManagerCount(Schema):
     manager_id: UUID
     name: str
     count: int
+    previous_count: int
 
 
 class PassReasonCount(Schema):

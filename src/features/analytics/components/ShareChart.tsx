@@ -14,7 +14,7 @@ interface ShareChartProps {
   title: string;
   emptyMessage: string;
   color: ColorName;
-  rows: {label: string; count: number; previousCount?: number; memberId?: string}[];
+  rows: {label: string; count: number; previousCount: number; memberId?: string}[];
 }
 
 export function ShareChart({title, emptyMessage, color, rows}: ShareChartProps): ReactElement {
@@ -33,7 +33,7 @@ export function ShareChart({title, emptyMessage, color, rows}: ShareChartProps):
             label={label}
             description={joinDetails(
               t('share', {label, count, total, percent: Math.round((100 * count) / total)}),
-              previousCount !== undefined && t('previousCount', {previousCount}),
+              t('previousCount', {previousCount}),
             )}
             count={count}
             maxCount={maxCount}

@@ -71,9 +71,10 @@ export function AnalyticsScreen({navigation}: ScreenProps<'Analytics'>): ReactEl
                 title={t('perManager')}
                 emptyMessage={t('noManagers')}
                 color="primaryFill"
-                rows={managers.map(({managerId, name, count}) => ({
+                rows={managers.map(({managerId, name, count, previousCount}) => ({
                   memberId: managerId,
                   label: name,
+                  previousCount,
                   count,
                 }))}
               />
