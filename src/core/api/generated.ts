@@ -2056,6 +2056,7 @@ export type ManagerCount = {
   managerId: string;
   name: string;
   count: number;
+  previousCount: number;
 };
 export type PassReasonCount = {
   reason: PassReason | null;
