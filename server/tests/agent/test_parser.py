@@ -52,6 +52,7 @@ def parse_call(prompt, parser=PARSER):
         ("over 60 but under 80", [("score", "above", 60), ("score", "below", 80)]),
         ("score below 50 on team", [("team_score", "below", 50)]),
         ("raising €1-2M", [("ask", "at_least", 1e6, "EUR"), ("ask", "at_most", 2e6, "EUR")]),
+        ("raising over €1.1 mil", [("ask", "above", 1.1e6, "EUR")]),
         ("making more than 50k a month", [("revenue", "above", 50_000)]),
         ("under a year of runway", [("runway", "below", 12)]),
         ("growth below -5%", [("growth", "below", -5)]),
