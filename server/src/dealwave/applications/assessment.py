@@ -11,6 +11,7 @@ from dealwave.applications.publishing import publish_application, publish_to_fou
 from dealwave.applications.schemas import ApplicationCard, Assessment, CategoryExplanation
 from dealwave.core.clock import get_current_time
 from dealwave.core.database import DatabaseSession
+from dealwave.core.models import ColumnValues, JsonObject
 from dealwave.core.money import convert_to_reference_eur
 from dealwave.scoring.criterion import Category
 from dealwave.scoring.facts import ApplicationFacts, DeckAnalysis, RubricInput, ScoredDocument
@@ -55,41 +56,58 @@ def evaluate_application(
     return apply_rubric(rubric_input)
 
 
-def apply_override(
-    application: Application, override: Assessment, source: AssessmentSource
-) -> None:
+def build_override_values(override: Assessment, source: AssessmentSource) -> ColumnValues:
+    values = override.model_dump(include={"summary", "strengths", "risks"}, exclude_none=True)
+    if values:
+        values["summary_source"] = source
     if override.scores is not None:
-        application.scores = override.scores.model_dump()
-        application.score_total = compute_total(application.scores.values())
-        application.missing_categories = []
-        application.score_source = source
+        values["scores"] = override.scores.model_dump()
+        values["score_total"] = compute_total(values["scores"].values())
+        values["missing_categories"] = []
+        values["score_source"] = source
     if override.score_total is not None:
-        application.score_total = override.score_total
-        application.score_source = source
-    text_fields = override.model_dump(include={"summary", "strengths", "risks"}, exclude_none=True)
-    for field, value in text_fields.items():
-        setattr(application, field, value)
-        application.summary_source = source
+        values["score_total"] = override.score_total
+        values["score_source"] = source
+    return values
 
 
-def apply_score(application: Application, result: RubricResult) -> None:
-    application.scores = {category.value: score for category, score in result.scores.items()}
-    application.score_total = result.total
-    application.missing_categories = [category.value for category in result.missing_categories]
-    application.summary = result.summary
-    application.strengths = result.strengths
-    application.risks = result.risks
-    application.score_source = application.summary_source = AssessmentSource.RUBRIC
-    application.ask_reference_eur = convert_to_reference_eur(
-        application.ask_amount, application.currency
-    )
+def build_score_values(
+    result: RubricResult,
+    *,
+    model_assessment: JsonObject | None,
+    platform_assessment: JsonObject | None,
+) -> ColumnValues:
+    values: ColumnValues = {
+        "scores": {category.value: score for category, score in result.scores.items()},
+        "score_total": result.total,
+        "score_source": AssessmentSource.RUBRIC,
+        "missing_categories": [category.value for category in result.missing_categories],
+        "summary": result.summary,
+        "summary_source": AssessmentSource.RUBRIC,
+        "strengths": result.strengths,
+        "risks": result.risks,
+    }
     overrides_by_precedence = {
-        AssessmentSource.MODEL: application.model_assessment,
-        AssessmentSource.PLATFORM: application.platform_assessment,
+        AssessmentSource.MODEL: model_assessment,
+        AssessmentSource.PLATFORM: platform_assessment,
     }
     for source, override in overrides_by_precedence.items():
         if override is not None:
-            apply_override(application, Assessment.model_validate(override), source)
+            values |= build_override_values(Assessment.model_validate(override), source)
+    return values
+
+
+def apply_score(application: Application, result: RubricResult) -> None:
+    values = build_score_values(
+        result,
+        model_assessment=application.model_assessment,
+        platform_assessment=application.platform_assessment,
+    )
+    for column_name, value in values.items():
+        setattr(application, column_name, value)
+    application.ask_reference_eur = convert_to_reference_eur(
+        application.ask_amount, application.currency
+    )
 
 
 def record_score_change(application: Application, previous_total: int) -> None:

@@ -9,12 +9,14 @@ from sqlalchemy import select
 
 from dealwave.accounts.models import Startup, User
 from dealwave.accounts.service import add_founder, select_members
-from dealwave.applications.assessment import apply_score, rescore_application
+from dealwave.applications.assessment import build_score_values, rescore_application
 from dealwave.applications.editing import attach_document
 from dealwave.applications.models import Application, ApplicationSource, PassReason, Stage
 from dealwave.applications.schemas import Assessment, ExtraField
 from dealwave.core.clock import get_current_time
-from dealwave.core.database import DatabaseSession
+from dealwave.core.database import DatabaseSession, insert_rows
+from dealwave.core.models import ColumnValues
+from dealwave.core.money import convert_to_reference_eur
 from dealwave.media.models import StoredFile
 from dealwave.notifications.models import EmailPolicy, NotificationKind
 from dealwave.notifications.service import NotificationContent, notify_users
@@ -45,42 +47,43 @@ class NewApplication:
     platform_assessment: Assessment | None = None
 
 
-def build_application(fund_id: UUID, request: NewApplication) -> Application:
-    """Return a scored row that is not yet stored."""
-    assessment = request.platform_assessment
-    application = Application(
-        **request.facts.model_dump(),
-        id=request.id,
-        fund_id=fund_id,
-        source=request.source,
-        startup_id=request.startup_id,
-        contact_email=request.contact_email,
-        contact_name=request.contact_name,
-        logo_id=request.logo_id,
-        stage=request.stage,
-        pass_reason=request.pass_reason,
-        lead_manager_id=request.lead_manager_id,
-        created_at=request.created_at,
-        stage_changed_at=request.created_at,
-        last_activity_at=request.created_at,
-        extra_fields=[extra_field.model_dump() for extra_field in request.extra_fields],
-        import_id=request.import_id,
-        external_id=request.external_id,
-        platform_assessment=assessment.model_dump() if assessment else None,
-    )
-    rubric_input = RubricInput(request.facts, has_logo=request.logo_id is not None)
-    apply_score(application, apply_rubric(rubric_input))
-    return application
+def build_application_values(fund_id: UUID, request: NewApplication) -> ColumnValues:
+    """Return the scored row as plain values, which insert faster than an entity."""
+    facts, assessment = request.facts, request.platform_assessment
+    platform_assessment = assessment.model_dump() if assessment else None
+    result = apply_rubric(RubricInput(facts, has_logo=request.logo_id is not None))
+    return {
+        **facts.model_dump(),
+        **build_score_values(
+            result, model_assessment=None, platform_assessment=platform_assessment
+        ),
+        "ask_reference_eur": convert_to_reference_eur(facts.ask_amount, facts.currency),
+        "id": request.id,
+        "fund_id": fund_id,
+        "source": request.source,
+        "startup_id": request.startup_id,
+        "contact_email": request.contact_email,
+        "contact_name": request.contact_name,
+        "logo_id": request.logo_id,
+        "stage": request.stage,
+        "pass_reason": request.pass_reason,
+        "lead_manager_id": request.lead_manager_id,
+        "created_at": request.created_at,
+        "stage_changed_at": request.created_at,
+        "last_activity_at": request.created_at,
+        "extra_fields": [extra_field.model_dump() for extra_field in request.extra_fields],
+        "import_id": request.import_id,
+        "external_id": request.external_id,
+        "platform_assessment": platform_assessment,
+    }
 
 
 async def create_applications(
     session: DatabaseSession, *, fund_id: UUID, requests: Sequence[NewApplication]
-) -> list[Application]:
+) -> None:
     """Score and store a batch, without events or notifications."""
-    applications = [build_application(fund_id, request) for request in requests]
-    session.add_all(applications)
-    await session.flush()
-    return applications
+    rows = [build_application_values(fund_id, request) for request in requests]
+    await insert_rows(session, Application, rows)
 
 
 async def find_previous_decision(
@@ -121,7 +124,8 @@ async def create_application(
     documents: Sequence[tuple[DocumentKind, StoredFile]] = (),
 ) -> Application:
     """Store one application with its claimed `documents`, and announce it."""
-    [application] = await create_applications(session, fund_id=fund_id, requests=[request])
+    await create_applications(session, fund_id=fund_id, requests=[request])
+    application = await session.get_one(Application, request.id)
     application.previous_decision = await find_previous_decision(session, application)
     is_external = request.source in EXTERNAL_SOURCES
     for kind, stored_file in documents:

@@ -131,7 +131,7 @@ class Application(Entity):
     platform_assessment: Mapped[JsonObject | None]
     model_assessment: Mapped[JsonObject | None]
 
-    # Written by `apply_score`.
+    # Derived from the facts, documents and overrides; see `assessment`.
     score_total: Mapped[int]
     scores: Mapped[JsonObject]
     score_source: Mapped[AssessmentSource]

@@ -3,10 +3,11 @@
 from uuid import UUID
 
 from pydantic_core import from_json
-from sqlalchemy import URL, make_url
+from sqlalchemy import URL, insert, make_url
 from sqlalchemy.ext.asyncio import AsyncEngine, AsyncSession, create_async_engine
 
 from dealwave.core.broker import JobMessage
+from dealwave.core.models import Base, ColumnValues
 from dealwave.core.settings import Settings
 from dealwave.core.storage import MediaStorage
 
@@ -21,6 +22,15 @@ class DatabaseSession(AsyncSession):
         self.pending_events: list[tuple[str, str]] = []
         self.pending_jobs: list[JobMessage] = []
         self.pending_media_deletions: list[UUID] = []
+
+
+async def insert_rows(
+    session: DatabaseSession, model: type[Base], rows: list[ColumnValues]
+) -> None:
+    """Insert `rows`, which all have the same keys, in one round trip."""
+    # With an empty list, SQLAlchemy inserts one row of defaults.
+    if rows:
+        await session.execute(insert(model).execution_options(dml_strategy="raw"), rows)
 
 
 def build_asyncpg_url(database_url: str) -> URL:

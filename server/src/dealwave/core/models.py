@@ -13,6 +13,7 @@ from sqlalchemy.orm import DeclarativeBase, Mapped, mapped_column, registry
 from dealwave.core.clock import get_current_time
 
 JsonObject = dict[str, Any]
+ColumnValues = dict[str, Any]
 
 NAMING_CONVENTION = {
     "ix": "ix_%(table_name)s_%(column_0_N_name)s",

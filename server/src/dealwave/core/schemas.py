@@ -7,7 +7,7 @@ from typing import Annotated
 from zoneinfo import available_timezones
 
 from babel import Locale
-from babel.numbers import is_currency
+from babel.numbers import list_currencies
 from pydantic import (
     AfterValidator,
     BaseModel,
@@ -48,12 +48,13 @@ class Schema(BaseModel):
     )
 
 
+get_currency_codes = cache(list_currencies)
 get_time_zone_names = cache(available_timezones)
 
 
 def normalize_currency(currency: str) -> str:
     code = currency.strip().upper()
-    if not is_currency(code):
+    if code not in get_currency_codes():
         raise ValueError("Use a three-letter currency code, such as EUR.")
     return code
 

@@ -1,4 +1,3 @@
-import gc
 from pathlib import Path
 from typing import Annotated
 
@@ -97,8 +96,6 @@ def import_applications(
             raise
 
     table = read_file(file, sheet, encoding)
-    # Otherwise each collection rescans the loaded modules and the table, a sixth of the run time.
-    gc.freeze()
     result = run_command(run_import)
     if is_json:
         # Bytes, so that the output is UTF-8 in every locale.

@@ -107,7 +107,8 @@ async def predict_result(
 
 async def load_result(session: DatabaseSession, *, import_id: UUID) -> ImportResult:
     select_rows = select(ImportRow).filter_by(import_id=import_id).order_by(ImportRow.row_number)
-    reports = [RowReport.model_validate(row) for row in await session.scalars(select_rows)]
+    report_rows = await session.execute(select_rows.with_only_columns(*ImportRow.__table__.c))
+    reports = [RowReport.model_validate(row._asdict()) for row in report_rows]
     created_rows = await session.execute(
         select_rows.filter_by(outcome=RowOutcome.CREATED)
         .join(Application, Application.id == ImportRow.application_id)
@@ -115,7 +116,8 @@ async def load_result(session: DatabaseSession, *, import_id: UUID) -> ImportRes
             Application.name, Application.website, Application.ask_amount, Application.currency
         )
     )
-    return build_result(reports, [CreatedApplication.model_validate(row) for row in created_rows])
+    applications = [CreatedApplication.model_validate(row._asdict()) for row in created_rows]
+    return build_result(reports, applications)
 
 
 async def store_spreadsheet(session: DatabaseSession, path: Path) -> UUID:

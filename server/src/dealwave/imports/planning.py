@@ -5,7 +5,7 @@ from collections.abc import Iterable, Iterator
 from dataclasses import dataclass
 from uuid import UUID
 
-from dealwave.applications.creation import NewApplication, build_application
+from dealwave.applications.creation import NewApplication, build_application_values
 from dealwave.core.database import DatabaseSession
 from dealwave.core.schemas import MAX_NAME_LENGTH
 from dealwave.imports.duplicates import KnownApplications, load_known_applications
@@ -119,8 +119,8 @@ def build_preview(fund_id: UUID, planned_rows: Iterable[PlannedRow]) -> ImportPr
         if row.report.problems:
             problem_rows.append(row.report)
         if row.request and len(applications) < PREVIEW_APPLICATION_COUNT:
-            application = build_application(fund_id, row.request)
-            applications.append(PreviewApplication.model_validate(application))
+            values = build_application_values(fund_id, row.request)
+            applications.append(PreviewApplication.model_validate(values))
     return ImportPreview(
         created_count=outcome_counts[RowOutcome.CREATED],
         duplicate_count=outcome_counts[RowOutcome.DUPLICATE],

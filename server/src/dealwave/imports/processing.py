@@ -1,5 +1,6 @@
 """The job that performs an import's pending step. Every step is safe to repeat."""
 
+import asyncio
 from collections.abc import AsyncIterator, Iterator
 from contextlib import asynccontextmanager, suppress
 from itertools import islice
@@ -86,12 +87,33 @@ async def preview_rows(runtime: Runtime, snapshot: SpreadsheetImport) -> None:
         record.state = ImportState.PREVIEWED
 
 
+async def read_batch(planned_rows: Iterator[PlannedRow]) -> list[PlannedRow]:
+    """Yield to the event loop after each row, so that a concurrent commit makes progress."""
+    batch = []
+    for row in islice(planned_rows, BATCH_SIZE):
+        batch.append(row)
+        await asyncio.sleep(0)
+    return batch
+
+
+async def commit_batch(
+    runtime: Runtime, snapshot: SpreadsheetImport, batch: list[PlannedRow]
+) -> None:
+    async with runtime.begin_transaction() as session:
+        await store_batch(session, await lock_record(session, snapshot), batch)
+
+
 async def import_rows(runtime: Runtime, snapshot: SpreadsheetImport) -> None:
     async with lock_fund_imports(runtime, snapshot.fund_id):
         planned_rows = await plan_remaining_rows(runtime, snapshot)
-        while batch := list(islice(planned_rows, BATCH_SIZE)):
-            async with runtime.begin_transaction() as session:
-                await store_batch(session, await lock_record(session, snapshot), batch)
+        batch = await read_batch(planned_rows)
+        while batch:
+            # The next batch is parsed while PostgreSQL writes and indexes this one.
+            commit_task = asyncio.create_task(commit_batch(runtime, snapshot, batch))
+            try:
+                batch = await read_batch(planned_rows)
+            finally:
+                await commit_task
         async with runtime.begin_transaction() as session:
             await finish_import(session, await lock_record(session, snapshot), ImportState.IMPORTED)
 

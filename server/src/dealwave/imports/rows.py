@@ -18,6 +18,8 @@ from dealwave.scoring.facts import ApplicationFacts
 
 # Read last and in this order: amounts need the currency, and a pass reason needs the stage.
 DEPENDENT_FIELDS = (*AMOUNT_FIELDS, ImportField.PASS_REASON)
+FACT_NAMES = set(ApplicationFacts.model_fields)
+ASSESSMENT_NAMES = set(Assessment.model_fields)
 
 
 @dataclass
@@ -33,8 +35,8 @@ class RowDraft:
         if location := values.pop(ImportField.LOCATION, None):
             city, country = split_location(location)
             values = {"city": city, "country": country} | values
-        facts = {name: values.pop(name) for name in ApplicationFacts.model_fields if name in values}
-        assessment = {name: values.pop(name) for name in Assessment.model_fields if name in values}
+        facts = {name: values.pop(name) for name in values.keys() & FACT_NAMES}
+        assessment = {name: values.pop(name) for name in values.keys() & ASSESSMENT_NAMES}
         return NewApplication(
             facts=ApplicationFacts.model_validate(facts),
             source=ApplicationSource.IMPORT,

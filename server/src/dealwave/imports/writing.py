@@ -2,13 +2,13 @@
 
 from collections import Counter
 
-from sqlalchemy import exists, func, insert, select, update
+from sqlalchemy import exists, func, select, update
 
 from dealwave.applications.creation import create_applications
 from dealwave.applications.events import ApplicationsInvalidatedEvent
 from dealwave.applications.models import Application
 from dealwave.core.clock import get_current_time
-from dealwave.core.database import DatabaseSession
+from dealwave.core.database import DatabaseSession, insert_rows
 from dealwave.core.events import publish_event
 from dealwave.imports.models import ImportRow, ImportState, RowOutcome, SpreadsheetImport
 from dealwave.imports.planning import PlannedRow
@@ -25,10 +25,8 @@ async def store_batch(
     """Store the rows with the counts, which tell a later attempt where to resume."""
     requests = [row.request for row in batch if row.request]
     await create_applications(session, fund_id=record.fund_id, requests=requests)
-    await session.execute(
-        insert(ImportRow).execution_options(render_nulls=True),
-        [row.report.model_dump() | {"import_id": record.id} for row in batch],
-    )
+    reports = [row.report.model_dump() | {"import_id": record.id} for row in batch]
+    await insert_rows(session, ImportRow, reports)
     outcome_counts = Counter(row.report.outcome for row in batch)
     record.created_count += outcome_counts[RowOutcome.CREATED]
     record.duplicate_count += outcome_counts[RowOutcome.DUPLICATE]
