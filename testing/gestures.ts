@@ -11,7 +11,8 @@ const START_X = 100;
 export async function dragHorizontally(testId, distance, {frameCount = 2} = {}) {
   const events = range(frameCount + 1).map(index => {
     const translationX = (distance * index) / frameCount;
-    const position = {x: 0, y: 0, absoluteX: START_X + translationX, absoluteY: 0};
+    const x = START_X + translationX;
+    const position = {x, y: 0, absoluteX: x, absoluteY: 0};
     return {...position, translationX, translationY: 0, velocityX: 0};
   });
   const getHandlers = () => getByGestureTestId(testId).handlers;

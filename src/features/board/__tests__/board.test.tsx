@@ -11,7 +11,7 @@ import {dragHorizontally} from '@testing/gestures';
 import {renderApp} from '@testing/renderApp';
 import {setNetworkConnected} from '@testing/runtime';
 
-import {getBoardLayout, getEdgeScrollSpeed} from '../services/boardLayout';
+import {getBoardLayout, getDropIndex, getEdgeScrollSpeed} from '../services/boardLayout';
 
 const CARDS = buildRankedCards('Voltgrid', 'Ledgerly', 'Quillon');
 const [VOLTGRID, LEDGERLY] = CARDS;
@@ -118,6 +118,17 @@ it.each([
   ['lifted near the left edge', 25, 24, 0],
 ])('sets the scroll direction for a card %s', (_description, startX, fingerX, expectedSign) => {
   expect(Math.sign(getEdgeScrollSpeed(startX, fingerX, getBoardLayout(390)))).toBe(expectedSign);
+});
+
+it.each([
+  ['the finger is over the next column', 290, 345, 2],
+  ["the card's centre is over the next column", 90, 300, 2],
+  ["the card's centre is over the previous column", 290, 100, 0],
+  ['neither has left its column', 90, 200, 1],
+])('chooses the drop column when %s', (_description, gripX, fingerX, expectedIndex) => {
+  const layout = getBoardLayout(390);
+
+  expect(getDropIndex(1, {fingerX, gripX}, layout.columnWidth, layout)).toBe(expectedIndex);
 });
 
 describe('totals', () => {

@@ -10,7 +10,7 @@ import {useTheme} from '@shared/hooks/useTheme';
 
 import {BoardDragContext, useBoardDrag} from '../hooks/useBoardDrag';
 import type {BoardScroll} from '../hooks/useBoardScroll';
-import {BOARD_PADDING, BOARD_STAGES, COLUMN_PADDING} from '../services/boardLayout';
+import {BOARD_PADDING, BOARD_STAGES} from '../services/boardLayout';
 import {BoardColumn} from './BoardColumn';
 import {DragOverlay} from './DragOverlay';
 import {MoveSheet} from './MoveSheet';
@@ -25,7 +25,7 @@ interface BoardColumnsProps {
 
 export function BoardColumns({query, summary, scroll, children}: BoardColumnsProps): ReactElement {
   const {tw} = useTheme();
-  const {columnWidth} = scroll.layout;
+  const {columnWidth, cardWidth} = scroll.layout;
   const drag = useBoardDrag(scroll);
   const containerRef = useRef<View>(null);
   const containerTop = useSharedValue(0);
@@ -71,7 +71,7 @@ export function BoardColumns({query, summary, scroll, children}: BoardColumnsPro
           <DragOverlay
             card={drag.draggedCard}
             nextMeetingTime={meetingTimes[drag.draggedCard.id]}
-            width={columnWidth - 2 * COLUMN_PADDING}
+            width={cardWidth}
             containerTop={containerTop}
           />
         ) : (

@@ -16,22 +16,18 @@ import {moveStage} from '@core/applications/stageThunks';
 import {useAppDispatch} from '@core/store/hooks';
 import {usePlatform} from '@shared/hooks/usePlatform';
 
-import {BOARD_STAGES, getColumnIndex, getEdgeScrollSpeed} from '../services/boardLayout';
+import {
+  BOARD_STAGES,
+  getDropIndex,
+  getEdgeScrollSpeed,
+  type DragPosition,
+} from '../services/boardLayout';
 import type {BoardScroll} from './useBoardScroll';
-
-/** The finger in the window, and the point within the card at which it holds it. */
-interface DragPosition {
-  startX: number;
-  fingerX: number;
-  fingerY: number;
-  gripX: number;
-  gripY: number;
-}
 
 export interface BoardDrag {
   draggedCard: ApplicationCard | null;
   position: SharedValue<DragPosition>;
-  /** The column under the finger; null while no card is dragged. */
+  /** The column that a release would move the card to; null while no card is dragged. */
   targetIndex: DerivedValue<number | null>;
   liftCard: (card: ApplicationCard) => void;
   /** `isCompleted` is false when the system interrupted the gesture. */
@@ -39,6 +35,10 @@ export interface BoardDrag {
 }
 
 export const BoardDragContext = createContext<BoardDrag | null>(null);
+
+function getSourceIndex(card: ApplicationCard): number {
+  return BOARD_STAGES.findIndex(stage => stage === card.stage);
+}
 
 function useEdgeScroll(
   {layout, scrollRef, scrollX}: BoardScroll,
@@ -64,7 +64,7 @@ export function useBoardDrag(scroll: BoardScroll): BoardDrag {
   const [draggedCard, setDraggedCard] = useState<ApplicationCard | null>(null);
   // A quick drop can arrive before the lift has rendered, with the handlers of that moment.
   const liftedCardRef = useRef<ApplicationCard | null>(null);
-  const isDragging = draggedCard !== null;
+  const sourceIndex = draggedCard && getSourceIndex(draggedCard);
   const position = useSharedValue<DragPosition>({
     startX: 0,
     fingerX: 0,
@@ -73,10 +73,10 @@ export function useBoardDrag(scroll: BoardScroll): BoardDrag {
     gripY: 0,
   });
   const targetIndex = useDerivedValue(() =>
-    isDragging ? getColumnIndex(position.get().fingerX + scrollX.get(), layout) : null,
+    sourceIndex === null ? null : getDropIndex(sourceIndex, position.get(), scrollX.get(), layout),
   );
 
-  useEdgeScroll(scroll, position, isDragging);
+  useEdgeScroll(scroll, position, draggedCard !== null);
   useAnimatedReaction(
     () => targetIndex.get(),
     (index, previousIndex) => {
@@ -98,9 +98,17 @@ export function useBoardDrag(scroll: BoardScroll): BoardDrag {
       },
       releaseCard(isCompleted) {
         const card = liftedCardRef.current;
-        const columnIndex = getColumnIndex(position.get().fingerX + scrollX.get(), layout);
+        if (!card) {
+          return;
+        }
+        const columnIndex = getDropIndex(
+          getSourceIndex(card),
+          position.get(),
+          scrollX.get(),
+          layout,
+        );
         const stage = BOARD_STAGES[columnIndex];
-        if (isCompleted && card && stage && stage !== card.stage) {
+        if (isCompleted && stage && stage !== card.stage) {
           playFeedback('success');
           dispatch(moveStage(card, stage));
         }

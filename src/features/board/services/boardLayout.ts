@@ -16,20 +16,53 @@ export type BoardStage = (typeof BOARD_STAGES)[number];
 export interface BoardLayout {
   viewportWidth: number;
   columnWidth: number;
+  cardWidth: number;
   maxScrollX: number;
+}
+
+/** The finger in the window, and the point within the card at which it holds it. */
+export interface DragPosition {
+  startX: number;
+  fingerX: number;
+  fingerY: number;
+  gripX: number;
+  gripY: number;
 }
 
 export function getBoardLayout(viewportWidth: number): BoardLayout {
   const availableWidth = viewportWidth - BOARD_PADDING - NEXT_COLUMN_VISIBLE_WIDTH;
   const columnWidth = Math.min(availableWidth, MAX_COLUMN_WIDTH);
   const contentWidth = BOARD_STAGES.length * columnWidth + 2 * BOARD_PADDING;
-  return {viewportWidth, columnWidth, maxScrollX: Math.max(contentWidth - viewportWidth, 0)};
+  return {
+    viewportWidth,
+    columnWidth,
+    cardWidth: columnWidth - 2 * COLUMN_PADDING,
+    maxScrollX: Math.max(contentWidth - viewportWidth, 0),
+  };
 }
 
 /** Returns the index of the column at `contentX`, which is measured from the board's left end. */
 export function getColumnIndex(contentX: number, {columnWidth}: BoardLayout): number {
   'worklet';
   return clamp(Math.floor((contentX - BOARD_PADDING) / columnWidth), 0, LAST_COLUMN_INDEX);
+}
+
+/**
+ * Returns the index of the column under the finger or, while that is still `sourceIndex`, under the
+ * card's centre. Only a strip of the next column is visible, which the card reaches first.
+ */
+export function getDropIndex(
+  sourceIndex: number,
+  {fingerX, gripX}: DragPosition,
+  scrollX: number,
+  layout: BoardLayout,
+): number {
+  'worklet';
+  const fingerIndex = getColumnIndex(fingerX + scrollX, layout);
+  if (fingerIndex !== sourceIndex) {
+    return fingerIndex;
+  }
+  return getColumnIndex(fingerX - gripX + layout.cardWidth / 2 + scrollX, layout);
 }
 
 /** Returns points per millisecond, which grow as `fingerX` nears an edge; negative is leftwards. */
