@@ -35,6 +35,7 @@ CARD_COLUMNS = [
     TEAM_NAMES.label("team_names"),
     THESIS_FIT.label("thesis_fit"),
 ]
+CARD_COLUMN_NAMES = [column.name for column in CARD_COLUMNS]
 SELECT_CARD_BY_ID = (
     select(*CARD_COLUMNS)
     .join_from(Application, Fund)
@@ -50,7 +51,10 @@ KEYSET_BY_SORT = {
 
 def build_card(settings: Settings, row: Row[*tuple[Any, ...]]) -> ApplicationCard:
     """Convert a `row` of `CARD_COLUMNS`."""
-    return ApplicationCard(**row._asdict(), logo_url=build_image_url(settings, row.logo_id))
+    # `Row._asdict` takes as long as the validation.
+    values = dict(zip(CARD_COLUMN_NAMES, row, strict=True))
+    values["logo_url"] = build_image_url(settings, values["logo_id"])
+    return ApplicationCard.model_validate(values)
 
 
 async def load_card(session: DatabaseSession, *, application_id: UUID) -> ApplicationCard:
