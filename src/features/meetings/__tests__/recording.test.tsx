@@ -108,6 +108,20 @@ it('pauses playback when a call takes the audio focus', async () => {
   expect(screen.getByRole('button', {name: 'Play'})).toBeOnTheScreen();
 });
 
+it.each([
+  ['pauses for a call', false, 'Play'],
+  ['stops for a seek', true, 'Pause'],
+])('shows the right button when iOS %s', async (_description, isSeeking, expectedName) => {
+  const {pressButton} = await renderRecording();
+  await pressButton('Play');
+
+  await act(async () =>
+    screen.UNSAFE_getByType(Video).props.onPlaybackStateChanged({isPlaying: false, isSeeking}),
+  );
+
+  expect(screen.getByRole('button', {name: expectedName})).toBeOnTheScreen();
+});
+
 it('opens the document request that a next step names', async () => {
   const {pressButton} = await renderRecording();
 

@@ -1,6 +1,7 @@
 import {useIsFocused} from '@react-navigation/native';
 import {useRef, useState, type RefObject} from 'react';
 import {useTranslation} from 'react-i18next';
+import {Platform} from 'react-native';
 import type {ReactVideoProps, VideoRef} from 'react-native-video';
 
 import {selectIsRecordingMeeting} from '@core/audio/selectors';
@@ -64,7 +65,10 @@ export function useRecordingPlayer(): RecordingPlayer {
     paused: !isPlaying || loadState !== 'loaded',
     onLoad() {
       setLoadState('loaded');
-      seekTo(positionSec);
+      // On iOS, a seek to the current position never completes.
+      if (positionSec > 0) {
+        seekTo(positionSec);
+      }
     },
     onProgress({currentTime}) {
       if (loadState === 'loaded') {
@@ -75,6 +79,12 @@ export function useRecordingPlayer(): RecordingPlayer {
     // Android reports a call or another player here and does not pause by itself.
     onAudioFocusChanged({hasAudioFocus}) {
       if (!hasAudioFocus) {
+        setIsPlaying(false);
+      }
+    },
+    // iOS pauses by itself for a call. Android sends the same event while it buffers.
+    onPlaybackStateChanged(state) {
+      if (Platform.OS === 'ios' && !state.isPlaying && !state.isSeeking) {
         setIsPlaying(false);
       }
     },
