@@ -50,7 +50,7 @@ export const pitch = {
       'This application has nothing on: {{topics}}. Add it first, or those scenes are left out.',
     undrawable:
       'Videos can show only Latin, Greek and Cyrillic letters, so other scripts are left out ({{topics}}).',
-    undrawableName: 'Your web address is shown instead of the name.',
+    undrawableName: 'Your web address is shown instead of the name, if it uses those letters.',
     topics: {
       name: 'company name',
       description: 'what you do',
