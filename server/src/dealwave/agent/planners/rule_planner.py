@@ -39,7 +39,8 @@ def plan_corrected_prompt(
         return None
     corrections = list_corrections(prompt, error.tokens, parser.lexicon)
     corrected_prompt = apply_corrections(prompt, corrections)
-    if len(corrections) > MAX_CORRECTION_COUNT or not is_understood(parser, corrected_prompt):
+    has_few_corrections = 0 < len(corrections) <= MAX_CORRECTION_COUNT
+    if not has_few_corrections or not is_understood(parser, corrected_prompt):
         return None
     readings = [f"“{word.text}” as “{text}”" for word, text in corrections.items()]
     return Plan(
