@@ -35,7 +35,7 @@ CARD_COLUMNS = [
     TEAM_NAMES.label("team_names"),
     THESIS_FIT.label("thesis_fit"),
 ]
-CARD_COLUMN_NAMES = [column.name for column in CARD_COLUMNS]
+CARD_COLUMN_NAMES = select(*CARD_COLUMNS).selected_columns.keys()
 SELECT_CARD_BY_ID = (
     select(*CARD_COLUMNS)
     .join_from(Application, Fund)
