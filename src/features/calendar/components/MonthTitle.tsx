@@ -25,7 +25,10 @@ export function MonthTitle({day, onSelectDay}: MonthTitleProps): ReactElement {
           aria-label={t('goToDateLabel', {month})}
           onPress={openPicker}
           style={tw`min-h-11 justify-center`}>
-          <AppText variant="subheading">{isNarrow ? format(day, 'MMM yyyy') : month}</AppText>
+          {/* Larger text would wrap beside the header's chips. */}
+          <AppText variant="subheading" maxFontSizeMultiplier={1}>
+            {isNarrow ? format(day, 'MMM yyyy') : month}
+          </AppText>
         </Touchable>
       )}
     </DateTimeField>
