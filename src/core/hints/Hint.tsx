@@ -5,6 +5,7 @@ import {View, type StyleProp, type ViewStyle} from 'react-native';
 import {useRequiredContext} from '@shared/hooks/useRequiredContext';
 
 import {useAppSelector} from '../store/hooks';
+import type {HintSide} from './HintBubble';
 import {ActiveHintContext} from './HintProvider';
 import {selectIsHintSeen} from './seenHints';
 
@@ -20,8 +21,8 @@ interface HintProps {
   children: ReactNode;
   /** Lets one of several like controls, such as the first row of a list, carry the hint. */
   isEnabled?: boolean;
-  /** Keeps the controls below uncovered. By default the hint is on the side with more space. */
-  isAlwaysAbove?: boolean;
+  /** By default the hint is on the side with more space. */
+  side?: HintSide;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -32,7 +33,7 @@ export function Hint({
   body,
   children,
   isEnabled = true,
-  isAlwaysAbove = false,
+  side,
   style,
 }: HintProps): ReactElement {
   const anchorRef = useRef<View>(null);
@@ -48,7 +49,7 @@ export function Hint({
     const timer = setInterval(() => {
       anchorRef.current?.measure((_left, _top, width, height, x, y) => {
         if (isActive) {
-          const hint = {id, title, body, isAlwaysAbove, anchor: {x, y, width, height}};
+          const hint = {id, title, body, side, anchor: {x, y, width, height}};
           // A screen's second hint waits until its first is dismissed.
           setActiveHint(activeHint => (activeHint && activeHint.id !== id ? activeHint : hint));
         }
@@ -59,7 +60,7 @@ export function Hint({
       clearInterval(timer);
       setActiveHint(activeHint => (activeHint?.id === id ? null : activeHint));
     };
-  }, [body, id, isAlwaysAbove, isEnabled, isFocused, isSeen, setActiveHint, title]);
+  }, [body, id, isEnabled, isFocused, isSeen, setActiveHint, side, title]);
 
   return (
     <View ref={anchorRef} collapsable={false} style={style}>

@@ -18,11 +18,13 @@ const PAGE_MARGIN = 16;
 const ANCHOR_GAP = 14;
 const ARROW_SIZE = 14;
 
+export type HintSide = 'above' | 'below';
+
 export interface AnchoredHint {
   id: string;
   title: string;
   body: string;
-  isAlwaysAbove: boolean;
+  side: HintSide | undefined;
   anchor: LayoutRectangle;
 }
 
@@ -31,7 +33,7 @@ interface HintBubbleProps {
 }
 
 export function HintBubble({
-  hint: {id, title, body, isAlwaysAbove, anchor},
+  hint: {id, title, body, side, anchor},
 }: HintBubbleProps): ReactElement | null {
   const {t} = useTranslation();
   const {tw} = useTheme();
@@ -50,7 +52,7 @@ export function HintBubble({
     PAGE_MARGIN,
     frame.width - BUBBLE_WIDTH - PAGE_MARGIN,
   );
-  const isBelowAnchor = !isAlwaysAbove && anchorCenterY < frame.height / 2;
+  const isBelowAnchor = side ? side === 'below' : anchorCenterY < frame.height / 2;
   const position = isBelowAnchor
     ? {top: anchor.y + anchor.height + ANCHOR_GAP}
     : {bottom: frame.height - anchor.y + ANCHOR_GAP};

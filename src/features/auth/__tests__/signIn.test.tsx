@@ -87,7 +87,7 @@ describe('first-open hint', () => {
 
     await requestCode();
 
-    expect(await screen.findByText('Type or paste the code')).toBeOnTheScreen();
+    expect(await screen.findByText('Nothing in your inbox?')).toBeOnTheScreen();
   });
 
   it('disappears when it is dismissed', async () => {

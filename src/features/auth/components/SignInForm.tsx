@@ -4,7 +4,6 @@ import {useTranslation} from 'react-i18next';
 
 import {getErrorMessage, toApiError} from '@core/api/errors';
 import {applyFormError} from '@core/api/formErrors';
-import {Hint} from '@core/hints/Hint';
 import {Button, FormTextField, IconButton, SubmitBar} from '@shared/components';
 import {useTheme} from '@shared/hooks/useTheme';
 import {EMAIL_INPUT_PROPS, FORM_RULES} from '@shared/utils/formRules';
@@ -49,19 +48,17 @@ export function SignInForm({onCodeSent}: SignInFormProps): ReactElement {
 
   return (
     <>
-      <Hint id="signIn" title={t('hints.signIn.title')} body={t('hints.signIn.body')} isAlwaysAbove>
-        <FormTextField
-          {...EMAIL_INPUT_PROPS}
-          control={form.control}
-          name="email"
-          rules={{...FORM_RULES.required, ...FORM_RULES.email}}
-          label={t('email')}
-          icon="mail"
-          placeholder={t('emailPlaceholder')}
-          enterKeyHint={usesPassword ? 'next' : 'send'}
-          onSubmitEditing={usesPassword ? () => form.setFocus('password') : submitForm}
-        />
-      </Hint>
+      <FormTextField
+        {...EMAIL_INPUT_PROPS}
+        control={form.control}
+        name="email"
+        rules={{...FORM_RULES.required, ...FORM_RULES.email}}
+        label={t('email')}
+        icon="mail"
+        placeholder={t('emailPlaceholder')}
+        enterKeyHint={usesPassword ? 'next' : 'send'}
+        onSubmitEditing={usesPassword ? () => form.setFocus('password') : submitForm}
+      />
       {usesPassword && (
         <FormTextField
           control={form.control}

@@ -51,20 +51,20 @@ export function CodeScreen({route}: ScreenProps<'SignInCode'>): ReactElement {
           <AppText color="secondary" style={tw`-mt-1 mb-2`}>
             {t('code.introduction', {email})}
           </AppText>
-          <Hint
-            id="signInCode"
-            title={t('hints.signInCode.title')}
-            body={t('hints.signInCode.body')}
-            isAlwaysAbove>
-            <CodeField code={code} error={errorMessage} onChange={changeCode} />
-          </Hint>
+          <CodeField code={code} error={errorMessage} onChange={changeCode} />
           <Button
             label={t('signIn')}
             isLoading={isSubmitting}
             disabled={code.length < CODE_LENGTH}
             onPress={() => submitCode(code)}
           />
-          <ResendButton email={email} />
+          <Hint
+            id="signInCode"
+            title={t('hints.signInCode.title')}
+            body={t('hints.signInCode.body')}
+            side="below">
+            <ResendButton email={email} />
+          </Hint>
         </ScrollContent>
       </Screen>
     </HintProvider>

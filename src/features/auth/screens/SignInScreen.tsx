@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {KeyboardAwareScrollView} from 'react-native-keyboard-controller';
 
+import {Hint} from '@core/hints/Hint';
 import {HintProvider} from '@core/hints/HintProvider';
 import {AppText} from '@shared/components';
 import {KEYBOARD_CLEARANCE} from '@shared/constants/theme.config';
@@ -27,7 +28,13 @@ export function SignInScreen({navigation}: ScreenProps<'SignIn'>): ReactElement 
         contentContainerStyle={tw`grow`}>
         <WaveArtwork />
         <View style={[tw`gap-3 px-6 pt-6`, {paddingBottom}]}>
-          <BrandMark />
+          <Hint
+            id="signIn"
+            title={t('hints.signIn.title')}
+            body={t('hints.signIn.body')}
+            side="above">
+            <BrandMark />
+          </Hint>
           <AppText role="heading" variant="title" style={tw`mt-1`}>
             {t('headline')}
           </AppText>

@@ -24,8 +24,8 @@ export const auth = {
       body: 'We email you a code if you were invited or have applied. You can set a password later.',
     },
     signInCode: {
-      title: 'Type or paste the code',
-      body: 'Nothing in your inbox? Look in spam.',
+      title: 'Nothing in your inbox?',
+      body: 'Look in your spam folder.',
     },
   },
   errors: {
