@@ -3,7 +3,7 @@
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, and_, any_, case, func, or_, select
+from sqlalchemy import ColumnElement, Select, and_, any_, case, false, func, or_, select
 
 from dealwave.accounts.models import Fund
 from dealwave.applications.models import Application
@@ -41,7 +41,10 @@ def build_matches(lowercase_sectors: Select[Any]) -> dict[ThesisFit, ColumnEleme
 def build_thesis_filter(fund_id: UUID) -> ColumnElement[bool]:
     """Valid in a statement that joins `Fund`. The sectors are read once, not for every row."""
     lowercase_sectors = SELECT_LOWERCASE_SECTORS.where(Fund.id == fund_id).correlate(None)
-    return and_(HAS_THESIS, *build_matches(lowercase_sectors).values())
+    # PostgreSQL expects almost no row to pass the separate conditions, and sorts a whole stage.
+    # It expects half of them to pass `coalesce`, and reads a page from the index instead.
+    is_match = func.coalesce(and_(*build_matches(lowercase_sectors).values()), false())
+    return and_(HAS_THESIS, is_match)
 
 
 def build_thesis_fit() -> ColumnElement[str | None]:
