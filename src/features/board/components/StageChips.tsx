@@ -66,7 +66,8 @@ export function StageChips({summary, scroll}: StageChipsProps): ReactElement {
             key={stage}
             label={getLabel(stage, summary)}
             isSelected={index === selectedIndex}
-            onPress={() => scrollToColumn(index)}
+            // An animation would select each chip in between, and delay lifting a card.
+            onPress={() => scrollToColumn(index, {animated: false})}
             style={tw`px-2.5`}
           />
         ))}

@@ -114,7 +114,7 @@ export function useBoardDrag(scroll: BoardScroll): BoardDrag {
         }
         liftedCardRef.current = null;
         setDraggedCard(null);
-        scrollToColumn(columnIndex);
+        scrollToColumn(columnIndex, {animated: true});
       },
     }),
     [dispatch, draggedCard, layout, playFeedback, position, scrollToColumn, scrollX, targetIndex],

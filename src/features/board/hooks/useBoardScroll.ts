@@ -16,7 +16,7 @@ export interface BoardScroll {
   scrollRef: AnimatedRef<Animated.ScrollView>;
   scrollX: SharedValue<number>;
   onScroll: ScrollHandlerProcessed;
-  scrollToColumn: (columnIndex: number) => void;
+  scrollToColumn: (columnIndex: number, options: {animated: boolean}) => void;
 }
 
 export function useBoardScroll(): BoardScroll {
@@ -26,9 +26,9 @@ export function useBoardScroll(): BoardScroll {
   const scrollX = useSharedValue(0);
   const onScroll = useAnimatedScrollHandler(event => scrollX.set(event.contentOffset.x));
   const scrollToColumn = useCallback(
-    (columnIndex: number) => {
+    (columnIndex: number, {animated}: {animated: boolean}) => {
       const x = Math.min(columnIndex * layout.columnWidth, layout.maxScrollX);
-      scrollRef.current?.scrollTo({x});
+      scrollRef.current?.scrollTo({x, animated});
     },
     [layout, scrollRef],
   );
