@@ -3,6 +3,7 @@ import {createRoot} from 'react-dom/client';
 import {PhonePreview} from './PhonePreview';
 import {PreviewShell} from './PreviewShell';
 import {applyBrowserFontScale} from './standIns/fontScale';
+import {forwardNetworkEvents} from './standIns/networkEvents';
 import {completeReactNativeWeb} from './standIns/reactNativeWeb';
 import './preview.css';
 
@@ -10,6 +11,7 @@ const MAX_PHONE_WIDTH = 500;
 
 completeReactNativeWeb();
 applyBrowserFontScale();
+forwardNetworkEvents();
 
 const rootElement = document.getElementById('root');
 if (rootElement) {
